@@ -1,0 +1,25 @@
+// These packages publish untranspiled source or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'kdbush',
+  'lucide-react-native',
+  'qr',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__', '<rootDir>/dev', '<rootDir>/src'],
+  testMatch: ['<rootDir>/__tests__/{unit,screens}/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  transform: { '\\.m?js$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
+};
