@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="vi">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Gốc Tôm</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        background: #e7edf0;
+      }
+      /* The transform keeps fixed-position modals inside the phone-wide body. */
+      body {
+        max-width: 430px;
+        margin: 0 auto;
+        overflow: hidden;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/index.js"></script>
+  </body>
+</html>
