@@ -1,0 +1,13 @@
+/** Returns a Map-like view of the localStorage keys under `namespace`. */
+export const createLocalStorageMap = (namespace) => {
+  const prefix = `${namespace}/`;
+  return {
+    get: (key) => localStorage.getItem(prefix + key),
+    set: (key, value) => localStorage.setItem(prefix + key, value),
+    delete: (key) => localStorage.removeItem(prefix + key),
+    keys: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+  };
+};
