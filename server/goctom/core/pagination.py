@@ -1,0 +1,76 @@
+"""Keyset pagination. A cursor is the sort key of a page's last row, as base64url JSON."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar, TypeVarTuple
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import BindParameter, Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy.orm import Session
+
+from goctom.core.errors import FieldErrorCode, RuleError
+from goctom.core.schemas import ApiModel
+
+DEFAULT_PAGE_SIZE = 50
+MAX_CURSOR_LENGTH = 4000
+
+ItemT = TypeVar("ItemT")
+ColumnTypes = TypeVarTuple("ColumnTypes")
+
+_JSON_ARRAY = TypeAdapter(list[Any])
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+def fetch_page(
+    session: Session,
+    statement: Select[*ColumnTypes],
+    page: PageRequest,
+    *,
+    order_by: Sequence[SQLColumnExpression[Any]],
+    descending: bool = True,
+) -> tuple[Sequence[Row[*ColumnTypes]], str | None]:
+    """Return one page of `statement` and the cursor of the next page, if there is one.
+
+    The `order_by` columns must be non-null and, taken together, unique.
+    """
+    key_columns = [column.label(f"sort_key_{index}") for index, column in enumerate(order_by)]
+    column_count = len(statement.column_descriptions)
+    if page.cursor:
+        sort_key, last_key = tuple_(*order_by), tuple_(*_decode_cursor(page.cursor, key_columns))
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+
+    replay_result = session.execute(
+        statement.add_columns(*key_columns)
+        .order_by(*(column.desc() if descending else column for column in key_columns))
+        .limit(page.limit + 1)
+    ).freeze()
+    rows = replay_result().columns(*range(column_count)).all()
+    if len(rows) <= page.limit:
+        return rows, None
+    last_row = replay_result().all()[page.limit - 1]
+    return rows[: page.limit], urlsafe_b64encode(to_json(last_row[column_count:])).decode()
+
+
+def _decode_cursor(cursor: str, key_columns: Sequence[Label[Any]]) -> list[BindParameter[Any]]:
+    try:
+        values = _JSON_ARRAY.validate_json(urlsafe_b64decode(cursor))
+        return [
+            literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
+            for column, value in zip(key_columns, values, strict=True)
+        ]
+    except ValueError as error:
+        raise RuleError(
+            FieldErrorCode.INVALID, "cursor is not a nextCursor of this list", field="cursor"
+        ) from error

@@ -1,0 +1,21 @@
+"""Base classes of request and reply models."""
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class ApiModel(BaseModel):
+    """A model with snake_case attributes and camelCase JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        populate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class RequestModel(ApiModel):
+    """A request body. Unknown fields are refused, so a misspelt field is never silently lost."""
+
+    model_config = ConfigDict(extra="forbid", from_attributes=False)

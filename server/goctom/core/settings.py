@@ -1,0 +1,51 @@
+"""Configuration, read from GOCTOM_* environment variables."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+ENVIRONMENT_PREFIX = "GOCTOM_"
+
+
+def _split_commas(value: str | list[str]) -> list[str]:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)]
+Secret = Annotated[SecretStr, Field(min_length=32)]
+PublicUrl = Annotated[
+    str, Field(pattern=r"^https?://[^\s?#]+$"), AfterValidator(lambda url: url.rstrip("/"))
+]
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_prefix=ENVIRONMENT_PREFIX, env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+
+class Settings(EnvironmentSettings):
+    database_url: DatabaseUrl
+    jwt_secret: Secret
+    ledger_key: Secret
+    public_url: PublicUrl
+    photo_directory: Path
+    android_certificate_fingerprints: CommaSeparatedList = Field(default_factory=list)
+    apple_team_id: str | None = None
+
+
+class MailSettings(EnvironmentSettings):
+    smtp_host: str
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_from: str
+
+
+class MigrationSettings(EnvironmentSettings):
+    database_url: DatabaseUrl
+    migration_database_url: DatabaseUrl
