@@ -1,0 +1,24 @@
+// Constructing Intl.NumberFormat is slow on Hermes, and lists format a number in every row.
+const numberFormats = new Map();
+
+const getNumberFormat = (locale, maximumFractionDigits) => {
+  const key = `${locale}:${maximumFractionDigits}`;
+  if (!numberFormats.has(key)) {
+    numberFormats.set(key, new Intl.NumberFormat(locale, { maximumFractionDigits }));
+  }
+  return numberFormats.get(key);
+};
+
+/** `value` is a number or a decimal string such as '500.000'. */
+export const formatNumber = (value, locale, maximumFractionDigits = 3) =>
+  getNumberFormat(locale, maximumFractionDigits).format(Number(value));
+
+export const formatKg = (kilograms, locale) => `${formatNumber(kilograms, locale)} kg`;
+
+export const formatPercent = (percent, locale) => `${formatNumber(percent, locale, 1)}%`;
+
+export const formatTemperature = (celsius, locale) =>
+  `${formatNumber(celsius, locale, 1).replace('-', '−')} °C`;
+
+export const formatCoordinates = ({ lat, lng }) =>
+  `${formatNumber(lat, 'en', 5)}, ${formatNumber(lng, 'en', 5)}`;
