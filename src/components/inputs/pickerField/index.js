@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import Touchable from '../../buttons/touchable';
+import FieldMessage from '../fieldMessage';
+import PickerValue from './pickerValue';
+
+const PickerField = ({ label, value, hint, error, onPress, isDisabled, ...valueProps }) => (
+  <View>
+    <Touchable
+      aria-label={label}
+      accessibilityValue={{ text: value || '' }}
+      isDisabled={isDisabled}
+      onPress={onPress}
+    >
+      <PickerValue label={label} value={value} hasError={Boolean(error)} {...valueProps} />
+    </Touchable>
+    <FieldMessage hint={hint} error={error} />
+  </View>
+);
+
+export default PickerField;

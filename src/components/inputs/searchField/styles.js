@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ colors, fonts, radius, sizes, spacing, typography }) =>
+  StyleSheet.create({
+    field: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: spacing.md,
+      borderRadius: radius,
+      backgroundColor: colors.card,
+    },
+    outlined: { borderWidth: 1, borderColor: colors.inputBorder },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: 0,
+      fontFamily: fonts.regular,
+      fontSize: typography.body.fontSize,
+      color: colors.text,
+    },
+  });

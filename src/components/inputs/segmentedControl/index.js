@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../../themes';
+import Touchable from '../../buttons/touchable';
+import Icon from '../../icons/icon';
+import AppText from '../../text/appText';
+import { createStyles } from './styles';
+
+const SegmentedControl = ({ label, options, value, onChange, isFullWidth = false }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View
+      role='radiogroup'
+      aria-label={label}
+      style={[styles.control, isFullWidth && styles.outlined]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onSelected' : 'text';
+        return (
+          <Touchable
+            key={option.value}
+            role='radio'
+            aria-checked={isSelected}
+            aria-label={option.accessibilityLabel}
+            onPress={() => onChange(option.value)}
+            style={[styles.touchArea, isFullWidth && styles.stretched]}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+              <AppText variant='label' color={color} align='center' style={styles.label}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default SegmentedControl;

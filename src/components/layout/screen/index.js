@@ -1,0 +1,58 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '../../../themes';
+import useRefreshControl from '../useRefreshControl';
+import { createStyles } from './styles';
+
+/** The layout of every screen: a header, a body, and a footer that stays above the keyboard. */
+const Screen = ({
+  header,
+  footer,
+  children,
+  isScrollable = true,
+  isPadded = isScrollable,
+  isHeaderScrollable = false,
+  onRefresh,
+  scrollRef,
+}) => {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isHeaderInScrollView = isScrollable && isHeaderScrollable;
+
+  return (
+    // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior='padding'
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      {!isHeaderInScrollView && header}
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps='handled'
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {isHeaderInScrollView && header}
+          <View style={[styles.scrollContent, isPadded && styles.padded]}>{children}</View>
+        </ScrollView>
+      ) : (
+        <View style={[styles.fixedContent, isPadded && styles.padded]}>{children}</View>
+      )}
+      {isHeaderInScrollView && (
+        <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={{ height: bottomInset }} />
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Screen;

@@ -1,0 +1,62 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { useStyles } from '../../../themes';
+import StatusBadge from '../../badges/statusBadge';
+import Icon from '../../icons/icon';
+import IconAvatar from '../../icons/iconAvatar';
+import AppText from '../../text/appText';
+import { createStyles } from './styles';
+
+/** The layout that rows, option cards and card headers share: avatar, texts, trailing values. */
+const RowContent = ({
+  type,
+  icon,
+  tone,
+  left,
+  title,
+  titleColor,
+  subtitle,
+  value,
+  detail,
+  status,
+  right,
+  hasChevron = false,
+  children,
+}) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.row}>
+      {left}
+      {(type || icon) && <IconAvatar type={type} icon={icon} tone={tone} />}
+      <View style={styles.columns}>
+        <View style={styles.texts}>
+          <AppText variant='rowTitle' color={titleColor}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && <AppText color='textSecondary'>{subtitle}</AppText>}
+          {children}
+        </View>
+        {Boolean(value || detail || status) && (
+          <View style={styles.trailing}>
+            {Boolean(value) && (
+              <AppText variant='rowTitle' align='right'>
+                {value}
+              </AppText>
+            )}
+            {Boolean(detail) && (
+              <AppText color='textSecondary' align='right'>
+                {detail}
+              </AppText>
+            )}
+            {status && <StatusBadge status={status} />}
+          </View>
+        )}
+      </View>
+      {right}
+      {hasChevron && <Icon icon={ChevronRight} color='textSecondary' />}
+    </View>
+  );
+};
+
+export default RowContent;

@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState } from 'react';
+import {
+  Animated,
+  Easing,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import IconButton from '../../buttons/iconButton';
+import AppText from '../../text/appText';
+import { createStyles } from './styles';
+
+const SLIDE_DISTANCE = 120;
+const SLIDE_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic), useNativeDriver: true };
+
+/**
+ * `onClose` asks the parent to hide the sheet. `onHidden` runs once it has left the screen; iOS
+ * ignores another modal, camera or share dialog that is presented earlier.
+ */
+const BottomSheet = ({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  children,
+  footer,
+  isScrollable = true,
+  isPadded = true,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const isShown = Boolean(isVisible);
+  const wasShown = useRef(false);
+
+  useEffect(() => {
+    if (wasShown.current === isShown) return;
+    wasShown.current = isShown;
+    Animated.timing(translateY, {
+      ...SLIDE_ANIMATION,
+      toValue: isShown ? 0 : SLIDE_DISTANCE,
+    }).start();
+    if (isShown) return;
+    Keyboard.dismiss();
+    // Modal does not call onDismiss on Android.
+    if (Platform.OS === 'android') onHidden?.();
+  }, [isShown, onHidden, translateY]);
+
+  const contentStyle = isPadded && styles.padded;
+  return (
+    <Modal
+      aria-label={title}
+      visible={isShown}
+      transparent
+      animationType='fade'
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onDismiss={onHidden}
+    >
+      <KeyboardAvoidingView
+        behavior='padding'
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overlay, { paddingTop: insets.top }]}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+        >
+          <View style={styles.header}>
+            <AppText role='heading' variant='title' style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps='handled'
+              alwaysBounceVertical={false}
+              contentContainerStyle={contentStyle}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+          )}
+          <View style={styles.footer}>{footer}</View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+export default BottomSheet;

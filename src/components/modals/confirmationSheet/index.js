@@ -1,0 +1,51 @@
+import { useTranslation } from '../../../translations';
+import Button from '../../buttons/button';
+import NoticeBanner from '../../cards/noticeBanner';
+import AppText from '../../text/appText';
+import BottomSheet from '../bottomSheet';
+
+const ConfirmationSheet = ({
+  message,
+  children,
+  confirmLabel,
+  confirmIcon,
+  cancelLabel,
+  onConfirm,
+  onClose,
+  isBusy = false,
+  error,
+  ...sheetProps
+}) => {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      {Boolean(error) && <NoticeBanner tone='error' message={error} />}
+      <Button
+        label={confirmLabel ?? t('common.actions.confirm')}
+        icon={confirmIcon}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button
+        variant='secondary'
+        label={cancelLabel ?? t('common.actions.cancel')}
+        isDisabled={isBusy}
+        onPress={onClose}
+      />
+    </>
+  );
+
+  // Closing during the request would hide its error.
+  const closeUnlessBusy = () => {
+    if (!isBusy) onClose();
+  };
+
+  return (
+    <BottomSheet footer={footer} onClose={closeUnlessBusy} {...sheetProps}>
+      {Boolean(message) && <AppText color='textSecondary'>{message}</AppText>}
+      {children}
+    </BottomSheet>
+  );
+};
+
+export default ConfirmationSheet;

@@ -1,0 +1,28 @@
+import { useTranslation } from '../../../translations';
+import ErrorState from '../errorState';
+import Skeleton from '../skeleton';
+
+const OFFLINE_ERROR_CODES = ['network_error', 'timeout'];
+
+/**
+ * Renders `children(data)`, or the loading, empty, error or offline state of `query`.
+ * Data takes precedence over an error, so a failed refetch keeps the cached content.
+ */
+const QueryState = ({ query, skeleton, isEmpty = false, empty, children }) => {
+  const { t } = useTranslation();
+  const { data, error, isFetching, refetch } = query;
+
+  if (data !== undefined && data !== null) return isEmpty ? empty : children(data);
+  if (!error || isFetching) return <Skeleton variant={skeleton} />;
+  if (OFFLINE_ERROR_CODES.includes(error.code)) return <ErrorState isOffline onRetry={refetch} />;
+
+  const defaultValue = t('common.states.errorMessage');
+  return (
+    <ErrorState
+      message={t(`errors.${error.code}`, { ...error.params, defaultValue })}
+      onRetry={refetch}
+    />
+  );
+};
+
+export default QueryState;
