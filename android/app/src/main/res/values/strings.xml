@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GocTom</string>
+    <string name="app_name">Gốc Tôm</string>
 </resources>
