@@ -8,7 +8,6 @@ export const LEDGER_TAGS = [
   'Record',
   'Stock',
   'Handover',
-  'Partner',
   'Facility',
   'Trace',
   'Inspection',

@@ -1,3 +1,5 @@
+export const MAX_PAGE_SIZE = 200;
+
 const NO_ITEMS = [];
 
 /** Returns the options of an infinite query over a list that replies `{ items, nextCursor }`. */
@@ -5,6 +7,8 @@ export const createPagedQuery = (createRequest) => ({
   infiniteQueryOptions: {
     initialPageParam: '',
     getNextPageParam: (lastPage) => lastPage.nextCursor,
+    // A refresh costs one request, however far the list was scrolled.
+    refetchCachedPages: false,
   },
   query: ({ queryArg, pageParam }) => {
     const request = createRequest(queryArg);
@@ -13,3 +17,11 @@ export const createPagedQuery = (createRequest) => ({
 });
 
 export const getPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? NO_ITEMS;
+
+/** Returns what a paged list needs from the result of an infinite query hook. */
+export const getPagingControls = (query) => ({
+  isLoadingMore: query.isFetchingNextPage,
+  loadMore: () => {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  },
+});

@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Small settings of this phone, such as the language. They outlive a session. */
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: {},
+  reducers: {
+    preferenceChanged: (state, { payload: { name, value } }) => {
+      state[name] = value;
+    },
+  },
+  selectors: {
+    selectPreference: (state, name) => state[name],
+  },
+});
+
+export const { preferenceChanged } = preferencesSlice.actions;
+export const { selectPreference } = preferencesSlice.selectors;

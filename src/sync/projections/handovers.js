@@ -1,0 +1,25 @@
+import { HANDOVER_KINDS, listUnappliedOperations } from '../operations';
+
+const selectHandoverOperations = (operations) =>
+  operations.filter(({ kind }) => HANDOVER_KINDS.includes(kind));
+
+/**
+ * Returns `handovers`, from a reply requested at `requestedAt`, together with the queued handovers
+ * and decisions, newest first. `localState` is 'waiting', 'refused' or null.
+ */
+export const projectHandovers = (handovers, allOperations, requestedAt) => {
+  const operations = selectHandoverOperations(allOperations);
+  const handoversById = new Map(handovers.map((handover) => [handover.id, handover]));
+
+  for (const { body, result, status } of listUnappliedOperations(operations, requestedAt)) {
+    const localState = status === 'waiting' ? 'waiting' : null;
+    handoversById.set(body.id, { ...body, ...result, localState });
+  }
+  for (const { kind, body, status, lastError } of operations) {
+    const handover = handoversById.get(body.id) ?? (kind === 'send' ? body : undefined);
+    if (status === 'refused' && handover) {
+      handoversById.set(body.id, { ...handover, localState: 'refused', lastError });
+    }
+  }
+  return [...handoversById.values()].sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
+};

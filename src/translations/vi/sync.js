@@ -1,0 +1,1 @@
+export default { lastUpdated: 'Cập nhật lần cuối: %{time}' };
