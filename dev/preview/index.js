@@ -2,7 +2,7 @@
 import { AppRegistry } from 'react-native';
 import App from '../../App';
 import { name as appName } from '../../app.json';
-import { createBrowserDevice } from '../fakes/device/browser';
+import { createBrowserDevice } from '../fakes/device/browserDevice';
 
 for (const family of PREVIEW_FONT_FAMILIES) {
   document.fonts.add(new FontFace(family, `url(/${family}.ttf)`));

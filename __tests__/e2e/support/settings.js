@@ -1,0 +1,8 @@
+export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+export const DATABASE_NAME = `goctom_e2e_${API_PORT}`;
+
+/** The code that the development server issues to every email address. */
+export const SIGN_IN_CODE = '12345678';
