@@ -1,0 +1,21 @@
+export default {
+  label: 'Map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fit: 'Show all pins',
+  facilityCount: { one: '%{count} facility', other: '%{count} facilities' },
+  sharedPin: { one: '%{count} facility at this pin', other: '%{count} facilities at this pin' },
+  pinHint: 'Drag the map until the crosshair is on the site',
+  pinRequired: 'Set the pin: drag the map, use GPS or type the coordinates',
+  useGps: 'Use my GPS location',
+  gpsDenied: 'Location access is off. Drag the map or type the coordinates instead.',
+  gpsUnavailable: 'No GPS signal. Turn on location and try again outdoors, or drag the map.',
+  axes: { lat: 'Latitude', lng: 'Longitude' },
+  axisErrors: {
+    lat: 'Enter degrees from −90 to 90, such as 8.76',
+    lng: 'Enter degrees from −180 to 180, such as 104.99',
+  },
+  province: 'Province',
+  district: 'District',
+  districtHint: 'As named before July 2025',
+};

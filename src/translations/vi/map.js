@@ -1,0 +1,21 @@
+export default {
+  label: 'Bản đồ',
+  zoomIn: 'Phóng to',
+  zoomOut: 'Thu nhỏ',
+  fit: 'Xem tất cả các điểm',
+  facilityCount: { other: '%{count} cơ sở' },
+  sharedPin: { other: '%{count} cơ sở tại điểm này' },
+  pinHint: 'Kéo bản đồ để tâm ngắm nằm đúng vị trí',
+  pinRequired: 'Hãy ghim vị trí: kéo bản đồ, dùng GPS hoặc nhập tọa độ',
+  useGps: 'Dùng vị trí GPS của tôi',
+  gpsDenied: 'Chưa cho phép truy cập vị trí. Hãy kéo bản đồ hoặc nhập tọa độ.',
+  gpsUnavailable: 'Không bắt được GPS. Hãy bật định vị rồi thử lại ở nơi thoáng, hoặc kéo bản đồ.',
+  axes: { lat: 'Vĩ độ', lng: 'Kinh độ' },
+  axisErrors: {
+    lat: 'Nhập số độ từ −90 đến 90, ví dụ 8,76',
+    lng: 'Nhập số độ từ −180 đến 180, ví dụ 104,99',
+  },
+  province: 'Tỉnh, thành phố',
+  district: 'Huyện',
+  districtHint: 'Theo tên gọi trước tháng 7/2025',
+};
