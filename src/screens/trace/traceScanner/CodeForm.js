@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import { useController, useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
+import Button from '../../../components/buttons/button';
+import TextField from '../../../components/inputs/textField';
+import { parseTraceCode } from '../../../domain/traceCode';
+import { useTranslation } from '../../../translations';
+import { describeCodeError } from './controller';
+
+// A Vietnamese Telex keyboard would compose AW into Ă and DD into Đ.
+const ASCII_KEYBOARD = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
+
+const CodeForm = ({ onSubmit }) => {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'code',
+    rules: { validate: (text) => parseTraceCode(text) !== null || describeCodeError(text, t) },
+  });
+  const submitCode = handleSubmit(({ code }) => onSubmit(parseTraceCode(code)));
+
+  return (
+    <>
+      <TextField
+        ref={field.ref}
+        label={t('trace.code')}
+        hint={t('trace.scanner.codeHint')}
+        error={fieldState.error?.message}
+        value={field.value}
+        onChangeText={field.onChange}
+        onSubmitEditing={submitCode}
+        autoCapitalize='characters'
+        autoComplete='off'
+        autoCorrect={false}
+        keyboardType={ASCII_KEYBOARD}
+        returnKeyType='search'
+      />
+      <Button icon={Search} label={t('trace.scanner.submit')} onPress={submitCode} />
+    </>
+  );
+};
+
+export default CodeForm;
