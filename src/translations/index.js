@@ -5,7 +5,10 @@ import { formatNumber } from '../utils/numbers';
 import en from './en';
 import vi from './vi';
 
-export const LOCALES = ['vi', 'en'];
+/** Each language is named in itself, whatever the current locale. */
+export const LANGUAGE_NAMES = { vi: 'Tiếng Việt', en: 'English' };
+
+export const LOCALES = Object.keys(LANGUAGE_NAMES);
 
 const i18n = new I18n({ vi, en });
 

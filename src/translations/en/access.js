@@ -1,1 +1,81 @@
-export default {};
+export default {
+  signIn: 'Sign in',
+  welcome: {
+    tagline: 'Know where your shrimp grew,\nfrom the hatchery to the pack.',
+    trace: 'Trace a product',
+    noAccountNeeded: 'No account needed to trace',
+  },
+  email: {
+    title: 'What is your email?',
+    message: 'We will send you an 8-digit code. There is no password to remember.',
+    label: 'Email',
+    placeholder: 'name@example.com',
+    hint: 'First time here? This creates your account.',
+    invalid: 'Enter an email such as name@example.com',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'Enter the 8-digit code sent to %{email}. It works for 10 minutes.',
+    label: 'Sign-in code',
+    resendCountdown: {
+      one: 'No email? Look in your spam folder, or ask for a new code in 1 second.',
+      other: 'No email? Look in your spam folder, or ask for a new code in %{count} seconds.',
+    },
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  expired: {
+    title: 'Sign in again',
+    lead: 'Your session has expired.',
+    message: 'Everything you entered is kept. Sign in to continue where you left off.',
+    notice: 'Your session has expired. Nothing is sent until you sign in.',
+  },
+  onboarding: {
+    title: 'Where do you work?',
+    message: 'Join your colleagues, or register your own facility.',
+    joinTitle: 'I have an invite code',
+    joinDescription: 'Join a facility as staff',
+    registerTitle: 'Register a new facility',
+    roleDescriptions: {
+      hatchery: 'Produces shrimp seed',
+      farm: 'Raises and harvests shrimp',
+      transport: 'Buys and delivers harvests',
+      plant: 'Processes and packs shrimp',
+      agency: 'Inspects and approves facilities',
+    },
+  },
+  registration: {
+    submit: 'Submit for approval',
+    business: {
+      title: 'Register your facility',
+      approvalNotice: 'An inspector reviews each new facility. Until then you can save drafts.',
+    },
+    agency: {
+      title: 'Register your agency',
+      approvalNotice:
+        'The system operator confirms each agency before it can inspect. If yours is already registered, ask a colleague for an invite code.',
+    },
+  },
+  facility: {
+    name: 'Facility name',
+    nameHint: 'Customers see this name',
+    agencyName: 'Agency name',
+    code: 'Facility code',
+    codeHint: '%{min}–%{max} letters or digits, such as RACHGOC01. It cannot be changed later.',
+    codeInvalid: 'Use %{min}–%{max} letters or digits',
+    districtRequired: 'Choose a district',
+    address: 'Address',
+    addressPlaceholder: 'Hamlet, commune',
+    position: 'Map pin *',
+    farmPrivacy: 'Customers see this pin only to about 1 km, and never your address.',
+    businessPrivacy: 'Customers can see this pin and your address.',
+  },
+  join: {
+    title: 'Join a facility',
+    heading: 'Enter your invite code',
+    message: 'Ask the facility’s owner for the 8-character code. Each code works once.',
+    label: 'Invite code',
+    submit: 'Join',
+  },
+};

@@ -28,6 +28,12 @@ export default {
     shareHash: 'Share hash',
     viewAll: 'View all',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   states: {
     offlineTitle: 'No connection – try again',
     offlineMessage: 'Check your mobile data or Wi-Fi.',

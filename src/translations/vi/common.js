@@ -34,6 +34,12 @@ export default {
     shareHash: 'Chia sẻ mã băm',
     viewAll: 'Xem tất cả',
   },
+  discard: {
+    title: 'Bỏ nội dung đã nhập?',
+    message: 'Nội dung bạn nhập ở đây chưa được lưu.',
+    confirm: 'Bỏ thay đổi',
+    cancel: 'Nhập tiếp',
+  },
   states: {
     offlineTitle: 'Không có kết nối – hãy thử lại',
     offlineMessage: 'Hãy kiểm tra dữ liệu di động hoặc Wi-Fi.',

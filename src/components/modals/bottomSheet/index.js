@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import IconButton from '../../buttons/iconButton';
+import { useIsScreenFocused } from '../../layout/screenFocus';
 import AppText from '../../text/appText';
 import { createStyles } from './styles';
 
@@ -40,7 +41,9 @@ const BottomSheet = ({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-  const isShown = Boolean(isVisible);
+  // A Modal would otherwise cover a screen that opens later, such as sign-in after a 401.
+  const isShown = useIsScreenFocused() && Boolean(isVisible);
+  const handleHidden = isVisible ? undefined : onHidden;
   const wasShown = useRef(false);
 
   useEffect(() => {
@@ -53,8 +56,8 @@ const BottomSheet = ({
     if (isShown) return;
     Keyboard.dismiss();
     // Modal does not call onDismiss on Android.
-    if (Platform.OS === 'android') onHidden?.();
-  }, [isShown, onHidden, translateY]);
+    if (Platform.OS === 'android') handleHidden?.();
+  }, [isShown, handleHidden, translateY]);
 
   const contentStyle = isPadded && styles.padded;
   return (
@@ -66,7 +69,7 @@ const BottomSheet = ({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
-      onDismiss={onHidden}
+      onDismiss={handleHidden}
     >
       <KeyboardAvoidingView
         behavior='padding'

@@ -1,6 +1,6 @@
 import { useTranslation } from '../../../translations';
 import Button from '../../buttons/button';
-import NoticeBanner from '../../cards/noticeBanner';
+import SubmitButton from '../../buttons/submitButton';
 import AppText from '../../text/appText';
 import BottomSheet from '../bottomSheet';
 
@@ -19,8 +19,8 @@ const ConfirmationSheet = ({
   const { t } = useTranslation();
   const footer = (
     <>
-      {Boolean(error) && <NoticeBanner tone='error' message={error} />}
-      <Button
+      <SubmitButton
+        error={error}
         label={confirmLabel ?? t('common.actions.confirm')}
         icon={confirmIcon}
         isBusy={isBusy}

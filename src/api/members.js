@@ -1,0 +1,19 @@
+import { baseApi } from './baseApi';
+import { createPagedQuery } from './paging';
+
+/** @typedef {import('./schema').components['schemas']['MemberReply']} Member */
+
+const membersApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listMembers: build.infiniteQuery({
+      ...createPagedQuery(() => ({ url: '/members' })),
+      providesTags: ['Member'],
+    }),
+    removeMember: build.mutation({
+      query: (userId) => ({ method: 'DELETE', url: `/members/${userId}` }),
+      invalidatesTags: ['Me', 'Member'],
+    }),
+  }),
+});
+
+export const { useListMembersInfiniteQuery, useRemoveMemberMutation } = membersApi;

@@ -1,0 +1,9 @@
+import ProfileOverview from '../screens/profile/profileOverview';
+import FacilitySearch from '../screens/search/facilitySearch';
+import TabNavigator from './TabNavigator';
+
+const SCREENS = { Search: FacilitySearch, Profile: ProfileOverview };
+
+const MemberTabs = () => <TabNavigator screens={SCREENS} />;
+
+export default MemberTabs;

@@ -1,0 +1,22 @@
+import { guestRoutes, loadingRoutes, onboardingRoutes, signInRoutes } from './accessRoutes';
+import customerRoutes from './customerRoutes';
+import CustomerTabs from './CustomerTabs';
+import MemberTabs from './MemberTabs';
+import profileRoutes from './profileRoutes';
+
+const signedOutRoutes = [...guestRoutes, { name: 'CustomerTabs', component: CustomerTabs }];
+
+const memberRoutes = [{ name: 'MemberTabs', component: MemberTabs }, ...profileRoutes];
+
+const getMainRoutes = ({ status, user, facility }) => {
+  if (status === 'signedOut') return signedOutRoutes;
+  if (!user) return loadingRoutes;
+  return facility ? memberRoutes : onboardingRoutes;
+};
+
+/** Returns the routes that `session` may open. The first is its initial route. */
+export const getRoutes = (session) => [
+  ...getMainRoutes(session),
+  ...customerRoutes,
+  ...(session.status === 'signedIn' ? [] : signInRoutes),
+];
