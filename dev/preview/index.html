@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* Fields draw their own focus border. */
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>
