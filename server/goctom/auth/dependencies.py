@@ -18,6 +18,14 @@ from goctom.core.errors import CommonErrorCode, ForbiddenError, UnauthorizedErro
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+async def get_client_address(request: Request) -> str:
+    """Return the peer's address, which Uvicorn takes from X-Forwarded-For for a trusted proxy."""
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
 async def require_caller(session: DatabaseSession, credentials: Credentials) -> Caller:
     if credentials is None:
         raise UnauthorizedError(CommonErrorCode.UNAUTHORIZED, "A bearer token is required")

@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from typing import TypeVar
 
-from pydantic import TypeAdapter
-from pydantic_core import to_json
+from pydantic import BaseModel
 from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -18,7 +17,7 @@ from goctom.models.account import IdempotencyKey
 # Longer than a token's lifetime, so that a queue paused by an expired token still replays.
 KEY_LIFETIME = timedelta(days=90)
 
-ReplyT = TypeVar("ReplyT")
+ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
 _INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
 _UPDATE_KEY = update(IdempotencyKey).where(
@@ -33,7 +32,7 @@ class IdempotentRequest:
     key: str | None
     request_hash: str
 
-    def run_once(self, reply_type: object, operation: Callable[[], ReplyT]) -> ReplyT:
+    def run_once(self, reply_type: type[ReplyT], operation: Callable[[], ReplyT]) -> ReplyT:
         """Run `operation` and commit, or return the stored reply, parsed as `reply_type`.
 
         Committing here, in the endpoint's thread, releases the ledger lock without waiting for the
@@ -45,7 +44,7 @@ class IdempotentRequest:
             reply = operation()
             self._store_reply(reply)
         else:
-            reply = TypeAdapter[ReplyT](reply_type).validate_json(self._load_reply())
+            reply = reply_type.model_validate_json(self._load_reply())
         self.session.commit()
         return reply
 
@@ -59,10 +58,11 @@ class IdempotentRequest:
         }
         return self.session.connection().scalar(_INSERT_KEY, values) is not None
 
-    def _store_reply(self, reply: object) -> None:
+    def _store_reply(self, reply: BaseModel) -> None:
+        reply_json = reply.model_dump_json(by_alias=True, exclude_unset=True)
         self.session.connection().execute(
             _UPDATE_KEY,
-            {"caller_id": self.user_id, "header": self.key, "reply_json": to_json(reply).decode()},
+            {"caller_id": self.user_id, "header": self.key, "reply_json": reply_json},
         )
 
     def _load_reply(self) -> str:

@@ -30,14 +30,17 @@ def issue_token(session: Session, user_id: str) -> str:
     session_id, expires_at = uuid4(), get_current_time() + TOKEN_LIFETIME
     session.add(UserSession(id=session_id, user_id=user_id, expires_at=expires_at))
     claims = {"sub": user_id, "jti": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, _get_secret(session), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(session), TOKEN_ALGORITHM)
 
 
 def authenticate_token(session: Session, token: str) -> Caller:
     """Return the user of `token` with the membership as it is now, in one query."""
     try:
         claims = jwt.decode(
-            token, _get_secret(session), [TOKEN_ALGORITHM], options={"require": ["exp", "jti"]}
+            token,
+            _load_signing_key(session),
+            [TOKEN_ALGORITHM],
+            options={"require": ["exp", "jti"]},
         )
         session_id = UUID(claims["jti"])
     except (jwt.InvalidTokenError, ValueError) as error:
@@ -63,5 +66,5 @@ def revoke_all_tokens(session: Session, user_id: str) -> None:
     notify_access_change(session, user_id)
 
 
-def _get_secret(session: Session) -> str:
-    return get_settings(session).jwt_secret.get_secret_value()
+def _load_signing_key(session: Session) -> jwt.Key:
+    return jwt.Key.load(get_settings(session).jwt_secret.get_secret_value(), TOKEN_ALGORITHM)

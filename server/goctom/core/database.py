@@ -1,12 +1,16 @@
 """Engines and sessions."""
 
+import asyncio
+from collections.abc import Callable
+from typing import TypeVar, TypeVarTuple
+
 from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 from goctom.core.settings import Settings
 
 # Connections per worker process. Requests never take more than REQUEST_CONNECTION_COUNT, so the
-# rest stay available to jobs, WebSocket authentication and streamed replies.
+# rest stay available to sign-in, jobs, WebSocket authentication and streamed replies.
 REQUEST_CONNECTION_COUNT = 8
 BACKGROUND_CONNECTION_COUNT = 4
 
@@ -19,6 +23,9 @@ CONNECTION_PARAMETERS = {
     "keepalives_idle": "10",
     "keepalives_interval": "5",
 }
+
+ArgumentTypes = TypeVarTuple("ArgumentTypes")
+ResultT = TypeVar("ResultT")
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -49,3 +56,17 @@ def get_settings(session: Session) -> Settings:
     """Return the settings of the application that opened `session`."""
     settings: Settings = session.info["settings"]
     return settings
+
+
+async def run_in_transaction(
+    session_factory: sessionmaker[Session],
+    service: Callable[[Session, *ArgumentTypes], ResultT],
+    *arguments: *ArgumentTypes,
+) -> ResultT:
+    """Call `service(session, *arguments)` from a coroutine, in a transaction of its own."""
+
+    def call_service() -> ResultT:
+        with session_factory.begin() as session:
+            return service(session, *arguments)
+
+    return await asyncio.to_thread(call_service)

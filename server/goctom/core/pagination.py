@@ -3,9 +3,9 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar, TypeVarTuple
+from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import BindParameter, Label, Row, Select, SQLColumnExpression, literal, tuple_
 from sqlalchemy.orm import Session
@@ -19,7 +19,10 @@ MAX_CURSOR_LENGTH = 4000
 ItemT = TypeVar("ItemT")
 ColumnTypes = TypeVarTuple("ColumnTypes")
 
-_JSON_ARRAY = TypeAdapter(list[Any])
+# Only values that PostgreSQL accepts as parameters: no NUL, and no integer overflow.
+_CURSOR_VALUES = TypeAdapter[list[str | int]](
+    list[Annotated[str, Field(pattern=r"^[^\x00]*$")] | Annotated[int, Field(ge=0, lt=2**31)]]
+)
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -45,7 +48,9 @@ def fetch_page(
 
     The `order_by` columns must be non-null and, taken together, unique.
     """
-    key_columns = [column.label(f"sort_key_{index}") for index, column in enumerate(order_by)]
+    key_columns: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(order_by)
+    ]
     column_count = len(statement.column_descriptions)
     if page.cursor:
         sort_key, last_key = tuple_(*order_by), tuple_(*_decode_cursor(page.cursor, key_columns))
@@ -65,7 +70,7 @@ def fetch_page(
 
 def _decode_cursor(cursor: str, key_columns: Sequence[Label[Any]]) -> list[BindParameter[Any]]:
     try:
-        values = _JSON_ARRAY.validate_json(urlsafe_b64decode(cursor))
+        values = _CURSOR_VALUES.validate_json(urlsafe_b64decode(cursor))
         return [
             literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
             for column, value in zip(key_columns, values, strict=True)

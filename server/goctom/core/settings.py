@@ -3,18 +3,25 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "GOCTOM_"
+MIN_SECRET_LENGTH = 32
+
+
+def _check_secret_length(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_SECRET_LENGTH:
+        raise ValueError(f"at least {MIN_SECRET_LENGTH} characters are required, not {len(secret)}")
+    return secret
 
 
 def _split_commas(value: str | list[str]) -> list[str]:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)]
-Secret = Annotated[SecretStr, Field(min_length=32)]
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+Secret = Annotated[SecretStr, AfterValidator(_check_secret_length)]
 PublicUrl = Annotated[
     str, Field(pattern=r"^https?://[^\s?#]+$"), AfterValidator(lambda url: url.rstrip("/"))
 ]
@@ -33,6 +40,9 @@ class Settings(EnvironmentSettings):
     ledger_key: Secret
     public_url: PublicUrl
     photo_directory: Path
+    hourly_codes_per_email: PositiveInt = 5
+    # Mobile carriers put many subscribers behind one address.
+    hourly_codes_per_address: PositiveInt = 300
     android_certificate_fingerprints: CommaSeparatedList = Field(default_factory=list)
     apple_team_id: str | None = None
 

@@ -26,7 +26,7 @@ _GRANTS = (
 
 
 class MigrationError(Exception):
-    pass
+    """The database's roles or schema revision do not match what the server needs."""
 
 
 def load_metadata() -> MetaData:
@@ -54,9 +54,13 @@ def migrate_database(settings: MigrationSettings) -> None:
         engine.dispose()
 
 
-def is_schema_current(connection: Connection) -> bool:
-    head_revision = ScriptDirectory(Path(__file__).parent).get_current_head()
-    return MigrationContext.configure(connection).get_current_revision() == head_revision
+def check_schema_version(connection: Connection) -> None:
+    expected = ScriptDirectory(Path(__file__).parent).get_current_head()
+    actual = MigrationContext.configure(connection).get_current_revision()
+    if actual != expected:
+        raise MigrationError(
+            f"The schema revision is {actual or 'missing'}, not {expected}; run `goctom migrate`"
+        )
 
 
 def _upgrade_schema(connection: Connection) -> None:

@@ -63,6 +63,8 @@ class Facility(Base):
     status_reason: Mapped[str | None]
     owner_user_id: Mapped[str] = mapped_column(ForeignKey(User.id))
     created_at: Mapped[CreatedAt]
+    # Set when the last member deletes their account. Traces still name the facility.
+    closed_at: Mapped[datetime | None]
     # Folded with fold_text: the name, code and district together, and the district alone.
     search_text: Mapped[str]
     search_district: Mapped[str] = mapped_column(index=True)

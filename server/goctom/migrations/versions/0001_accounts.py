@@ -76,6 +76,7 @@ def _create_facility_tables() -> None:
         sa.Column("status_reason", sa.Text),
         sa.Column("owner_user_id", sa.Text, sa.ForeignKey("user_account.id"), nullable=False),
         _build_creation_time_column(),
+        sa.Column("closed_at", sa.DateTime(timezone=True)),
         sa.Column("search_text", sa.Text, nullable=False),
         sa.Column("search_district", sa.Text, nullable=False, index=True),
     )
