@@ -1,8 +1,9 @@
+import BusinessHome from '../screens/home/businessHome';
 import ProfileOverview from '../screens/profile/profileOverview';
 import FacilitySearch from '../screens/search/facilitySearch';
 import TabNavigator from './TabNavigator';
 
-const SCREENS = { Search: FacilitySearch, Profile: ProfileOverview };
+const SCREENS = { Home: BusinessHome, Search: FacilitySearch, Profile: ProfileOverview };
 
 const MemberTabs = () => <TabNavigator screens={SCREENS} />;
 

@@ -1,12 +1,19 @@
 import { guestRoutes, loadingRoutes, onboardingRoutes, signInRoutes } from './accessRoutes';
 import customerRoutes from './customerRoutes';
 import CustomerTabs from './CustomerTabs';
+import formRoutes from './formRoutes';
+import handoverRoutes from './handoverRoutes';
 import MemberTabs from './MemberTabs';
 import profileRoutes from './profileRoutes';
 
 const signedOutRoutes = [...guestRoutes, { name: 'CustomerTabs', component: CustomerTabs }];
 
-const memberRoutes = [{ name: 'MemberTabs', component: MemberTabs }, ...profileRoutes];
+const memberRoutes = [
+  { name: 'MemberTabs', component: MemberTabs },
+  ...formRoutes,
+  ...handoverRoutes,
+  ...profileRoutes,
+];
 
 const getMainRoutes = ({ status, user, facility }) => {
   if (status === 'signedOut') return signedOutRoutes;

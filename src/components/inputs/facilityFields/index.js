@@ -34,6 +34,7 @@ const FacilityFields = ({ facilityRole, hasCodeField = false, gps }) => {
         autoComplete='street-address'
       />
       <PositionField
+        title={t('access.facility.position')}
         gps={gps}
         notice={isFarm ? t('access.facility.farmPrivacy') : t('access.facility.businessPrivacy')}
       />

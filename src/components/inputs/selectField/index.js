@@ -55,7 +55,7 @@ const SelectField = ({
             fixAndroidTouchableBug
             pickerProps={{ 'aria-label': label, prompt: label }}
             touchableWrapperProps={{
-              role: 'combobox',
+              accessibilityRole: 'combobox',
               'aria-label': label,
               'aria-valuetext': selectedLabel,
               style: styles.touchArea,
