@@ -1,0 +1,98 @@
+"""Everything that the app's forms need to work offline, in one reply."""
+
+from dataclasses import asdict
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from goctom.auth.caller import Member
+from goctom.core.schemas import ApiModel
+from goctom.facilities.schemas import FacilitySummary
+from goctom.home.schemas import BalancesReply, HeldLot, OpenSeedBatch, SeedBalance, StockedCycle
+from goctom.home.stock import (
+    AnySelect,
+    match_held_lots,
+    select_open_seed_batches,
+    select_seed_balances,
+)
+from goctom.models.facility import Facility, FacilityRole, FacilityStatus
+from goctom.models.handover import Handover
+from goctom.models.pond import Pond
+from goctom.records.lot_dates import list_upstream_dates
+from goctom.records.recall_guard import match_recalled
+from goctom.records.summary import SUMMARY
+from goctom.records.tables import FARM_CYCLE, SEED_BATCH, match_sealed
+
+MAX_PARTNER_COUNT = 20
+RECENT_HANDOVER_COUNT = 200
+
+ItemT = TypeVar("ItemT", bound=ApiModel)
+
+
+def get_balances(session: Session, member: Member) -> BalancesReply:
+    facility_id = member.facility_id
+    is_farm = member.role == FacilityRole.FARM
+    return BalancesReply(
+        seed_batches=_list_items(session, OpenSeedBatch, select_open_seed_batches(facility_id)),
+        seed_balances=(
+            _list_items(session, SeedBalance, select_seed_balances(facility_id)) if is_farm else []
+        ),
+        cycles=_list_items(session, StockedCycle, _select_cycles(facility_id)),
+        lots=_list_held_lots(session, facility_id),
+        partners=_list_items(session, FacilitySummary, _select_partners(facility_id)),
+    )
+
+
+def _list_items(session: Session, model: type[ItemT], statement: AnySelect) -> list[ItemT]:
+    return [model.model_validate(row) for row in session.execute(statement)]
+
+
+def _select_cycles(farm_id: UUID) -> AnySelect:
+    return (
+        select(
+            *FARM_CYCLE.c["id", "pond_id", "seed_batch_id", "stocked_on", "stocked_qty", "status"],
+            *SEED_BATCH.c["batch_code", "species"],
+            Pond.name.label("pond_name"),
+            match_recalled(FARM_CYCLE.c.id).label("is_recalled"),
+        )
+        .join_from(FARM_CYCLE, SEED_BATCH, SEED_BATCH.c.id == FARM_CYCLE.c.seed_batch_id)
+        .join(Pond, Pond.id == FARM_CYCLE.c.pond_id)
+        .where(FARM_CYCLE.c.facility_id == farm_id, match_sealed(FARM_CYCLE))
+        .order_by(FARM_CYCLE.c.stocked_on.desc(), FARM_CYCLE.c.id)
+    )
+
+
+def _list_held_lots(session: Session, facility_id: UUID) -> list[HeldLot]:
+    dates = list_upstream_dates(session, match_held_lots(facility_id))
+    rows = session.execute(
+        select(
+            *SUMMARY.c["id", "kind", "code", "status", "species", "pond_name", "is_recalled"],
+            SUMMARY.c.remaining_qty.label("available_kg"),
+            Facility.name.label("facility_name"),
+        )
+        .join_from(SUMMARY, Facility, Facility.id == SUMMARY.c.facility_id)
+        .where(SUMMARY.c.id.in_(dates))
+        .order_by(SUMMARY.c.record_date.desc(), SUMMARY.c.code)
+    )
+    return [HeldLot(**row._asdict(), **asdict(dates[row.id])) for row in rows]
+
+
+def _select_partners(facility_id: UUID) -> AnySelect:
+    """Select the approved facilities that `facility_id` last handed over to, latest first."""
+    recent = (
+        select(Handover.to_facility_id, Handover.sent_at)
+        .where(Handover.from_facility_id == facility_id)
+        .order_by(Handover.sent_at.desc())
+        .limit(RECENT_HANDOVER_COUNT)
+        .subquery()
+    )
+    return (
+        select(Facility.__table__)
+        .join(recent, recent.c.to_facility_id == Facility.id)
+        .where(Facility.status == FacilityStatus.APPROVED, Facility.closed_at.is_(None))
+        .group_by(Facility.id)
+        .order_by(func.max(recent.c.sent_at).desc())
+        .limit(MAX_PARTNER_COUNT)
+    )

@@ -1,0 +1,109 @@
+"""The figures at the top of Home, read in one query."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import Session
+
+from goctom.auth.caller import Member
+from goctom.home.schemas import HomeCounts
+from goctom.home.stock import (
+    AnySelect,
+    match_held_lots,
+    select_open_seed_batches,
+    select_seed_balances,
+)
+from goctom.models.facility import Facility, FacilityRole, FacilityStatus
+from goctom.models.handover import Handover, HandoverStatus
+from goctom.models.recall import Recall
+from goctom.models.record import RecordStatus
+from goctom.records.balances import LOT_REMAINING_KG
+from goctom.records.recall_replies import match_readable_recalls
+from goctom.records.tables import FARM_CYCLE, LOT, PRODUCT_LOT, RECORD, TRIP, match_sealed
+
+
+def compute_counts(session: Session, member: Member) -> HomeCounts:
+    facility_id = member.facility_id
+    queries = {
+        "draft_count": _select_count(
+            RECORD.c.facility_id == facility_id, RECORD.c.status == RecordStatus.DRAFT
+        ),
+        "incoming_handover_count": _select_count(
+            Handover.to_facility_id == facility_id, Handover.status == HandoverStatus.SENT
+        ),
+        "sent_handover_count": _select_count(
+            Handover.from_facility_id == facility_id, Handover.decided_at.is_(None)
+        ),
+        "active_recall_count": _select_count(
+            Recall.lifted_at.is_(None), match_readable_recalls(member)
+        ),
+        **_build_role_queries(member),
+    }
+    row = session.execute(select(*(query.label(name) for name, query in queries.items()))).one()
+    return HomeCounts(**row._asdict())
+
+
+def match_businesses(status: FacilityStatus) -> ColumnElement[bool]:
+    return and_(
+        Facility.role != FacilityRole.AGENCY,
+        Facility.status == status,
+        Facility.closed_at.is_(None),
+    )
+
+
+def _build_role_queries(member: Member) -> dict[str, AnySelect]:
+    facility_id = member.facility_id
+    match member.role:
+        case FacilityRole.HATCHERY:
+            batches = select_open_seed_batches(facility_id).subquery()
+            return {
+                "open_batch_count": _select_count().select_from(batches),
+                "seed_available_qty": _select_sum(batches.c.available_qty),
+            }
+        case FacilityRole.FARM:
+            balances = select_seed_balances(facility_id).subquery()
+            return {
+                **_build_lot_queries(facility_id),
+                "seed_available_qty": _select_sum(balances.c.available_qty),
+                # A cycle keeps growing between harvests, so every sealed status counts.
+                "growing_cycle_count": _select_count(
+                    FARM_CYCLE.c.facility_id == facility_id, match_sealed(FARM_CYCLE)
+                ),
+            }
+        case FacilityRole.TRANSPORT:
+            trips = _select_count(TRIP.c.transporter_facility_id == facility_id)
+            return {
+                **_build_lot_queries(facility_id),
+                "open_trip_count": trips.where(TRIP.c.status == RecordStatus.SEALED),
+            }
+        case FacilityRole.PLANT:
+            products = _select_count(PRODUCT_LOT.c.plant_facility_id == facility_id)
+            status = PRODUCT_LOT.c.status
+            return {
+                **_build_lot_queries(facility_id),
+                "unreleased_product_count": products.where(status == RecordStatus.SEALED),
+                "released_product_count": products.where(status == RecordStatus.RELEASED),
+            }
+        case FacilityRole.AGENCY if member.is_inspector:
+            return {
+                "pending_facility_count": _select_count(match_businesses(FacilityStatus.PENDING)),
+                "approved_facility_count": _select_count(match_businesses(FacilityStatus.APPROVED)),
+            }
+    return {}
+
+
+def _build_lot_queries(facility_id: UUID) -> dict[str, AnySelect]:
+    is_held = match_held_lots(facility_id)
+    return {
+        "open_lot_count": _select_count(is_held),
+        "stock_kg": _select_sum(LOT_REMAINING_KG).select_from(LOT).where(is_held),
+    }
+
+
+def _select_count(*conditions: ColumnElement[bool]) -> AnySelect:
+    return select(func.count()).where(*conditions)
+
+
+def _select_sum(column: ColumnElement[Any]) -> AnySelect:
+    return select(func.coalesce(func.sum(column), 0))

@@ -1,0 +1,51 @@
+"""Queries for what a facility holds, shared by the balances and the Home counts."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, select
+
+from goctom.models.facility import Facility
+from goctom.models.handover import Handover, HandoverStatus
+from goctom.models.record import RecordStatus
+from goctom.records.balances import SEED_BATCH_UNSENT_QTY, select_seed_balance
+from goctom.records.recall_guard import match_recalled
+from goctom.records.tables import LOT, SEED_BATCH
+
+AnySelect = Select[*tuple[Any, ...]]
+
+_HELD_STATUSES = (RecordStatus.SEALED, RecordStatus.RECEIVED, RecordStatus.IN_TRANSIT)
+_SELECT_SEED = select(
+    SEED_BATCH.c.batch_code,
+    SEED_BATCH.c.species,
+    SEED_BATCH.c.test_result,
+    SEED_BATCH.c.produced_on,
+    match_recalled(SEED_BATCH.c.id).label("is_recalled"),
+).order_by(SEED_BATCH.c.produced_on.desc(), SEED_BATCH.c.batch_code)
+
+
+def select_open_seed_batches(hatchery_id: UUID) -> AnySelect:
+    return _SELECT_SEED.add_columns(
+        SEED_BATCH.c.id, SEED_BATCH_UNSENT_QTY.label("available_qty")
+    ).where(SEED_BATCH.c.facility_id == hatchery_id, SEED_BATCH.c.status == RecordStatus.SEALED)
+
+
+def select_seed_balances(farm_id: UUID) -> AnySelect:
+    balance = select_seed_balance(farm_id)
+    received_ids = select(Handover.subject_id).where(
+        Handover.to_facility_id == farm_id, Handover.status == HandoverStatus.ACCEPTED
+    )
+    return (
+        _SELECT_SEED.add_columns(
+            SEED_BATCH.c.id.label("seed_batch_id"),
+            Facility.name.label("hatchery_name"),
+            balance.label("available_qty"),
+        )
+        .join(Facility, Facility.id == SEED_BATCH.c.facility_id)
+        .where(SEED_BATCH.c.id.in_(received_ids), balance > 0)
+    )
+
+
+def match_held_lots(facility_id: UUID) -> ColumnElement[bool]:
+    """Match the lots with weight left at `facility_id`, including those it is handing over."""
+    return and_(LOT.c.holder_facility_id == facility_id, LOT.c.status.in_(_HELD_STATUSES))

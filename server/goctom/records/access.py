@@ -1,0 +1,68 @@
+"""Who may read and change a record. A record that the caller may not read is reported absent."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from goctom.auth.caller import Member
+from goctom.core.errors import CommonErrorCode, ForbiddenError, RuleError
+from goctom.models.handover import EFFECTIVE_STATUSES, Handover
+from goctom.models.pond_log import PondLog
+from goctom.models.record import Record
+from goctom.models.trip import Trip
+from goctom.records.errors import RecordErrorCode
+from goctom.records.lineage import select_subtree_ids
+from goctom.records.repository import RecordNotFoundError, get_record, load_records
+
+
+def is_record_readable(session: Session, member: Member, record_id: UUID) -> bool:
+    record = load_records(session, [record_id]).get(record_id)
+    return record is not None and _can_read(session, member, record)
+
+
+def get_readable_record(session: Session, member: Member, record_id: UUID) -> Record:
+    record = get_record(session, record_id)
+    if not _can_read(session, member, record):
+        raise RecordNotFoundError(record_id)
+    return record
+
+
+def get_authored_record(session: Session, member: Member, record_id: UUID) -> Record:
+    record = get_readable_record(session, member, record_id)
+    if record.facility_id != member.facility_id:
+        raise ForbiddenError(
+            CommonErrorCode.FORBIDDEN, f"Only the authoring facility can change record {record_id}"
+        )
+    return record
+
+
+def require_sealed(record: Record) -> None:
+    if not record.is_sealed:
+        raise RuleError(
+            RecordErrorCode.RECORD_NOT_SEALED,
+            f"Record {record.id} must be sealed first, but its status is {record.status}",
+        )
+
+
+def is_handed_to(session: Session, facility_id: UUID, record: Record) -> bool:
+    """Return whether `record`, or anything made from it, was handed to `facility_id`."""
+    handover_exists = exists().where(
+        Handover.to_facility_id == facility_id,
+        Handover.status.in_(EFFECTIVE_STATUSES),
+        Handover.subject_id.in_(select_subtree_ids(record)),
+    )
+    return session.execute(select(handover_exists)).scalar_one()
+
+
+def _can_read(session: Session, member: Member, record: Record) -> bool:
+    if record.facility_id == member.facility_id:
+        return True
+    if not record.is_sealed:
+        return False
+    if member.is_inspector:
+        return True
+    if isinstance(record, PondLog | Trip):
+        # Logs and trips are never handed over: they accompany their cycle or lot.
+        record = get_record(session, record.source_ids[0])
+    return is_handed_to(session, member.facility_id, record)

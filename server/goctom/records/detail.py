@@ -1,0 +1,123 @@
+"""One record with its verification, history and links."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, select
+from sqlalchemy.orm import Session
+
+from goctom.auth.caller import Member
+from goctom.core.database import get_settings
+from goctom.facilities.access import get_facility
+from goctom.facilities.schemas import FacilitySummary
+from goctom.ledger.payload import parse_data
+from goctom.models.account import User
+from goctom.models.facility import Facility
+from goctom.models.handover import Handover
+from goctom.models.ledger import LedgerEvent
+from goctom.models.lot import Lot, LotInput
+from goctom.models.product_lot import ProductLot
+from goctom.models.recall import Recall, RecallScope
+from goctom.models.record import Record
+from goctom.records.access import get_readable_record
+from goctom.records.actions import list_actions
+from goctom.records.dispatches import list_dispatches
+from goctom.records.handover_replies import load_handover_replies, match_readable_handovers
+from goctom.records.recall_replies import load_recall_replies
+from goctom.records.rows import load_row_fields
+from goctom.records.seals import get_subject_type
+from goctom.records.summary import SUMMARY
+from goctom.records.verification.service import verify_record
+from goctom.records.view_schemas import RecordDetail, RecordEvent, RecordRow, RecordSource
+
+
+def get_record_detail(session: Session, member: Member, record_id: UUID) -> RecordDetail:
+    record = get_readable_record(session, member, record_id)
+    [row_fields] = load_row_fields(session, member, [record])
+    handovers = _list_handovers(session, member, record)
+    events = _list_events(session, member, [record.id, *(handover.id for handover in handovers)])
+    # A draft that has events was sealed and then tampered with.
+    verification = None
+    if record.is_sealed or events:
+        verification = verify_record(session, get_subject_type(record), record.id)
+    return RecordDetail(
+        **row_fields,
+        badge=verification.badge if verification else None,
+        failures=verification.failures if verification else [],
+        holder=_find_holder(session, record),
+        trace_url=_find_trace_url(session, record),
+        events=events,
+        handovers=load_handover_replies(session, handovers),
+        sources=_list_sources(session, record),
+        dispatches=list_dispatches(session, [record.id])[record.id],
+        recalls=load_recall_replies(session, _list_active_recalls(session, record)),
+        actions=list_actions(member, RecordRow(**row_fields)),
+    )
+
+
+def _find_holder(session: Session, record: Record) -> FacilitySummary | None:
+    if not isinstance(record, Lot):
+        return None
+    return FacilitySummary.model_validate(get_facility(session, record.holder_facility_id))
+
+
+def _find_trace_url(session: Session, record: Record) -> str | None:
+    if not isinstance(record, ProductLot) or not record.is_sealed:
+        return None
+    return f"{get_settings(session).public_url}/t/{record.trace_code}"
+
+
+def _list_handovers(session: Session, member: Member, record: Record) -> Sequence[Handover]:
+    return session.scalars(
+        select(Handover)
+        .where(Handover.subject_id == record.id, match_readable_handovers(member))
+        .order_by(Handover.sent_at.desc())
+    ).all()
+
+
+def _list_events(
+    session: Session, member: Member, subject_ids: Collection[UUID]
+) -> list[RecordEvent]:
+    is_colleague = and_(
+        User.id == LedgerEvent.actor_user_id, LedgerEvent.facility_id == member.facility_id
+    )
+    rows = session.execute(
+        select(
+            LedgerEvent.__table__,
+            Facility.name.label("facility_name"),
+            User.display_name.label("actor_name"),
+        )
+        .outerjoin_from(LedgerEvent, Facility, Facility.id == LedgerEvent.facility_id)
+        .outerjoin(User, is_colleague)
+        .where(LedgerEvent.subject_id.in_(subject_ids))
+        .order_by(LedgerEvent.seq)
+    )
+    return [RecordEvent(**row._asdict(), data=parse_data(row.payload)) for row in rows]
+
+
+def _list_sources(session: Session, record: Record) -> list[RecordSource]:
+    rows = session.execute(
+        select(
+            SUMMARY.c.id,
+            SUMMARY.c.kind,
+            SUMMARY.c.code,
+            SUMMARY.c.pond_name,
+            SUMMARY.c.record_date,
+            Facility.name.label("facility_name"),
+            LotInput.weight_kg,
+        )
+        .join_from(SUMMARY, Facility, Facility.id == SUMMARY.c.facility_id)
+        .outerjoin(LotInput, and_(LotInput.record_id == record.id, LotInput.lot_id == SUMMARY.c.id))
+        .where(SUMMARY.c.id.in_(record.source_ids))
+        .order_by(SUMMARY.c.record_date, SUMMARY.c.code)
+    )
+    return [RecordSource.model_validate(row) for row in rows]
+
+
+def _list_active_recalls(session: Session, record: Record) -> Sequence[Recall]:
+    return session.scalars(
+        select(Recall)
+        .join(RecallScope)
+        .where(RecallScope.record_id == record.id, Recall.lifted_at.is_(None))
+        .order_by(Recall.recalled_at.desc())
+    ).all()

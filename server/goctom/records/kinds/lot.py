@@ -1,0 +1,60 @@
+"""Rules that harvest lots and buyer lots share."""
+
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from goctom.core.errors import RuleError
+from goctom.models.facility import Facility
+from goctom.models.lot import Lot, LotCodeCounter
+from goctom.models.record import RecordStatus
+from goctom.records.balances import LOT_USED_KG, get_balance
+from goctom.records.checks import require_not_below_used
+from goctom.records.errors import RecordErrorCode
+
+_FACILITY_PREFIX_LENGTH = 2
+
+
+def assign_lot_code(session: Session, lot: Lot, lot_date: date) -> None:
+    """Give `lot` a unique code such as RG-270108-1: facility code prefix, date and counter."""
+    prefix = select(
+        func.concat(func.left(Facility.code, _FACILITY_PREFIX_LENGTH), f"-{lot_date:%y%m%d}")
+    ).where(Facility.id == lot.facility_id)
+    counter = session.execute(
+        insert(LotCodeCounter)
+        .values(prefix=prefix.scalar_subquery(), last_number=1)
+        .on_conflict_do_update(
+            index_elements=[LotCodeCounter.prefix],
+            set_={"last_number": LotCodeCounter.last_number + 1},
+        )
+        .returning(LotCodeCounter.prefix, LotCodeCounter.last_number)
+    ).one()
+    lot.code = f"{counter.prefix}-{counter.last_number}"
+
+
+def check_weight_correction(session: Session, lot: Lot, weight_kg: Decimal) -> None:
+    if weight_kg == lot.weight_kg:
+        return
+    if lot.holder_facility_id != lot.facility_id or lot.status is RecordStatus.IN_TRANSIT:
+        raise RuleError(
+            RecordErrorCode.WEIGHT_LOCKED,
+            f"weightKg of lot {lot.code} cannot be corrected once it is handed over",
+            field="weightKg",
+        )
+    require_not_below_used("weightKg", weight_kg, get_balance(session, lot, LOT_USED_KG))
+
+
+def require_lot_in_stock(lot: Lot, facility_id: UUID, field: str) -> None:
+    """Refuse a `lot` that `facility_id` has handed on or is handing over."""
+    if lot.holder_facility_id != facility_id:
+        raise RuleError(
+            RecordErrorCode.LOT_NOT_HELD, f"This facility does not hold lot {lot.id}", field=field
+        )
+    if lot.status is RecordStatus.IN_TRANSIT:
+        raise RuleError(
+            RecordErrorCode.LOT_IN_HANDOVER, f"Lot {lot.code} is in an open handover", field=field
+        )

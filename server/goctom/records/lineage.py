@@ -1,0 +1,73 @@
+"""Queries along the links: seed batch → cycle → harvest lot → buyer lots → product lot."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import CTE, ColumnElement, SelectBase, and_, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import Session
+
+from goctom.models.lot import LotInput
+from goctom.models.record import LOT_KINDS, Record, RecordKind
+from goctom.records.tables import FARM_CYCLE, LOT, match_sealed
+
+# Joins a `farm_cycle` row to its sealed harvest lots. Buyer lots have another author.
+IS_HARVEST_OF_CYCLE = and_(
+    LOT.c.facility_id == FARM_CYCLE.c.facility_id,
+    LOT.c.source_cycle_ids.contains(array([FARM_CYCLE.c.id])),
+    match_sealed(LOT),
+)
+
+
+def select_upstream_lots(root_condition: ColumnElement[bool]) -> CTE:
+    """Pair each lot matching `root_condition` (`root_id`) with itself and its ancestors."""
+    roots = select(LOT.c.id.label("root_id"), LOT.c.id.label("lot_id")).where(root_condition)
+    upstream = roots.cte(recursive=True)
+    return upstream.union(
+        select(upstream.c.root_id, LotInput.lot_id).join(
+            upstream, LotInput.record_id == upstream.c.lot_id
+        )
+    )
+
+
+def list_upstream_lot_ids(session: Session, lot_ids: Collection[UUID]) -> list[UUID]:
+    """Return `lot_ids` and the ids of all lots that they were made from."""
+    upstream = select_upstream_lots(LOT.c.id.in_(lot_ids))
+    return list(session.scalars(select(upstream.c.lot_id).distinct()))
+
+
+def select_downstream_records(root_condition: ColumnElement[bool]) -> CTE:
+    """Select the `id` of each sealed lot matching `root_condition` and of all made from them."""
+    roots = select(LOT.c.id).where(root_condition, match_sealed(LOT))
+    downstream = roots.cte(recursive=True)
+    return downstream.union(
+        select(LotInput.record_id)
+        .join(downstream, LotInput.lot_id == downstream.c.id)
+        .where(LotInput.used_by_facility_id.is_not(None))
+    )
+
+
+def select_batch_cycle_ids(batch_id: UUID) -> SelectBase:
+    return select(FARM_CYCLE.c.id).where(
+        FARM_CYCLE.c.seed_batch_id == batch_id, match_sealed(FARM_CYCLE)
+    )
+
+
+def match_lots_of_batch(batch_id: UUID) -> ColumnElement[bool]:
+    """Return the condition that a `lot` row grew from the seed batch `batch_id`."""
+    cycle_ids = func.array(select_batch_cycle_ids(batch_id).scalar_subquery())
+    return and_(LOT.c.source_cycle_ids.overlap(cycle_ids), match_sealed(LOT))
+
+
+def select_subtree_ids(record: Record) -> SelectBase:
+    """Select the ids of `record` and of every sealed cycle, lot and product lot made from it."""
+    root = select(literal(record.id).label("id"))
+    if record.kind is RecordKind.SEED_BATCH:
+        downstream = select_downstream_records(match_lots_of_batch(record.id))
+        return union_all(root, select_batch_cycle_ids(record.id), select(downstream))
+    if record.kind is RecordKind.FARM_CYCLE:
+        downstream = select_downstream_records(LOT.c.source_cycle_ids.contains([record.id]))
+        return union_all(root, select(downstream))
+    if record.kind in LOT_KINDS:
+        return select(select_downstream_records(LOT.c.id == record.id))
+    return root
