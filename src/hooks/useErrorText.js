@@ -1,30 +1,13 @@
 import { useMemo } from 'react';
 
 import { useTranslation } from '../translations';
-import { formatDate } from '../utils/dates';
-import { formatNumber } from '../utils/numbers';
-
-const DATE_PARAMETERS = ['earliest', 'latest'];
-
-const formatParameter = (name, value, locale) => {
-  if (DATE_PARAMETERS.includes(name)) return formatDate(value, locale);
-  return typeof value === 'number' ? formatNumber(value, locale) : value;
-};
+import { translateError } from '../translations/errorText';
 
 /** Translates an ApiError, or any error with a `code`, and its field errors. */
 const useErrorText = () => {
   const { t, locale } = useTranslation();
   return useMemo(() => {
-    const translateCode = ({ code = 'unknown', params = {} }) => {
-      const entries = Object.entries(params);
-      return t(`errors.${code}`, {
-        ...Object.fromEntries(
-          entries.map(([name, value]) => [name, formatParameter(name, value, locale)]),
-        ),
-        minutes: Math.ceil((params.retryAfterSeconds ?? 60) / 60),
-        defaultValue: t('errors.unknown'),
-      });
-    };
+    const translateCode = (error) => translateError(error, { t, locale });
 
     /** A schema error names its first field, because its own code says nothing specific. */
     const getErrorText = (error) => {

@@ -16,6 +16,7 @@ const useSession = () => {
     user: user ?? null,
     facility: user?.facility ?? null,
     isOwner: user?.membership?.isOwner ?? false,
+    isInspector: user?.facility?.role === 'agency' && user.facility.status === 'approved',
     isLoading: isUserMissing && !error,
     error: isUserMissing ? error : undefined,
     refetch,

@@ -5,7 +5,7 @@ import { selectIsOnline, selectIsSending } from '../redux/connection';
 import { selectToken } from '../redux/session';
 import { selectFacility } from '../redux/userData';
 import { connectLiveUpdates } from './liveUpdates';
-import { sendingRequested } from './outbox';
+import { requestSending } from './outbox';
 import { createQueue } from './queue';
 import { maintainSnapshot, SNAPSHOT_NAMES_BY_ROLE } from './snapshots';
 
@@ -77,7 +77,7 @@ export const startFacilitySync = (store, device, transport) => {
     selectIsOnline(state) && !selectIsOnline(previousState) && !queue.isRunning();
 
   const stopFunctions = [
-    dispatch(addListener({ actionCreator: sendingRequested, effect: queue.start })),
+    dispatch(addListener({ actionCreator: requestSending, effect: queue.start })),
     dispatch(addListener({ actionCreator: syncResumed, effect: resumeSync })),
     dispatch(addListener({ predicate: hasServerAnsweredAgain, effect: queue.start })),
     ...SNAPSHOT_NAMES_BY_ROLE[role].map((name) => maintainSnapshot(store, name)),

@@ -8,11 +8,11 @@ import { updateDatabase } from './localDatabase';
 import { findOperation, listDependants } from './operations';
 
 /** Starts the queue now, whatever its retry timer says. */
-export const sendingRequested = createAction('outbox/sendingRequested');
+export const requestSending = createAction('outbox/sendingRequested');
 
 const updateOutbox = (update) => async (dispatch) => {
   await dispatch(updateDatabase(update));
-  dispatch(sendingRequested());
+  dispatch(requestSending());
 };
 
 const findRefusal = (operations, subjectId) =>
@@ -29,7 +29,8 @@ const appendOperations = async ({ getState, saveItems }, kind, bodies) => {
   const appendedOperations = bodies.flatMap((body) => {
     const operation = { kind, body, status: 'waiting', attempts: 0, lastError: null, createdAt };
     const refusal = findRefusal(operations, body.id);
-    return refusal?.kind === kind
+    // A rejection also replaces a refused acceptance, and the reverse.
+    return refusal && (refusal.kind === kind || ['accept', 'reject'].includes(refusal.kind))
       ? [{ ...operation, id: refusal.id }, ...listDependants(operations, refusal)]
       : [{ ...operation, id: createUuid() }];
   });
@@ -98,7 +99,7 @@ export const sendHandovers = (handovers) =>
     })),
   );
 
-const enqueueDecision = (kind, { localState, lastError, ...handover }, decision) =>
+const enqueueDecision = (kind, { localState, refusal, ...handover }, decision) =>
   enqueueOnce(kind, [{ ...handover, ...decision, decidedAt: new Date().toISOString() }]);
 
 export const acceptHandover = (handover, { receivedQty, note }) =>

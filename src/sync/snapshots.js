@@ -104,3 +104,8 @@ export const refreshSnapshot = (name) => {
   const { endpoint, argument } = SNAPSHOT_QUERIES[name];
   return endpoint.initiate(argument, { subscribe: false, forceRefetch: true });
 };
+
+export const refreshAllSnapshots = () => (dispatch, getState) => {
+  const names = ['me', ...SNAPSHOT_NAMES_BY_ROLE[selectFacility(getState()).role]];
+  return Promise.all(names.map((name) => dispatch(refreshSnapshot(name))));
+};

@@ -5,7 +5,7 @@ const selectHandoverOperations = (operations) =>
 
 /**
  * Returns `handovers`, from a reply requested at `requestedAt`, together with the queued handovers
- * and decisions, newest first. `localState` is 'waiting', 'refused' or null.
+ * and decisions, newest first. `localState` is 'waiting', or 'refused' with the operation as `refusal`.
  */
 export const projectHandovers = (handovers, allOperations, requestedAt) => {
   const operations = selectHandoverOperations(allOperations);
@@ -15,11 +15,10 @@ export const projectHandovers = (handovers, allOperations, requestedAt) => {
     const localState = status === 'waiting' ? 'waiting' : null;
     handoversById.set(body.id, { ...body, ...result, localState });
   }
-  for (const { kind, body, status, lastError } of operations) {
-    const handover = handoversById.get(body.id) ?? (kind === 'send' ? body : undefined);
-    if (status === 'refused' && handover) {
-      handoversById.set(body.id, { ...handover, localState: 'refused', lastError });
-    }
+  for (const refusal of operations.filter(({ status }) => status === 'refused')) {
+    const { kind, body } = refusal;
+    const handover = handoversById.get(body.id) ?? (kind === 'send' && body);
+    if (handover) handoversById.set(body.id, { ...handover, localState: 'refused', refusal });
   }
   return [...handoversById.values()].sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
 };

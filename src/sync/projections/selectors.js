@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getPageItems } from '../../api/paging';
 import { selectFacility, selectOperations, selectSnapshot } from '../../redux/userData';
 import { selectEditableDrafts } from '../drafts';
 import { listUnappliedOperations } from '../operations';
 import { projectBalances } from './balances';
+import { projectEvent } from './events';
 import { projectPonds } from './ponds';
 import { listLocalRecords } from './records';
 
@@ -30,5 +32,18 @@ export const selectLocalRecords = createSelector(
     const sources = [ponds, balances?.cycles, balances?.lots].flatMap((items) => items ?? []);
     const sourcesById = new Map(sources.map((source) => [source.id, source]));
     return listLocalRecords(drafts, operations, { sourcesById, facility });
+  },
+);
+
+/** The operations in queue order, each with the `event` that describes it to the user. */
+export const selectDescribedOperations = createSelector(
+  [selectOperations, selectLocalRecords, (state) => selectSnapshot(state, 'records')],
+  (operations, localRecords, snapshot) => {
+    const records = [...getPageItems(snapshot?.data), ...localRecords];
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    return operations.map((operation) => ({
+      ...operation,
+      event: projectEvent(operation, recordsById),
+    }));
   },
 );

@@ -1,1 +1,17 @@
-export default { lastUpdated: 'Cập nhật lần cuối: %{time}' };
+export default {
+  title: 'Việc chưa gửi',
+  offline: 'Mất mạng',
+  lastUpdated: 'Cập nhật lần cuối: %{time}',
+  waiting: { other: '%{count} chờ gửi' },
+  refused: { other: '%{count} cần sửa' },
+  allSent: 'Đã gửi hết',
+  allSentMessage: 'Không còn việc nào chờ gửi trong điện thoại.',
+  offlineNotice: 'Đang mất mạng. Việc bạn làm được giữ trong điện thoại và sẽ tự gửi khi có sóng.',
+  storageBadge: 'Lỗi bộ nhớ',
+  storageNotice: 'Chưa đọc được bản nháp và việc chờ gửi trong điện thoại. Không có gì bị xóa.',
+  waitsFor: 'Chờ xong: %{name}',
+  sendNow: 'Gửi ngay',
+  openDraft: 'Mở bản nháp',
+  discard: 'Bỏ việc này',
+  operations: { pond: 'Thông tin vuông', archive: 'Lưu trữ bản nháp' },
+};

@@ -1,0 +1,42 @@
+import PlainHeader from '../../../components/headers/plainHeader';
+import Screen from '../../../components/layout/screen';
+import EmptyState from '../../../components/states/emptyState';
+import QueryState from '../../../components/states/queryState';
+import useSession from '../../../hooks/useSession';
+import useStock from '../../../hooks/useStock';
+import { useTranslation } from '../../../translations';
+import FacilityNotice from '../FacilityNotice';
+import { listSubjects } from './controller';
+import SendForm from './SendForm';
+
+const HandoverForm = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { facility } = useSession();
+  const stock = useStock();
+  const { subjectType } = route.params;
+  const subjects = stock.data ? listSubjects(subjectType, stock.data) : [];
+  const header = (
+    <PlainHeader title={t(`handovers.form.${subjectType}.title`)} onBack={navigation.goBack} />
+  );
+
+  if (subjects.length > 0) {
+    return <SendForm {...route.params} header={header} subjects={subjects} stock={stock} />;
+  }
+  return (
+    <Screen header={header}>
+      <FacilityNotice facility={facility} />
+      <QueryState query={stock} skeleton='detail'>
+        {() => (
+          <EmptyState
+            title={t('handovers.form.emptyTitle')}
+            message={t(`handovers.form.${subjectType}.emptyMessage`)}
+            actionLabel={t('handovers.form.viewSent')}
+            onAction={() => navigation.popTo('HandoverInbox', { direction: 'sent' })}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default HandoverForm;

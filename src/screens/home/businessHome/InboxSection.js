@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import HandoverRow from '../../../components/lists/handoverRow';
+import SectionHeader from '../../../components/lists/sectionHeader';
+import AppText from '../../../components/text/appText';
+import useHandovers from '../../../hooks/useHandovers';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import { createStyles } from './styles';
+
+const MAX_ROW_COUNT = 3;
+
+const InboxSection = ({ facilityId }) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { data: handovers } = useHandovers('openHandovers');
+  const count = handovers?.length;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('home.waitingForYou')}
+        actionLabel={count > MAX_ROW_COUNT ? t('home.viewInbox', { count }) : t('home.inbox')}
+        onAction={() => navigation.navigate('HandoverInbox')}
+      />
+      <View style={styles.inbox}>
+        {count === 0 && <AppText color='textSecondary'>{t('home.emptyInbox')}</AppText>}
+        {handovers?.slice(0, MAX_ROW_COUNT).map((handover) => (
+          <HandoverRow
+            key={handover.id}
+            variant='card'
+            handover={handover}
+            facilityId={facilityId}
+            onPress={() => navigation.navigate('HandoverDetail', { handoverId: handover.id })}
+          />
+        ))}
+      </View>
+    </>
+  );
+};
+
+export default InboxSection;

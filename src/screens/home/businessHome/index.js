@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import Screen from '../../../components/layout/screen';
+import EventRow from '../../../components/lists/eventRow';
+import SectionHeader from '../../../components/lists/sectionHeader';
+import EmptyState from '../../../components/states/emptyState';
+import LastUpdated from '../../../components/states/lastUpdated';
+import QueryState from '../../../components/states/queryState';
+import { listDirections } from '../../../domain/handovers';
+import useHome from '../../../hooks/useHome';
+import useSession from '../../../hooks/useSession';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import { getEventRoute, getLayout } from './controller';
+import HomeHeader from './HomeHeader';
+import InboxSection from './InboxSection';
+import Links from './Links';
+import Notices from './Notices';
+import { createStyles } from './styles';
+
+const BusinessHome = ({ navigation }) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { facility } = useSession();
+  const home = useHome();
+  const { countNames, actions, shortcuts } = getLayout(facility);
+
+  const renderEvent = (event) => {
+    const route = getEventRoute(event);
+    const openSubject = route && (() => navigation.navigate(...route));
+    return <EventRow key={event.id} event={event} onPress={openSubject} />;
+  };
+
+  return (
+    <Screen
+      header={
+        <HomeHeader facility={facility} countNames={countNames} serverCounts={home.data?.counts} />
+      }
+      isHeaderScrollable
+      isPadded={false}
+      onRefresh={home.refetch}
+    >
+      <LastUpdated query={home} />
+      <View style={styles.actions}>
+        <Notices facility={facility} recalls={home.data?.recalls} />
+        <Links actions={actions} shortcuts={shortcuts} />
+      </View>
+      {facility.status !== 'pending' && listDirections(facility.role).includes('incoming') && (
+        <InboxSection facilityId={facility.id} />
+      )}
+      <SectionHeader title={t('home.latestEvents')} />
+      <QueryState
+        query={home}
+        isEmpty={home.data?.events.length === 0}
+        empty={<EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />}
+      >
+        {({ events }) => events.map(renderEvent)}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default BusinessHome;
