@@ -34,7 +34,9 @@ export const createAppStore = (device, transport) => {
         // Both checks walk every cached list on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(createListenerMiddleware().middleware),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(baseApi.middleware),
     devTools: false,
   });
 };
