@@ -1,0 +1,3 @@
+import RecordDetail from '../screens/records/recordDetail';
+
+export default [{ name: 'RecordDetail', component: RecordDetail }];

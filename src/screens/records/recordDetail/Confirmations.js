@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useCloseRecordMutation, useReleaseRecordMutation } from '../../../api/records';
+import { showToast } from '../../../components/modals/toast';
+import useIdempotencyKey from '../../../hooks/useIdempotencyKey';
+import useOutbox from '../../../hooks/useOutbox';
+import { useTranslation } from '../../../translations';
+import { formatNumber } from '../../../utils/numbers';
+import ActionConfirmation from '../../profile/ActionConfirmation';
+import { ACTIONS } from './actions';
+
+/** The sheets of the actions that cannot be undone. `visibleName` names the open one. */
+const Confirmations = ({ record, visibleName, onClose }) => {
+  const { t, locale } = useTranslation();
+  const navigation = useNavigation();
+  const { archiveDraft } = useOutbox();
+  const [closeRecord] = useCloseRecordMutation();
+  const [releaseRecord] = useReleaseRecordMutation();
+  const getKey = useIdempotencyKey();
+
+  const recordId = record.id;
+  const requests = {
+    archive: () => archiveDraft(recordId).then(() => navigation.goBack()),
+    close: () => closeRecord({ recordId, idempotencyKey: getKey(recordId) }).unwrap(),
+    release: () => releaseRecord({ recordId, idempotencyKey: getKey(recordId) }).unwrap(),
+  };
+  const quantity = formatNumber(record.availableQty ?? 0, locale);
+
+  return Object.entries(requests).map(([name, sendRequest]) => (
+    <ActionConfirmation
+      key={name}
+      isVisible={name === visibleName}
+      title={t(`records.confirmations.${name}.title`)}
+      message={t(`records.confirmations.${name}.message`, { quantity })}
+      confirmLabel={t(`records.confirmations.${name}.confirm`)}
+      confirmIcon={ACTIONS[name].icon}
+      action={async () => {
+        await sendRequest();
+        showToast(t(`records.confirmations.${name}.done`));
+      }}
+      onClose={onClose}
+    />
+  ));
+};
+
+export default Confirmations;

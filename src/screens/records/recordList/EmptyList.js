@@ -1,0 +1,30 @@
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import LinkButton from '../../../components/buttons/linkButton';
+import EmptyState from '../../../components/states/emptyState';
+import { useTranslation } from '../../../translations';
+
+export const NoMatch = ({ isStale, onClearFilters }) => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('records.list.noMatchTitle')}
+      message={isStale ? t('records.list.noMatchOffline') : t('records.list.noMatchMessage')}
+    >
+      <LinkButton label={t('records.list.clearFilters')} onPress={onClearFilters} />
+    </EmptyState>
+  );
+};
+
+export const NoRecords = ({ facility, onCreate }) => {
+  const { t } = useTranslation();
+  const prompt = onCreate && {
+    message: t(`records.list.emptyMessages.${facility.role}`),
+    actionLabel: t('records.list.createFirst'),
+    actionIcon: Plus,
+    onAction: onCreate,
+  };
+  return <EmptyState title={t('records.list.emptyTitle')} {...prompt} />;
+};
