@@ -1,0 +1,56 @@
+import Diff from 'lucide-react-native/icons/diff';
+
+import { formatFieldRange } from '../../../domain/fieldFormat';
+import { parseNumber, toggleSign, toInputText } from '../../../domain/numbers';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import IconButton from '../../buttons/iconButton';
+import TextField from '../../inputs/textField';
+import AmbiguityPrompt from './AmbiguityPrompt';
+import { createStyles } from './styles';
+
+// Longer than any valid number with its sign and separators.
+const MAX_TEXT_LENGTH = 20;
+
+/** The form value is the typed text, or a number when it was prefilled or disambiguated. */
+const NumberInput = ({ field, binding, hint, ...textFieldProps }) => {
+  const translation = useTranslation();
+  const { t, locale } = translation;
+  const styles = useStyles(createStyles);
+  const text = toInputText(binding.value, locale);
+  const candidates = parseNumber(binding.value, field).error?.params?.candidates;
+
+  // Numeric keypads have no minus key.
+  const signButton = field.min < 0 && (
+    <IconButton
+      icon={Diff}
+      label={t('fields.toggleSign')}
+      onPress={() => binding.setValue(toggleSign(text))}
+      style={styles.signButton}
+    />
+  );
+
+  return (
+    <>
+      <TextField
+        ref={binding.inputRef}
+        isRequired={field.required}
+        inputMode={field.decimals > 0 ? 'decimal' : 'numeric'}
+        maxLength={MAX_TEXT_LENGTH}
+        value={text}
+        unit={field.unit && t(`common.units.${field.unit}`)}
+        left={signButton}
+        hint={hint ?? formatFieldRange(field, translation)}
+        error={binding.errorText}
+        onChangeText={binding.setValue}
+        onBlur={() => /\d/.test(text) && !candidates && !binding.errorText && binding.validate()}
+        {...textFieldProps}
+      />
+      {candidates && (
+        <AmbiguityPrompt field={field} candidates={candidates} onSelect={binding.setValue} />
+      )}
+    </>
+  );
+};
+
+export default NumberInput;
