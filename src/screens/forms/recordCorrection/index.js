@@ -1,0 +1,15 @@
+import { useTranslation } from '../../../translations';
+import RecordLoader from '../RecordLoader';
+import CorrectionForm from './CorrectionForm';
+
+const RecordCorrectionScreen = ({ route }) => {
+  const { t } = useTranslation();
+  // A newer version restarts the form, whose older values would otherwise revert that version.
+  return (
+    <RecordLoader recordId={route.params.recordId} title={t('forms.correction.title')}>
+      {(record) => <CorrectionForm key={record.hash} record={record} />}
+    </RecordLoader>
+  );
+};
+
+export default RecordCorrectionScreen;

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { needsSources } from '../../../domain/sources';
+import usePonds from '../../../hooks/usePonds';
+import useStock from '../../../hooks/useStock';
+
+const EMPTY_BALANCES = { seedBatches: [], seedBalances: [], cycles: [], lots: [] };
+
+/** The balances and `ponds` as one query. It waits only for what a record of `kind` needs. */
+const useFormStock = (kind) => {
+  const balancesQuery = useStock();
+  const pondsQuery = usePonds();
+  const requiredQueries = [
+    needsSources(kind) && balancesQuery,
+    kind === 'farm_cycle' && pondsQuery,
+  ].filter(Boolean);
+  const pendingQuery = requiredQueries.find((query) => !query.data);
+
+  const stock = useMemo(
+    () => ({ ...(balancesQuery.data ?? EMPTY_BALANCES), ponds: pondsQuery.data ?? [] }),
+    [balancesQuery.data, pondsQuery.data],
+  );
+  return {
+    data: pendingQuery ? undefined : stock,
+    error: pendingQuery?.error,
+    refetch: () => Promise.all(requiredQueries.map((query) => query.refetch())),
+  };
+};
+
+export default useFormStock;

@@ -1,0 +1,14 @@
+import { useTranslation } from '../../../translations';
+import RecordLoader from '../RecordLoader';
+import ArrivalForm from './ArrivalForm';
+
+const TripArrivalScreen = ({ route }) => {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader recordId={route.params.recordId} title={t('forms.arrival.title')}>
+      {(trip) => <ArrivalForm trip={trip} />}
+    </RecordLoader>
+  );
+};
+
+export default TripArrivalScreen;
