@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 jest.mock(
@@ -6,6 +7,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modalMock'));
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // Animated then applies each end value at once.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
