@@ -25,6 +25,7 @@ from goctom.core.settings import MailSettings, Settings
 from goctom.facilities.router import router as facilities_router
 from goctom.handovers.router import router as handovers_router
 from goctom.home.router import router as home_router
+from goctom.inspections.router import router as inspections_router
 from goctom.jobs import start_scheduler
 from goctom.live.listener import listen_for_changes
 from goctom.live.router import router as live_router
@@ -42,6 +43,7 @@ ROUTERS = (
     handovers_router,
     recalls_router,
     home_router,
+    inspections_router,
     trace_router,
     audit_router,
     live_router,

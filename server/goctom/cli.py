@@ -12,6 +12,7 @@ from pydantic_settings import BaseSettings
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
+from goctom.audit.command import run_audit_command
 from goctom.core.database import create_session_factory, get_engine
 from goctom.core.errors import ApiError
 from goctom.core.logs import configure_logging
@@ -60,9 +61,7 @@ def run_server(
     settings = _load_settings(Settings)
     _load_settings(MailSettings)
     with _open_transaction(settings) as session:
-        check_schema_version(session.connection())
         check_ledger_privileges(session)
-        check_ledger_key(session)
     _check_photo_directory(settings)
 
     configure_logging()
@@ -97,6 +96,14 @@ def suspend_agency(code: AgencyCode) -> None:
     typer.echo(f"Suspended {agency.name} ({agency.code}).")
 
 
+@app.command("audit")
+def audit_ledger() -> None:
+    """Verify every event, record and photo. The exit status is 1 if anything fails."""
+    with _open_transaction(_load_settings(Settings)) as session:
+        exit_status = run_audit_command(session)
+    raise typer.Exit(exit_status)
+
+
 def _load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
@@ -120,9 +127,12 @@ def _check_photo_directory(settings: Settings) -> None:
 
 @contextmanager
 def _open_transaction(settings: Settings) -> Iterator[Session]:
+    """Yield a session, provided that the schema and the ledger key match this server."""
     session_factory = create_session_factory(settings)
     try:
         with _report_errors(), session_factory.begin() as session:
+            check_schema_version(session.connection())
+            check_ledger_key(session)
             yield session
     finally:
         get_engine(session_factory).dispose()

@@ -7,6 +7,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session, sessionmaker
 
+from goctom.audit.service import run_scheduled_audit
 from goctom.auth.idempotency import KEY_LIFETIME
 from goctom.core.calendar import VIETNAM_TIME_ZONE, get_current_time
 from goctom.models.account import IdempotencyKey, RateLimitCounter, SignInCode, UserSession
@@ -22,6 +23,8 @@ def start_scheduler(session_factory: sessionmaker[Session]) -> BackgroundSchedul
         timezone=VIETNAM_TIME_ZONE, job_defaults={"misfire_grace_time": None}
     )
     scheduler.add_job(run_job, "cron", args=(session_factory, delete_expired_rows), minute="*/10")
+    # In the early afternoon, because farms harvest at night.
+    scheduler.add_job(run_job, "cron", args=(session_factory, run_scheduled_audit), hour=13)
     scheduler.start()
     return scheduler
 
