@@ -8,6 +8,9 @@ jest.mock(
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modalMock'));
 
+// The stack navigator imports the deprecated InteractionManager, which warns in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 // The default of 1 s is too short for a screen's first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -5,11 +5,13 @@ import formRoutes from './formRoutes';
 import handoverRoutes from './handoverRoutes';
 import MemberTabs from './MemberTabs';
 import profileRoutes from './profileRoutes';
+import recordRoutes from './recordRoutes';
 
 const signedOutRoutes = [...guestRoutes, { name: 'CustomerTabs', component: CustomerTabs }];
 
 const memberRoutes = [
   { name: 'MemberTabs', component: MemberTabs },
+  ...recordRoutes,
   ...formRoutes,
   ...handoverRoutes,
   ...profileRoutes,

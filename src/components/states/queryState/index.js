@@ -1,4 +1,5 @@
 import { useTranslation } from '../../../translations';
+import { translateError } from '../../../translations/errorText';
 import ErrorState from '../errorState';
 import Skeleton from '../skeleton';
 
@@ -9,20 +10,13 @@ const OFFLINE_ERROR_CODES = ['network_error', 'timeout'];
  * Data takes precedence over an error, so a failed refetch keeps the cached content.
  */
 const QueryState = ({ query, skeleton, isEmpty = false, empty, children }) => {
-  const { t } = useTranslation();
+  const translation = useTranslation();
   const { data, error, isFetching, refetch } = query;
 
   if (data !== undefined && data !== null) return isEmpty ? empty : children(data);
   if (!error || isFetching) return <Skeleton variant={skeleton} />;
   if (OFFLINE_ERROR_CODES.includes(error.code)) return <ErrorState isOffline onRetry={refetch} />;
-
-  const defaultValue = t('common.states.errorMessage');
-  return (
-    <ErrorState
-      message={t(`errors.${error.code}`, { ...error.params, defaultValue })}
-      onRetry={refetch}
-    />
-  );
+  return <ErrorState message={translateError(error, translation)} onRetry={refetch} />;
 };
 
 export default QueryState;

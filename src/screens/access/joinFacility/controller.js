@@ -1,6 +1,7 @@
+import apiContract from '../../../domain/apiContract.json';
 import { foldText } from '../../../utils/text';
 
-export const INVITE_CODE_LENGTH = 8;
+export const INVITE_CODE_LENGTH = apiContract.constants.inviteCodeLength;
 
 // The shared invitation ends with a colon and the code, in both languages.
 const CODE_IN_INVITATION = /:\s*(\w{4} ?\w{4})\s*$/;

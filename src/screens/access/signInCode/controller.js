@@ -1,4 +1,6 @@
-export const CODE_LENGTH = 8;
+import apiContract from '../../../domain/apiContract.json';
+
+export const CODE_LENGTH = apiContract.constants.signInCodeLength;
 
 /** Returns the digits of `text`, or the code alone when a whole message was pasted. */
 export const extractCode = (text) => {
