@@ -1,4 +1,6 @@
-export const TRACE_CODE_LENGTH = 10;
+import apiContract from './apiContract.json';
+
+export const TRACE_CODE_LENGTH = apiContract.constants.traceCodeLength;
 
 const CROCKFORD_CODE = new RegExp(`^[0-9A-HJKMNP-TV-Z]{${TRACE_CODE_LENGTH}}$`);
 const TRACE_URL = /^([^\s?#]+)\/t\/([^/?#]+)\/?(?:[?#].*)?$/i;

@@ -47,6 +47,7 @@ const useMapGesture = ({ camera, size, allowsScroll, onCameraChange }) => {
   const pan = usePanGesture({
     ...lifecycleCallbacks,
     ...(allowsScroll ? HORIZONTAL_ACTIVATION : IMMEDIATE_ACTIVATION),
+    testID: 'map-pan',
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       const { translateX, translateY, scale } = drag.transform;

@@ -23,9 +23,7 @@ const LabelPreview = ({ label }) => {
           <View aria-hidden>
             <QRCode value={label.traceUrl} size={LABEL_MM.qrSize * pointsPerMm} />
           </View>
-          <PrintedText weight='bold' style={styles.code}>
-            {label.code}
-          </PrintedText>
+          <PrintedText style={styles.code}>{label.code}</PrintedText>
           <PrintedText style={styles.smallText}>{label.caption}</PrintedText>
         </View>
         <View style={styles.textColumn}>

@@ -43,7 +43,7 @@ const buildStyleSheet = (label, { pageSize, columnCount, rowCount }) => `
   }
   .column { display: flex; flex-direction: column; }
   .code, .caption { align-self: center; white-space: nowrap; }
-  .code { margin-top: auto; font-size: ${toLength(LABEL_MM.codeFontSize)}; font-weight: bold; }
+  .code { margin-top: auto; font: bold ${toLength(LABEL_MM.codeFontSize)}/1.2 Menlo, monospace; }
   .product, .plant {
     display: -webkit-box;
     -webkit-box-orient: vertical;

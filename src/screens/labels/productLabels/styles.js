@@ -4,7 +4,8 @@ import { LABEL_MM, LINE_HEIGHT_RATIO } from './controller';
 // The app's font is wider than the PDF's, so at this ratio both wrap at about the same words.
 const FONT_RATIO = 0.9;
 
-export const createPreviewStyles = ({ colors, radius, shadow, spacing }, label, pointsPerMm) => {
+export const createPreviewStyles = (theme, label, pointsPerMm) => {
+  const { colors, fonts, radius, shadow, spacing } = theme;
   const scaleFont = (sizeMm) => ({
     fontSize: sizeMm * pointsPerMm * FONT_RATIO,
     lineHeight: sizeMm * pointsPerMm * LINE_HEIGHT_RATIO,
@@ -28,7 +29,7 @@ export const createPreviewStyles = ({ colors, radius, shadow, spacing }, label, 
     },
     codeColumn: { alignItems: 'center' },
     textColumn: { flex: 1 },
-    code: { ...scaleFont(LABEL_MM.codeFontSize), marginTop: 'auto' },
+    code: { ...scaleFont(LABEL_MM.codeFontSize), marginTop: 'auto', fontFamily: fonts.monospace },
     smallText: scaleFont(LABEL_MM.smallFontSize),
     product: scaleFont(label.product.fontSize),
     plant: { ...scaleFont(label.plant.fontSize), marginTop: pointsPerMm / 2, marginBottom: 'auto' },
