@@ -37,6 +37,8 @@ export const createAppStore = (device, transport) => {
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(baseApi.middleware),
+    // The default batches by animation frame, and frames stop while the app is in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
 };
