@@ -1,8 +1,8 @@
-// Serves the app in a browser through react-native-web, and rebuilds it on each reload.
+// Serves the app in a browser through react-native-web. Without --production it rebuilds on change.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { context as createBuildContext } from 'esbuild';
+import * as esbuild from 'esbuild';
 
 const FONT_DIRECTORY = 'src/assets/fonts';
 
@@ -15,17 +15,14 @@ const { values: options } = parseArgs({
 });
 const fontFiles = readdirSync(FONT_DIRECTORY).filter((fileName) => fileName.endsWith('.ttf'));
 
-const buildContext = await createBuildContext({
+const buildOptions = {
   entryPoints: [
     'dev/preview/index.js',
     ...fontFiles.map((fileName) => path.join(FONT_DIRECTORY, fileName)),
   ],
   entryNames: '[name]',
-  outdir: 'build/preview',
-  write: false,
+  outdir: `build/preview-${options.port}`,
   bundle: true,
-  minify: options.production,
-  sourcemap: !options.production,
   jsx: 'automatic',
   alias: { 'react-native': 'react-native-web' },
   // Navigation, SVG and other UI libraries publish their own browser files.
@@ -38,10 +35,18 @@ const buildContext = await createBuildContext({
     PREVIEW_FONT_FAMILIES: JSON.stringify(fontFiles.map((fileName) => path.parse(fileName).name)),
   },
   logLevel: 'warning',
-});
-
-await buildContext.serve({
+};
+const serveOptions = {
   host: '127.0.0.1',
   port: Number(options.port),
   fallback: 'dev/preview/index.html',
-});
+};
+
+if (options.production) {
+  await esbuild.build({ ...buildOptions, minify: true });
+  const staticContext = await esbuild.context({});
+  await staticContext.serve({ ...serveOptions, servedir: buildOptions.outdir });
+} else {
+  const buildContext = await esbuild.context({ ...buildOptions, sourcemap: true, write: false });
+  await buildContext.serve(serveOptions);
+}
