@@ -4,10 +4,23 @@ PostgreSQL does the formatting. That is faster than building UUID, Decimal and d
 it cannot fail on a tampered value that Python has no type for, such as the date 'infinity'.
 """
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Integer, Text, any_, cast, func, literal
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    func,
+)
+from sqlalchemy.types import UserDefinedType
 
 _TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
@@ -18,14 +31,24 @@ def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
         return column
     if isinstance(column.type, DateTime):
         return func.to_char(func.timezone("UTC", column), _TIMESTAMP_FORMAT)
+    if isinstance(column.type, ARRAY):
+        # The round trip flattens nested arrays and keeps NULL elements as text.
+        return func.string_to_array(func.array_to_string(column, ",", "NULL"), ",")
     return cast(column, Text)
 
 
-def match_any(column: ColumnElement[Any], ids: Iterable[str | int]) -> ColumnElement[bool]:
-    """Return `column = ANY(ids)` for UUID strings or integers.
+class _ArrayLiteral(UserDefinedType[Iterable[str | int]]):
+    """Binds UUID strings or integers as one untyped string, which PostgreSQL parses as an array.
 
-    The array is bound as one string, since adapting thousands of elements one at a time takes
-    longer than the query.
+    Adapting thousands of elements one at a time takes longer than the query.
     """
-    array_literal = "{" + ",".join(map(str, ids)) + "}"
-    return column == any_(cast(literal(array_literal), ARRAY(column.type)))
+
+    cache_ok = True
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[Any], str]:
+        return lambda values: "{" + ",".join(map(str, values)) + "}"
+
+
+def match_any(column: SQLColumnExpression[Any], parameter: str = "ids") -> ColumnElement[bool]:
+    """Return the condition that `column` is among the values bound to `parameter`."""
+    return column == any_(bindparam(parameter, type_=_ArrayLiteral()))

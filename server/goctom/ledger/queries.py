@@ -1,34 +1,50 @@
 """Reads of the ledger table."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Executable, select
 from sqlalchemy.orm import Session
 
+from goctom.core.pagination import PageRequest, fetch_page
 from goctom.ledger.columns import format_column
-from goctom.ledger.verifier import StoredEvent
+from goctom.ledger.key import get_ledger_key
+from goctom.ledger.verifier import IntactEvent, StoredEvent, verify_event
 from goctom.models.ledger import EventAction, LedgerEvent
 
-STREAM_BATCH_SIZE = 5000
+EVENT_BATCH_SIZE = 2000
 
 _SELECT_EVENTS = select(
     *(format_column(LedgerEvent.__table__.c[name]) for name in StoredEvent._fields)
 ).order_by(LedgerEvent.seq)
 
 
-def list_events(session: Session, condition: ColumnElement[bool]) -> list[StoredEvent]:
-    """Return the events that match `condition`, in `seq` order."""
-    rows = session.connection().execute(_SELECT_EVENTS.where(condition)).all()
+def select_events(*conditions: ColumnElement[bool]) -> Executable:
+    """Build a statement for `list_events`: the events that match `conditions`, in `seq` order."""
+    return _SELECT_EVENTS.where(*conditions)
+
+
+def list_events(session: Session, statement: Executable, **parameters: object) -> list[StoredEvent]:
+    rows = session.connection().execute(statement, parameters).all()
     return list(map(StoredEvent._make, rows))
 
 
-def stream_event_batches(session: Session) -> Iterator[list[StoredEvent]]:
-    """Yield the whole ledger in `seq` order, holding one batch in memory at a time."""
-    statement = _SELECT_EVENTS.execution_options(yield_per=STREAM_BATCH_SIZE)
-    with session.connection().execute(statement) as result:
-        for rows in result.partitions():
-            yield list(map(StoredEvent._make, rows))
+def list_event_batch(session: Session, after_seq: int | None) -> list[StoredEvent]:
+    """Return the next batch of a scan of the whole ledger. `after_seq` is None for the first."""
+    conditions = () if after_seq is None else (LedgerEvent.seq > after_seq,)
+    return list_events(session, _SELECT_EVENTS.where(*conditions).limit(EVENT_BATCH_SIZE))
+
+
+def fetch_intact_events(
+    session: Session, subject_id: UUID, actions: Iterable[str], page: PageRequest
+) -> tuple[list[IntactEvent], str | None]:
+    """Return a page of a subject's events, newest first, without those that fail verification."""
+    statement = _SELECT_EVENTS.order_by(None).where(
+        LedgerEvent.subject_id == subject_id, LedgerEvent.action.in_(list(actions))
+    )
+    rows, next_cursor = fetch_page(session, statement, page, order_by=(LedgerEvent.seq,))
+    events = (verify_event(StoredEvent._make(row), get_ledger_key(session)) for row in rows)
+    return [event for event in events if event], next_cursor
 
 
 def find_latest_event_id(

@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from goctom.ledger.key import get_ledger_key
-from goctom.ledger.queries import list_events
+from goctom.ledger.queries import list_events, select_events
 from goctom.ledger.verifier import has_valid_signature
 from goctom.models.ledger import LedgerEvent
 
@@ -20,7 +20,7 @@ def check_ledger_key(session: Session) -> None:
     """
     first_seq = select(func.min(LedgerEvent.seq)).scalar_subquery()
     last_seq = select(func.max(LedgerEvent.seq)).scalar_subquery()
-    events = list_events(session, LedgerEvent.seq.in_([first_seq, last_seq]))
+    events = list_events(session, select_events(LedgerEvent.seq.in_([first_seq, last_seq])))
     ledger_key = get_ledger_key(session)
     if events and not any(has_valid_signature(event, ledger_key) for event in events):
         raise LedgerConfigurationError(

@@ -1,5 +1,6 @@
 """Pure verification of one stored event. It reads no storage and knows no record kinds."""
 
+from dataclasses import dataclass
 from typing import Any, NamedTuple
 
 from goctom.ledger.hashing import compute_event_hash, compute_payload_hash, compute_signature
@@ -26,12 +27,23 @@ class StoredEvent(NamedTuple):
     ref_event_id: str | None
 
 
-def verify_event(event: StoredEvent, ledger_key: str) -> dict[str, Any] | None:
-    """Return the parsed payload of `event`, or None if any of its columns was altered."""
+@dataclass(slots=True)
+class IntactEvent:
+    """An event that passed verification, so `data` is exactly what the server sealed."""
+
+    stored: StoredEvent
+    data: dict[str, Any]
+    photos: list[str]
+
+
+def verify_event(event: StoredEvent, ledger_key: str) -> IntactEvent | None:
+    """Return `event` with its parsed content, or None if any of its columns was altered."""
     if not (has_valid_hashes(event) and has_valid_signature(event, ledger_key)):
         return None
     payload = parse_payload(event.payload)
-    return payload if _has_matching_columns(event, payload) else None
+    if not _has_matching_columns(event, payload):
+        return None
+    return IntactEvent(event, payload["data"], payload["photos"])
 
 
 def has_valid_hashes(event: StoredEvent) -> bool:

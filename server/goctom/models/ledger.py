@@ -4,11 +4,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, Text
+from sqlalchemy import BigInteger, Index, Text, text
 from sqlalchemy.dialects.postgresql import TIMESTAMP
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goctom.models.base import Base
+
+# A query must repeat these verbatim to use ix_ledger_event_trace_code. A regular expression,
+# unlike a cast to json, also accepts a payload that was tampered with.
+SEALED_TRACE_CODE_SQL = """"substring"(payload, '"traceCode":"([0-9A-Z]{10})"')"""
+IS_PRODUCT_EVENT_SQL = "subject_type = 'product_lot'"
 
 
 class EventType(StrEnum):
@@ -58,6 +63,11 @@ class LedgerEvent(Base):
     __table_args__ = (
         Index("ix_ledger_event_subject_id_seq", "subject_id", "seq"),
         Index("ix_ledger_event_facility_id_seq", "facility_id", "seq"),
+        Index(
+            "ix_ledger_event_trace_code",
+            text(SEALED_TRACE_CODE_SQL),
+            postgresql_where=text(IS_PRODUCT_EVENT_SQL),
+        ),
     )
 
     seq: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)

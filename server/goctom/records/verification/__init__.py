@@ -1,0 +1,1 @@
+"""Compares stored rows with the events that sealed them. No result is ever cached."""

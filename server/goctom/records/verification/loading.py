@@ -1,0 +1,67 @@
+"""Loads subjects in bulk. The number of queries does not depend on the number of subjects."""
+
+from collections.abc import Collection, Iterable
+
+from sqlalchemy import Executable
+from sqlalchemy.orm import Session
+
+from goctom.ledger.columns import match_any
+from goctom.ledger.key import get_ledger_key
+from goctom.ledger.queries import list_events, select_events
+from goctom.models.ledger import LedgerEvent, SubjectType
+from goctom.records.verification.rows import (
+    SELECT_DISPATCHES,
+    SELECT_INPUTS,
+    SELECT_PHOTOS,
+    SELECT_RECALLS,
+    SELECT_ROWS_BY_ID,
+)
+from goctom.records.verification.subject import Subject, Values
+
+_SELECT_SUBJECT_EVENTS = select_events(match_any(LedgerEvent.subject_id))
+
+_LOT_TYPES = {SubjectType.LOT, SubjectType.PRODUCT_LOT}
+_STOCK_TYPES = {*_LOT_TYPES, SubjectType.SEED_BATCH, SubjectType.FARM_CYCLE}
+
+# The table name, its statement, and the subject types that can have rows in it.
+_ATTACHMENT_TABLES = (
+    ("photo", SELECT_PHOTOS, {*_STOCK_TYPES, SubjectType.POND_LOG, SubjectType.TRIP}),
+    ("lot_input", SELECT_INPUTS, _LOT_TYPES),
+    ("recall", SELECT_RECALLS, _STOCK_TYPES),
+    ("dispatch", SELECT_DISPATCHES, {SubjectType.PRODUCT_LOT}),
+)
+
+
+def load_subjects(
+    session: Session, subject_type: str, statement: Executable, **parameters: object
+) -> list[Subject]:
+    """Run a statement from `select_rows`. The subjects have no events until `load_evidence`."""
+    rows = _list_rows(session, statement, parameters)
+    return [Subject(subject_type, row["id"], row) for row in rows]
+
+
+def load_subjects_by_id(session: Session, subject_type: str, ids: Collection[str]) -> list[Subject]:
+    """Return one subject for each of `ids`. Its `row` is None if the row does not exist."""
+    statement = SELECT_ROWS_BY_ID.get(subject_type)
+    rows = [] if statement is None else _list_rows(session, statement, {"ids": ids})
+    rows_by_id = {row["id"]: row for row in rows}
+    return [Subject(subject_type, subject_id, rows_by_id.get(subject_id)) for subject_id in ids]
+
+
+def load_evidence(session: Session, subjects: Iterable[Subject]) -> None:
+    """Give each subject its attachments and its events, verifying each event's hashes."""
+    subjects_by_id = {subject.id: subject for subject in subjects}
+    ledger_key = get_ledger_key(session)
+    for event in list_events(session, _SELECT_SUBJECT_EVENTS, ids=list(subjects_by_id)):
+        subjects_by_id[event.subject_id].add_event(event, ledger_key)
+
+    for table_name, statement, subject_types in _ATTACHMENT_TABLES:
+        ids = [subject.id for subject in subjects_by_id.values() if subject.type in subject_types]
+        for row in _list_rows(session, statement, {"ids": ids}) if ids else ():
+            subjects_by_id[row["subjectId"]].attachments.setdefault(table_name, []).append(row)
+
+
+def _list_rows(session: Session, statement: Executable, parameters: Values) -> list[Values]:
+    result = session.connection().execute(statement, parameters)
+    keys = [str(key) for key in result.keys()]  # noqa: SIM118
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]

@@ -1,0 +1,139 @@
+"""Statements that read the rows under verification, labelled by their sealed keys."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from sqlalchemy import ColumnElement, Executable, FromClause, case, cast, func, select, text
+
+from goctom.ledger.columns import format_column, match_any
+from goctom.models.facility import FARM_PIN_PRECISION, Facility, FacilityRole
+from goctom.models.handover import Handover, HandoverStatus
+from goctom.models.ledger import SubjectType
+from goctom.models.lot import LotInput
+from goctom.models.photo import Photo
+from goctom.models.product_lot import Dispatch
+from goctom.models.recall import Recall
+from goctom.records.balances import SEED_BATCH_UNSENT_QTY
+from goctom.records.sealed_data import list_sealed_columns
+from goctom.records.status_updates import SELECT_CYCLE_FACTS, SELECT_LOT_FACTS
+from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, PRODUCT_LOT, SEED_BATCH, TRIP
+
+FACILITY = Facility.__table__
+HANDOVER = Handover.__table__
+LOT_INPUT = LotInput.__table__
+PHOTO = Photo.__table__
+RECALL = Recall.__table__
+DISPATCH = Dispatch.__table__
+
+SUBJECT_TABLES: dict[str, FromClause] = {
+    SubjectType.FACILITY: FACILITY,
+    SubjectType.SEED_BATCH: SEED_BATCH,
+    SubjectType.FARM_CYCLE: FARM_CYCLE,
+    SubjectType.POND_LOG: POND_LOG,
+    SubjectType.LOT: LOT,
+    SubjectType.TRIP: TRIP,
+    SubjectType.PRODUCT_LOT: PRODUCT_LOT,
+    SubjectType.HANDOVER: HANDOVER,
+}
+
+
+def _select_public_coordinate(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    rounded = func.round(column, -FARM_PIN_PRECISION.adjusted())
+    return cast(case((FACILITY.c.role == FacilityRole.FARM, rounded), else_=column), column.type)
+
+
+def _replace_nan(balance: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Keep `balance` comparable. The row that holds the NaN fails its own verification."""
+    return func.coalesce(func.nullif(balance, text("'NaN'")), 0)
+
+
+# A lot is accepted at most twice, and only the first handover comes from its author.
+_LAST_RECEIVER_ID = (
+    select(HANDOVER.c.to_facility_id)
+    .where(HANDOVER.c.subject_id == LOT.c.id, HANDOVER.c.status == HandoverStatus.ACCEPTED)
+    .order_by(HANDOVER.c.from_facility_id == LOT.c.facility_id)
+    .limit(1)
+    .scalar_subquery()
+)
+_, _HAS_LOGS, _HAS_HARVESTS, _HOLDS_HARVEST = SELECT_CYCLE_FACTS.selected_columns
+_, _HAS_OPEN_HANDOVER, _IS_RECEIVED, _REMAINING_KG = SELECT_LOT_FACTS.selected_columns
+
+# What a status is derived from. These read other rows, each verified against its own events.
+_STATUS_FACTS: dict[str, dict[str, ColumnElement[Any]]] = {
+    SubjectType.SEED_BATCH: {"unsentQty": _replace_nan(SEED_BATCH_UNSENT_QTY)},
+    SubjectType.FARM_CYCLE: {
+        "hasLogs": _HAS_LOGS,
+        "hasHarvests": _HAS_HARVESTS,
+        "holdsHarvest": _HOLDS_HARVEST,
+    },
+    SubjectType.LOT: {
+        "hasOpenHandover": _HAS_OPEN_HANDOVER,
+        "isReceived": _IS_RECEIVED,
+        "remainingKg": _replace_nan(_REMAINING_KG),
+        "lastReceiverId": format_column(_LAST_RECEIVER_ID),
+    },
+}
+
+
+def _list_record_columns(
+    table: FromClause, author_column: str = "facility_id"
+) -> dict[str, ColumnElement[Any]]:
+    return {
+        "facilityId": table.c[author_column],
+        "status": table.c.status,
+        **list_sealed_columns(table),
+    }
+
+
+_SUBJECT_COLUMNS: dict[str, Mapping[str, ColumnElement[Any]]] = {
+    SubjectType.FACILITY: {
+        **{name: FACILITY.c[name] for name in ("code", "name", "role", "district", "status")},
+        **{name: _select_public_coordinate(FACILITY.c[name]) for name in ("lat", "lng")},
+    },
+    SubjectType.SEED_BATCH: _list_record_columns(SEED_BATCH),
+    SubjectType.FARM_CYCLE: _list_record_columns(FARM_CYCLE),
+    SubjectType.POND_LOG: _list_record_columns(POND_LOG),
+    SubjectType.LOT: {**_list_record_columns(LOT), "holderFacilityId": LOT.c.holder_facility_id},
+    SubjectType.TRIP: _list_record_columns(TRIP, "transporter_facility_id"),
+    SubjectType.PRODUCT_LOT: _list_record_columns(PRODUCT_LOT, "plant_facility_id"),
+    SubjectType.HANDOVER: list_sealed_columns(HANDOVER),
+}
+
+
+def _format_columns(columns: Mapping[str, ColumnElement[Any]]) -> list[ColumnElement[Any]]:
+    return [format_column(column).label(key) for key, column in columns.items()]
+
+
+def select_rows(subject_type: str, condition: ColumnElement[bool]) -> Executable:
+    """Select the rows of `subject_type` that match `condition`, drafts included."""
+    table = SUBJECT_TABLES[subject_type]
+    columns = _format_columns({"id": table.c.id, **_SUBJECT_COLUMNS[subject_type]})
+    facts = [fact.label(key) for key, fact in _STATUS_FACTS.get(subject_type, {}).items()]
+    return select(*columns, *facts).where(condition)
+
+
+def _select_attachments(
+    subject_id: ColumnElement[Any], **columns: ColumnElement[Any]
+) -> Executable:
+    labelled_columns = _format_columns({"subjectId": subject_id, **columns})
+    return select(*labelled_columns).where(match_any(subject_id))
+
+
+SELECT_ROWS_BY_ID = {
+    subject_type: select_rows(subject_type, match_any(table.c.id))
+    for subject_type, table in SUBJECT_TABLES.items()
+}
+SELECT_INPUTS = _select_attachments(
+    LOT_INPUT.c.record_id,
+    usedByFacilityId=LOT_INPUT.c.used_by_facility_id,
+    **list_sealed_columns(LOT_INPUT),
+)
+SELECT_PHOTOS = _select_attachments(
+    PHOTO.c.subject_id, id=PHOTO.c.id, sha256=PHOTO.c.sha256, createdAt=PHOTO.c.created_at
+)
+SELECT_RECALLS = _select_attachments(
+    RECALL.c.record_id, id=RECALL.c.id, **list_sealed_columns(RECALL)
+)
+SELECT_DISPATCHES = _select_attachments(
+    DISPATCH.c.product_lot_id, id=DISPATCH.c.id, **list_sealed_columns(DISPATCH)
+)
