@@ -25,7 +25,7 @@ test('the language changes without a connection', async () => {
   backend.setOnline(false);
 
   await pressButton(/^Language/);
-  await pressButton('Tiếng Việt');
+  await pressControl('radio', 'Tiếng Việt');
 
   expect(await screen.findByRole('tab', { name: 'Tài khoản' })).toBeOnTheScreen();
 });

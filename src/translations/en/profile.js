@@ -13,8 +13,6 @@ export default {
     status: 'Status',
     code: 'Code',
     membership: 'Your role',
-    ponds: 'Ponds',
-    massBalance: 'Mass balance',
   },
   edit: {
     title: 'Edit details',

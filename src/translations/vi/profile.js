@@ -13,8 +13,6 @@ export default {
     status: 'Trạng thái',
     code: 'Mã',
     membership: 'Vai trò của bạn',
-    ponds: 'Vuông tôm',
-    massBalance: 'Cân đối sản lượng',
   },
   edit: {
     title: 'Sửa thông tin',

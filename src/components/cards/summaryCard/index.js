@@ -13,7 +13,9 @@ const SummaryCard = ({ title, actionLabel, onAction, children, ...headerProps })
   ) : null;
   return (
     <Card tone='default' style={styles.card}>
-      {Boolean(title) && <RowContent title={title} right={action} {...headerProps} />}
+      {Boolean(title) && (
+        <RowContent title={title} right={action} avatarStyle={styles.avatar} {...headerProps} />
+      )}
       {children && <View>{children}</View>}
     </Card>
   );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { joinDetails } from '../../../utils/text';
 import Touchable from '../../buttons/touchable';
 import FieldMessage from '../fieldMessage';
 import PickerValue from './pickerValue';
@@ -8,7 +9,7 @@ const PickerField = ({ label, value, hint, error, onPress, isDisabled, ...valueP
   <View>
     <Touchable
       aria-label={label}
-      accessibilityValue={{ text: value || '' }}
+      accessibilityHint={joinDetails(value, error)}
       isDisabled={isDisabled}
       onPress={onPress}
     >

@@ -14,7 +14,7 @@ const SegmentedControl = ({ label, options, value, onChange, isFullWidth = false
       aria-label={label}
       style={[styles.control, isFullWidth && styles.outlined]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onSelected' : 'text';
         return (
@@ -24,7 +24,11 @@ const SegmentedControl = ({ label, options, value, onChange, isFullWidth = false
             aria-checked={isSelected}
             aria-label={option.accessibilityLabel}
             onPress={() => onChange(option.value)}
-            style={[styles.touchArea, isFullWidth && styles.stretched]}
+            style={[
+              styles.touchArea,
+              isFullWidth && styles.stretched,
+              isFullWidth && index > 0 && styles.divided,
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}

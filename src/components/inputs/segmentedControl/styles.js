@@ -6,6 +6,7 @@ export const createStyles = ({ colors, radius, sizes, spacing }) =>
     outlined: { borderWidth: 1.5, borderColor: colors.inputBorder },
     touchArea: { minWidth: sizes.touchTarget, minHeight: 44, padding: 3 },
     stretched: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget },
+    divided: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.inputBorder },
     segment: {
       flexGrow: 1,
       flexDirection: 'row',

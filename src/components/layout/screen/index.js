@@ -36,6 +36,7 @@ const Screen = ({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps='handled'
           refreshControl={refreshControl}
           contentContainerStyle={styles.scrollContent}

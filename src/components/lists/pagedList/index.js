@@ -41,6 +41,7 @@ const PagedList = ({
 
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       renderItem={renderRow}
       keyExtractor={getKey}

@@ -13,6 +13,7 @@ const RowContent = ({
   type,
   icon,
   tone,
+  avatarStyle,
   left,
   title,
   titleColor,
@@ -28,7 +29,7 @@ const RowContent = ({
   return (
     <View style={styles.row}>
       {left}
-      {(type || icon) && <IconAvatar type={type} icon={icon} tone={tone} />}
+      {(type || icon) && <IconAvatar type={type} icon={icon} tone={tone} style={avatarStyle} />}
       <View style={styles.columns}>
         <View style={styles.texts}>
           <AppText variant='rowTitle' color={titleColor}>

@@ -36,7 +36,8 @@ const ActionMenuSheet = ({ isVisible, onClose, title, actions }) => {
         <Touchable
           key={action.label}
           feedback='highlight'
-          accessibilityState={{ selected: action.isSelected }}
+          role={action.isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={action.isSelected}
           onPress={() => chooseAction(action)}
           style={styles.action}
         >

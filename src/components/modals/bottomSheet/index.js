@@ -89,6 +89,7 @@ const BottomSheet = ({
           </View>
           {isScrollable ? (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps='handled'
               alwaysBounceVertical={false}
               contentContainerStyle={contentStyle}

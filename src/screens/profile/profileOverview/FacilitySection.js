@@ -52,7 +52,7 @@ const FacilitySection = ({ facility, isOwner }) => {
       {facility.role === 'farm' && (
         <ListRow
           type='pond'
-          title={t('profile.facility.ponds')}
+          title={t('home.links.ponds')}
           hasChevron
           onPress={() => navigate('PondList')}
         />
@@ -60,7 +60,7 @@ const FacilitySection = ({ facility, isOwner }) => {
       {facility.role !== 'agency' && (
         <ListRow
           icon={Scale}
-          title={t('profile.facility.massBalance')}
+          title={t('home.links.massBalance')}
           hasChevron
           onPress={() => navigate('MassBalance', { facilityId: facility.id })}
         />
