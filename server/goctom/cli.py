@@ -15,7 +15,6 @@ from sqlalchemy.orm import Session
 from goctom.audit.command import run_audit_command
 from goctom.core.database import create_session_factory, get_engine
 from goctom.core.errors import ApiError
-from goctom.core.logs import configure_logging
 from goctom.core.settings import ENVIRONMENT_PREFIX, MailSettings, MigrationSettings, Settings
 from goctom.inspections import facility_status
 from goctom.ledger.startup import (
@@ -27,6 +26,8 @@ from goctom.live.router import MAX_MESSAGE_BYTES
 from goctom.migrations.runner import MigrationError, check_schema_version, migrate_database
 
 SHUTDOWN_TIMEOUT_SECONDS = 15
+# Uvicorn's default of 5 s restarts workers endlessly on a host where importing takes longer.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 120
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 AgencyCode = Annotated[str, typer.Argument(help="The code shown on the agency's Home screen.")]
@@ -64,7 +65,6 @@ def run_server(
         check_ledger_privileges(session)
     _check_photo_directory(settings)
 
-    configure_logging()
     uvicorn.run(
         "goctom.app:create_app_from_environment",
         factory=True,
@@ -74,6 +74,7 @@ def run_server(
         forwarded_allow_ips=trusted_proxies,
         ws_max_size=MAX_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         server_header=False,
         log_config=None,
         access_log=False,

@@ -1,29 +1,31 @@
 """Shared fixtures. Each pytest process has its own migrated database, emptied before each test."""
 
-import secrets
-
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import event
 
 from goctom.app import create_app
 from goctom.core.settings import Settings
 from tests.factories.chain import Chain
 from tests.support.accounts import AccountFactory
-from tests.support.database import Database, delete_all_rows
+from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.mail import RecordingMailer
 from tests.support.server import build_environment, find_free_port, run_live_server
 
 
 @pytest.fixture(scope="session")
 def database():
-    database = Database(f"goctom_test_{secrets.token_hex(4)}")
-    try:
-        database.recreate()
+    with create_temporary_database() as database:
         database.migrate()
         yield database
-    finally:
-        database.drop()
+
+
+@pytest.fixture
+def blank_database():
+    """A second database, not migrated."""
+    with create_temporary_database() as database:
+        yield database
 
 
 @pytest.fixture(scope="session")
@@ -90,6 +92,31 @@ def accounts(client, session_factory):
 @pytest.fixture
 def chain(accounts):
     return Chain(accounts)
+
+
+@pytest.fixture
+def packed_chain(chain):
+    """A chain with every record up to a sealed, unreleased product lot."""
+    assert chain.product_lot["status"] == "sealed"
+    return chain
+
+
+@pytest.fixture
+def count_queries(app):
+    """Return a function that calls `send_request` and counts the SQL statements that it ran."""
+    statements = []
+
+    def record_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    def count_statements(send_request):
+        statements.clear()
+        send_request()
+        return len(statements)
+
+    event.listen(app.state.engine, "before_cursor_execute", record_statement)
+    yield count_statements
+    event.remove(app.state.engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

@@ -23,7 +23,6 @@ _decoder_lock = threading.Lock()
 @dataclass(frozen=True)
 class EncodedPhoto:
     content: bytes
-    thumbnail: bytes
     sha256: str
 
 
@@ -45,8 +44,15 @@ def encode_photo(upload: bytes, upload_sha256: str) -> EncodedPhoto:
     with _decoder_lock:
         image = _decode_image(upload)
     content = _encode_jpeg(image)
-    image.thumbnail(THUMBNAIL_DIMENSIONS)
-    return EncodedPhoto(content, _encode_jpeg(image), hashlib.sha256(content).hexdigest())
+    return EncodedPhoto(content, hashlib.sha256(content).hexdigest())
+
+
+def encode_thumbnail(content: bytes) -> bytes:
+    """Downscale a stored photo. Thumbnails are not stored, because no sealed hash covers them."""
+    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+        # A reducing gap of 1 lets the JPEG decoder skip most of the pixels.
+        image.thumbnail(THUMBNAIL_DIMENSIONS, reducing_gap=1)
+        return _encode_jpeg(image)
 
 
 def _decode_image(upload: bytes) -> Image.Image:

@@ -1,15 +1,15 @@
 """Photo files, named by the SHA-256 of their content."""
 
+import hashlib
 import os
 from pathlib import Path
 from uuid import uuid4
 
 import structlog
 
-from goctom.core.errors import UnavailableError
+from goctom.core.errors import NotFoundError, UnavailableError
 from goctom.photos.encoding import EncodedPhoto
 from goctom.photos.errors import PhotoErrorCode
-from goctom.photos.schemas import PhotoSize
 
 logger = structlog.get_logger()
 
@@ -22,27 +22,30 @@ class PhotoStorageError(UnavailableError):
         )
 
 
-def get_photo_path(directory: Path, sha256: str, size: PhotoSize = PhotoSize.FULL) -> Path:
-    root = directory / "thumbnails" if size == PhotoSize.THUMBNAIL else directory
-    return root / sha256[:2] / f"{sha256}.jpg"
+def get_photo_path(directory: Path, sha256: str) -> Path:
+    return directory / sha256[:2] / f"{sha256}.jpg"
 
 
 def store_photo(directory: Path, photo: EncodedPhoto) -> None:
     try:
         _write_file(get_photo_path(directory, photo.sha256), photo.content)
-        _write_file(get_photo_path(directory, photo.sha256, PhotoSize.THUMBNAIL), photo.thumbnail)
     except OSError as error:
         logger.exception("photo_not_stored", directory=str(directory), reason=error.strerror)
         raise PhotoStorageError from error
 
 
-def read_photo(directory: Path, sha256: str, size: PhotoSize) -> bytes:
-    path = get_photo_path(directory, sha256, size)
+def read_photo(directory: Path, sha256: str) -> bytes:
+    """Return the file's content, unless it has been replaced since it was stored."""
+    path = get_photo_path(directory, sha256)
     try:
-        return path.read_bytes()
+        content = path.read_bytes()
     except OSError as error:
         logger.exception("photo_not_read", path=str(path), reason=error.strerror)
         raise PhotoStorageError from error
+    if hashlib.sha256(content).hexdigest() != sha256:
+        logger.error("photo_altered", path=str(path))
+        raise NotFoundError(PhotoErrorCode.PHOTO_NOT_FOUND, f"No stored file has the hash {sha256}")
+    return content
 
 
 def _write_file(path: Path, content: bytes) -> None:

@@ -14,7 +14,7 @@ from goctom.facilities.access import require_writable
 from goctom.models.photo import Photo
 from goctom.models.record import Record, RecordStatus
 from goctom.photos.attachments import add_photo, build_photo_reply
-from goctom.photos.encoding import EncodedPhoto
+from goctom.photos.encoding import EncodedPhoto, encode_thumbnail
 from goctom.photos.errors import PhotoErrorCode
 from goctom.photos.schemas import PhotoReply, PhotoSize
 from goctom.photos.signatures import is_signature_valid
@@ -67,7 +67,8 @@ def get_photo_content(
     photo = session.get(Photo, photo_id)
     if photo is None or not _can_read_photo(session, viewer, photo, signature):
         raise PhotoNotFoundError(photo_id)
-    return read_photo(get_settings(session).photo_directory, photo.sha256, size)
+    content = read_photo(get_settings(session).photo_directory, photo.sha256)
+    return encode_thumbnail(content) if size == PhotoSize.THUMBNAIL else content
 
 
 def _lock_own_record(session: Session, member: Member, record_id: UUID) -> Record | None:

@@ -1,6 +1,8 @@
 """Disposable databases on the PostgreSQL server at DATABASE_URL, for tests and development."""
 
 import os
+import secrets
+from contextlib import contextmanager
 from dataclasses import dataclass
 
 import psycopg
@@ -69,11 +71,11 @@ class Database:
         self.execute_as_admin("DROP ROLE IF EXISTS {role}")
 
     def terminate_application_connections(self) -> None:
+        statement = "SELECT pg_terminate_backend(pid, %s) FROM pg_stat_activity WHERE usename = %s"
         with connect_as_admin() as connection:
-            connection.execute(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE usename = %s",
-                [self.role_name],
-            )
+            # Signal all backends at once, then wait for each to exit.
+            for timeout_ms in (0, 5000):
+                connection.execute(statement, [timeout_ms, self.role_name])
 
     def execute_as_admin(self, template: str) -> None:
         """Execute `template` with its {database}, {role} and {password} placeholders quoted."""
@@ -84,3 +86,13 @@ class Database:
         )
         with connect_as_admin() as connection:
             connection.execute(statement)
+
+
+@contextmanager
+def create_temporary_database():
+    database = Database(f"goctom_test_{secrets.token_hex(4)}")
+    try:
+        database.recreate()
+        yield database
+    finally:
+        database.drop()

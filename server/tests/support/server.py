@@ -1,4 +1,4 @@
-"""Runs the installed `goctom` command as a subprocess on loopback."""
+"""Runs the `goctom` command, in this process or as a server on loopback."""
 
 import contextlib
 import os
@@ -10,6 +10,9 @@ import time
 from pathlib import Path
 
 import httpx
+from typer.testing import CliRunner
+
+from goctom import cli
 
 GOCTOM_EXECUTABLE = Path(sys.executable).with_name("goctom")
 TIMEOUT_SECONDS = 120
@@ -40,6 +43,11 @@ def build_environment(settings, smtp_port):
         "GOCTOM_SMTP_SECURITY": "none",
         "GOCTOM_MAIL_FROM": "Gốc Tôm <no-reply@goctom.example>",
     }
+
+
+def run_command(environment, *arguments):
+    """Run `goctom` in this process. A variable set to None is removed from the environment."""
+    return CliRunner().invoke(cli.app, arguments, env=environment, catch_exceptions=False)
 
 
 class LiveServer:
