@@ -11,6 +11,8 @@ import { maintainSnapshot, SNAPSHOT_NAMES_BY_ROLE } from './snapshots';
 
 const REFRESH_DELAY_MS = 300;
 
+const QUEUE_TAGS = [...LEDGER_TAGS, 'Pond'];
+
 const TAGS_BY_TOPIC = {
   facility: ['Me', 'Facility', 'Home'],
   members: ['Me', 'Member', 'Invite'],
@@ -25,13 +27,13 @@ const listChangedTags = ({ type, topic }) => {
   return type === 'change' ? (TAGS_BY_TOPIC[topic] ?? LEDGER_TAGS) : ALL_TAGS;
 };
 
-/** Merges a burst of changes, such as those of a queue pass, into one invalidation. */
+/** Merges a burst of changes into one invalidation. Postponed tags wait for the next `markStale`. */
 const createRefresher = (dispatch, isPostponed) => {
   const staleTags = new Set();
   let timer;
   const invalidateStaleTags = () => {
-    timer = isPostponed() ? setTimeout(invalidateStaleTags, REFRESH_DELAY_MS) : undefined;
-    if (timer) return;
+    timer = undefined;
+    if (isPostponed()) return;
     dispatch(baseApi.util.invalidateTags([...staleTags]));
     staleTags.clear();
   };
@@ -55,7 +57,7 @@ export const startFacilitySync = (store, device, transport) => {
     store,
     token,
     photoFiles: device.photoFiles,
-    onServerChanged: () => refresher.markStale([...LEDGER_TAGS, 'Pond', 'Me']),
+    onPassFinished: (hasServerChanged) => refresher.markStale(hasServerChanged ? QUEUE_TAGS : []),
   });
   const liveUpdates = connectLiveUpdates({
     apiUrl: device.settings.apiUrl,

@@ -56,3 +56,7 @@ export const updateDatabase =
 
 /** Reads the database again if the read at sign-in failed. */
 export const ensureDatabaseLoaded = () => updateDatabase(() => {});
+
+/** Never rejects: the sync indicator reports a database that is still unread. */
+export const retryDatabaseLoad = () => (dispatch) =>
+  Promise.allSettled([dispatch(ensureDatabaseLoaded())]);

@@ -22,9 +22,9 @@ const updateOperation = (operationId, changes) =>
 
 /**
  * Creates the runner that sends one user's operations with that user's `token`, one at a time.
- * `onServerChanged` is called after a pass in which the server accepted or refused an operation.
+ * `onPassFinished` is told whether the server accepted or refused an operation in that pass.
  */
-export const createQueue = ({ store, token, photoFiles, onServerChanged }) => {
+export const createQueue = ({ store, token, photoFiles, onPassFinished }) => {
   const { dispatch, getState } = store;
   let isRunning = false;
   let isRestartRequested = false;
@@ -89,7 +89,7 @@ export const createQueue = ({ store, token, photoFiles, onServerChanged }) => {
     if (isStopped) return;
 
     dispatch(sendingChanged(false));
-    if (hasServerChanged) onServerChanged();
+    onPassFinished(hasServerChanged);
     if (isRestartRequested) {
       runQueue(0);
     } else if (error && retryCount < RETRY_DELAYS_MS.length) {

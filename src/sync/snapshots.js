@@ -15,6 +15,7 @@ import {
   selectOperations,
   selectSnapshot,
 } from '../redux/userData';
+import { retryDatabaseLoad } from './localDatabase';
 
 // Android cannot read back a value of more than 2 MB.
 const MAX_SNAPSHOT_LENGTH = 600_000;
@@ -100,9 +101,11 @@ export const maintainSnapshot = ({ dispatch, getState }, name) => {
   };
 };
 
-export const refreshSnapshot = (name) => {
+/** Also reads the stored copy again, if that read failed at start-up. */
+export const refreshSnapshot = (name) => (dispatch) => {
   const { endpoint, argument } = SNAPSHOT_QUERIES[name];
-  return endpoint.initiate(argument, { subscribe: false, forceRefetch: true });
+  dispatch(retryDatabaseLoad());
+  return dispatch(endpoint.initiate(argument, { subscribe: false, forceRefetch: true }));
 };
 
 export const refreshAllSnapshots = () => (dispatch, getState) => {

@@ -8,6 +8,7 @@ import { restorePreferences } from '../redux/store';
 import { selectFacility } from '../redux/userData';
 import { restoreSession } from './auth';
 import { startFacilitySync, syncResumed } from './facilitySync';
+import { retryDatabaseLoad } from './localDatabase';
 import { maintainSnapshot } from './snapshots';
 
 /**
@@ -43,6 +44,7 @@ export const startSync = (store, device, transport) => {
   const { dispatch } = store;
   const refreshQueries = () => dispatch(baseApi.util.invalidateTags(ALL_TAGS));
   const resumeSync = () => {
+    dispatch(retryDatabaseLoad());
     dispatch(syncResumed());
     refreshQueries();
   };

@@ -5,11 +5,24 @@ const findById = (items, id) => items.find((item) => item.id === id);
 const updateById = (items, id, getChanges) =>
   items.map((item) => (item.id === id ? { ...item, ...getChanges(item) } : item));
 
-const changeSeedBatch = ({ seedBatches }, seedBatchId, quantityChange) => ({
-  seedBatches: updateById(seedBatches, seedBatchId, ({ availableQty }) => ({
-    availableQty: availableQty + quantityChange,
-  })),
+const createEmptyBatch = (subject) => ({
+  ...subject,
+  batchCode: subject.code,
+  producedOn: subject.recordDate,
+  availableQty: 0,
 });
+
+/** The server lists no batch that has nothing left, and a cancellation brings such a batch back. */
+const changeSeedBatch = ({ seedBatches }, { subjectId, subject }, quantityChange) => {
+  const allBatches = findById(seedBatches, subjectId)
+    ? seedBatches
+    : [{ ...createEmptyBatch(subject), id: subjectId }, ...seedBatches];
+  return {
+    seedBatches: updateById(allBatches, subjectId, ({ availableQty }) => ({
+      availableQty: availableQty + quantityChange,
+    })),
+  };
+};
 
 const changeSeedBalance = (seedBalances, seedBatchId, quantityChange) =>
   seedBalances.map((balance) =>
@@ -73,12 +86,9 @@ const COMMIT_EFFECTS = {
 
 const receiveSeed = ({ seedBalances }, { subjectId, subject, fromFacility, receivedQty }) => {
   const emptyBalance = {
-    ...subject,
+    ...createEmptyBatch(subject),
     seedBatchId: subjectId,
-    batchCode: subject.code,
     hatcheryName: fromFacility.name,
-    producedOn: subject.recordDate,
-    availableQty: 0,
   };
   const isKnown = seedBalances.some(({ seedBatchId }) => seedBatchId === subjectId);
   const allBalances = isKnown ? seedBalances : [emptyBalance, ...seedBalances];
@@ -99,8 +109,8 @@ const receiveLot = ({ lots }, { subjectId, subject, fromFacility, receivedQty })
 
 const HANDOVER_EFFECTS = {
   seed: {
-    send: (balances, { subjectId, sentQty }) => changeSeedBatch(balances, subjectId, -sentQty),
-    cancel: (balances, { subjectId, sentQty }) => changeSeedBatch(balances, subjectId, sentQty),
+    send: (balances, handover) => changeSeedBatch(balances, handover, -handover.sentQty),
+    cancel: (balances, handover) => changeSeedBatch(balances, handover, handover.sentQty),
     accept: receiveSeed,
   },
   lot: {

@@ -64,6 +64,14 @@ export default {
 
   // Photos
   photo_missing: 'A photo did not reach the server. Remove it and add it again.',
+  photo_not_found: 'This photo could not be found.',
+  photo_corrupt: 'A photo is damaged. Remove it and take it again.',
+  photo_hash_mismatch: 'A photo was damaged on the way. Commit again, or replace the photo.',
+  photo_format_unsupported:
+    'A photo is in a format that is not supported. Take it again with the camera.',
+  photo_too_large: 'A photo can be at most 5 MB.',
+  photo_too_many_pixels: 'A photo has too many pixels. Choose a smaller one.',
+  photo_storage_unavailable: 'The server cannot store photos right now. Try again in a moment.',
   too_many_photos: 'A record can have at most 6 photos.',
 
   // Records

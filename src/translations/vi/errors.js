@@ -64,6 +64,13 @@ export default {
 
   // Photos
   photo_missing: 'Có ảnh chưa lên được máy chủ. Hãy gỡ ảnh rồi thêm lại.',
+  photo_not_found: 'Không tìm thấy ảnh này.',
+  photo_corrupt: 'Có ảnh bị hỏng. Hãy gỡ ảnh đó rồi chụp lại.',
+  photo_hash_mismatch: 'Có ảnh bị lỗi khi gửi. Hãy niêm phong lại hoặc thay ảnh khác.',
+  photo_format_unsupported: 'Có ảnh thuộc định dạng không được hỗ trợ. Hãy chụp lại bằng máy ảnh.',
+  photo_too_large: 'Mỗi ảnh không được quá 5 MB.',
+  photo_too_many_pixels: 'Có ảnh có độ phân giải quá lớn. Hãy chọn ảnh nhỏ hơn.',
+  photo_storage_unavailable: 'Máy chủ tạm thời chưa lưu được ảnh. Hãy thử lại sau ít phút.',
   too_many_photos: 'Mỗi ghi chép có tối đa 6 ảnh.',
 
   // Records

@@ -1,0 +1,129 @@
+import { createStockedFarm } from './support/factories';
+import { expect, test } from './support/fixtures';
+import {
+  COLLECTOR_NAME,
+  createFarmWithCollector,
+  disconnectFarm,
+  fillField,
+  findText,
+  stockRemainingSeed,
+} from './support/handoverSteps';
+import { pressButton } from './support/recordSteps';
+
+const findHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+const commitPondLog = async (page) => {
+  await fillField(page, 'Salinity', '22');
+  await fillField(page, 'Water level', '80');
+  await fillField(page, 'Mortality estimate', '0');
+  await pressButton(page, 'Commit');
+  await pressButton(page, 'Confirm and seal');
+};
+
+const commitStocking = async (page, quantityText) => {
+  await fillField(page, 'Quantity stocked', quantityText);
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('button', { name: 'Gallery' })).toBeVisible();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Commit');
+};
+
+test('acceptance 10: an offline pond log seals within 30 s of reconnecting', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const { farm } = await createStockedFarm();
+  await openApp(farm);
+  await disconnectFarm(page);
+
+  await pressButton(page, 'Pond log');
+  await commitPondLog(page);
+  await expect(findHeading(page, 'Waiting to seal')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(findHeading(page, 'Sealed')).toBeVisible({ timeout: 30_000 });
+  expect((await farm.get('/records?kind=pond_log')).items).toMatchObject([
+    { status: 'sealed', salinityPpt: 22 },
+  ]);
+});
+
+test('a commit whose reply is lost seals once', async ({ page, openApp }) => {
+  const { farm } = await createStockedFarm();
+  await page.route('**/commit', (route) => route.fetch().then(() => route.abort()));
+  await openApp(farm);
+
+  await pressButton(page, 'Pond log');
+  await commitPondLog(page);
+
+  await expect(findHeading(page, 'Sealed')).toBeVisible();
+  const { items: logs } = await farm.get('/records?kind=pond_log');
+  expect(logs).toHaveLength(1);
+  expect((await farm.get(`/records/${logs[0].id}`)).events).toHaveLength(1);
+});
+
+test('a queued stocking that meets a lower balance reopens with the reason', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const chain = await createStockedFarm();
+  await openApp(chain.farm);
+  await disconnectFarm(page);
+  await pressButton(page, 'Stocking');
+  await commitStocking(page, '40,000');
+  await stockRemainingSeed(chain, 15_000);
+
+  await context.setOffline(false);
+  await pressButton(page, 'Open draft');
+
+  await expect(page.getByRole('textbox', { name: 'Quantity stocked' })).toHaveValue('40,000');
+  await expect(findText(page, /Only 25,000/)).toBeVisible();
+});
+
+test('with no signal, a farmer goes from a new pond to a handover', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const { farm, collector } = await createFarmWithCollector();
+  await openApp(farm);
+  await disconnectFarm(page);
+
+  await pressButton(page, 'Ponds');
+  await pressButton(page, 'Add a pond');
+  await fillField(page, 'Pond name', 'Vuông Tây');
+  await fillField(page, 'Area', '30000');
+  await fillField(page, 'Latitude', '8.64');
+  await fillField(page, 'Longitude', '104.96');
+  await pressButton(page, 'Save pond');
+  await expect(page.getByRole('button', { name: /Vuông Tây/ })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Stocking');
+  await page.getByText('Vuông Tây').click();
+  await commitStocking(page, '40,000');
+  await pressButton(page, 'Add a pond log');
+  await commitPondLog(page);
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Harvest');
+  await fillField(page, 'Weight', '18,5');
+  await pressButton(page, 'Commit');
+  await pressButton(page, 'Confirm and seal');
+  await pressButton(page, 'Hand over');
+  await expect(page.getByRole('radio', { name: COLLECTOR_NAME })).toBeChecked();
+  await pressButton(page, 'Hand over');
+  await pressButton(page, 'Send 18.5 kg');
+  await expect(page.getByRole('button', { name: '5 waiting' })).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(findText(page, `Waiting for ${COLLECTOR_NAME} to accept.`)).toBeVisible();
+  const { items: handovers } = await collector.get('/handovers?direction=incoming&status=sent');
+  expect(handovers).toMatchObject([{ sentQty: 18.5 }]);
+  expect(await farm.get(`/records/${handovers[0].subjectId}`)).toMatchObject({
+    pondName: 'Vuông Tây',
+    badge: 'verified',
+  });
+});

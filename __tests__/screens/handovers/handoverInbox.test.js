@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../dev/fakes/backend';
+import HandoverInbox from '../../../src/screens/handovers/handoverInbox';
+import {
+  buildHandover,
+  buildSeedHandover,
+  COLLECTOR,
+  FARM,
+  HATCHERY,
+  serveHandovers,
+} from '../../support/handoverFactories';
+import { pressButton } from '../../support/interactions';
+import { renderScreen } from '../../support/renderScreen';
+import { buildOperation, createDeviceWithQueue } from '../../support/syncApp';
+
+const renderInbox = async (facility, handovers, { operations = [], params } = {}) => {
+  const backend = createFakeBackend();
+  serveHandovers(backend, facility, handovers);
+  backend.refuse('POST /handovers', 503, 'database_unavailable');
+  backend.refuse('POST /handovers/:id/accept', 503, 'database_unavailable');
+  const device = await createDeviceWithQueue(operations);
+  return renderScreen(HandoverInbox, { backend, device, params, account: { facility } });
+};
+
+test('an open handover leads to its detail', async () => {
+  const { navigations } = await renderInbox(FARM, [buildSeedHandover()]);
+
+  await pressButton(/Năm Căn Hatchery/);
+
+  expect(navigations).toEqual([{ name: 'HandoverDetail', params: { handoverId: 'handover-1' } }]);
+});
+
+test('a handover whose acceptance is queued no longer waits', async () => {
+  const acceptance = buildSeedHandover({ status: 'accepted', receivedQty: 100_000 });
+
+  await renderInbox(FARM, [buildSeedHandover()], {
+    operations: [buildOperation('accept', acceptance)],
+  });
+
+  expect(await screen.findByText('Nothing to accept')).toBeOnTheScreen();
+});
+
+test('the sent list includes a queued handover', async () => {
+  const handover = buildHandover({ fromFacility: FARM, toFacility: COLLECTOR });
+
+  await renderInbox(FARM, [], {
+    operations: [buildOperation('send', handover)],
+    params: { direction: 'sent' },
+  });
+
+  expect(await screen.findByRole('button', { name: /Cửa Lớn/ })).toHaveTextContent(
+    /Waiting to seal/,
+  );
+});
+
+test('a hatchery opens on the handovers that it sent', async () => {
+  await renderInbox(HATCHERY, [buildSeedHandover()]);
+
+  expect(await screen.findByText('Rạch Gốc Mangrove Farm')).toBeOnTheScreen();
+});
