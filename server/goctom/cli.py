@@ -1,5 +1,6 @@
 """The `goctom` command."""
 
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 from tempfile import TemporaryFile
@@ -65,6 +66,8 @@ def run_server(
         check_ledger_privileges(session)
     _check_photo_directory(settings)
 
+    # Uvicorn's supervisor reports a worker's death at INFO. Workers configure their own logging.
+    configure_logging(library_level=logging.INFO)
     uvicorn.run(
         "goctom.app:create_app_from_environment",
         factory=True,

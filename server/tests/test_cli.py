@@ -9,6 +9,7 @@ from tests.support.server import run_command
 def disable_uvicorn(monkeypatch):
     """Make `serve` exit with status 0 after its checks."""
     monkeypatch.setattr("uvicorn.run", Mock())
+    monkeypatch.setattr("goctom.cli.configure_logging", Mock())
 
 
 def get_error_message(environment, *arguments):

@@ -8,7 +8,7 @@ import structlog
 from structlog.typing import ExcInfo, Processor
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+def configure_logging(level: int = logging.INFO, library_level: int = logging.WARNING) -> None:
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
@@ -27,7 +27,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     library_handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(renderer, foreign_pre_chain=processors)
     )
-    logging.basicConfig(handlers=[library_handler], level=logging.WARNING, force=True)
+    logging.basicConfig(handlers=[library_handler], level=library_level, force=True)
 
 
 def format_exception(exc_info: ExcInfo) -> str:
