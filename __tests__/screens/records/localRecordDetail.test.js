@@ -29,7 +29,7 @@ const commitWithoutReply = async (app) => {
 test('a draft opens in the form', async () => {
   const { navigations } = await reopenDetailAfter((app) => app.dispatch(saveDraft(DRAFT)));
 
-  await pressButton('Continue draft');
+  await pressButton('Edit draft');
 
   expect(navigations).toEqual([
     { name: 'RecordForm', params: { kind: 'harvest_lot', recordId: 'lot-1' } },
@@ -50,7 +50,7 @@ describe('a lot committed just before the app was killed', () => {
     await reopenDetailAfter(commitWithoutReply);
 
     expect(await screen.findByText('Waiting to seal')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Continue draft|Archive/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Edit draft|Archive/ })).toBeNull();
   });
 
   test('is sealed once, at its weight, after reconnecting', async () => {
@@ -82,7 +82,7 @@ test('a refused commit shows the reason and is editable again', async () => {
   });
 
   expect(await screen.findByText('Facility not yet approved')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Continue draft' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Edit draft' })).toBeOnTheScreen();
 });
 
 test('offline, a sealed record is not shown as Verified', async () => {

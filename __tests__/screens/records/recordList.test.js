@@ -80,7 +80,7 @@ test.each([
   const { backend } = await renderList([HARVEST]);
 
   await pressButton('Sort and filter');
-  await pressButton(label);
+  await pressControl('radio', label);
 
   await waitFor(() => expect(getLastQuery(backend)).toEqual(expected));
 });

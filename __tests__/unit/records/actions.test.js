@@ -18,6 +18,16 @@ test("orders the server's actions by prominence", () => {
   expect(listFor(batch, 'hatchery')).toEqual(['hand_over', 'correct', 'close']);
 });
 
+test('a recalled product offers neither labels nor sharing', () => {
+  const product = buildRow('product_lot', {
+    status: 'released',
+    isRecalled: true,
+    actions: ['print_labels', 'export'],
+  });
+
+  expect(listFor(product, 'plant')).toEqual(['view_trace', 'export']);
+});
+
 describe("without the server's actions", () => {
   test.each([
     ['farm', ['hand_over']],

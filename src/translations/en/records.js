@@ -84,7 +84,7 @@ export default {
     unverified: 'Connect to verify this record and see its history.',
   },
   actions: {
-    edit: 'Continue draft',
+    edit: 'Edit draft',
     archive: 'Archive',
     release: 'Release',
     print_labels: 'Print labels',

@@ -65,7 +65,7 @@ export default {
   notices: {
     draft: { title: 'Chưa niêm phong.', message: 'Bạn vẫn sửa được bản nháp này.' },
     archived: {
-      title: 'Bản nháp này đã được lưu trữ.',
+      title: 'Bản nháp này đã bỏ, chỉ còn lưu để xem lại.',
       message: 'Bản nháp không nằm trong chuỗi truy xuất nào.',
     },
     waiting: {
@@ -88,7 +88,8 @@ export default {
   },
   actions: {
     edit: 'Ghi tiếp',
-    archive: 'Lưu trữ',
+    // "Lưu trữ" would be read as "save".
+    archive: 'Bỏ nháp',
     release: 'Phát hành',
     print_labels: 'In tem',
     add_note: 'Ghi chú',
@@ -111,10 +112,10 @@ export default {
   },
   confirmations: {
     archive: {
-      title: 'Lưu trữ bản nháp này?',
+      title: 'Bỏ bản nháp này?',
       message: 'Bản nháp sẽ rời khỏi danh sách và không thể sửa hay niêm phong nữa.',
-      confirm: 'Lưu trữ bản nháp',
-      done: 'Đã lưu trữ bản nháp',
+      confirm: 'Bỏ bản nháp',
+      done: 'Đã bỏ bản nháp',
     },
     close: {
       title: 'Đóng lô giống này?',

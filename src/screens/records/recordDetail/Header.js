@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import StatusBadge from '../../../components/badges/statusBadge';
 import IconButton from '../../../components/buttons/iconButton';
 import HeaderBand from '../../../components/headers/headerBand';
-import { getRecordStatus } from '../../../components/lists/recordRow/recordText';
 import ActionMenuSheet from '../../../components/modals/actionMenuSheet';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { getHeading, isCorrected } from './controller';
+import { getHeading, listBadgeStatuses } from './controller';
 import { createStyles } from './styles';
 
 /** `record` is undefined while it loads. */
@@ -48,9 +47,9 @@ const Header = ({ record, menuActions }) => {
           </AppText>
         )}
         <View style={styles.badges}>
-          {record.badge && <StatusBadge status={record.badge} />}
-          <StatusBadge status={getRecordStatus(record)} />
-          {isCorrected(record) && <StatusBadge status='corrected' />}
+          {listBadgeStatuses(record).map((status) => (
+            <StatusBadge key={status} status={status} />
+          ))}
         </View>
       </HeaderBand>
       <ActionMenuSheet

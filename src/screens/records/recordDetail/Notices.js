@@ -26,7 +26,10 @@ const getNoticeName = ({ kind, status, localState, badge, testResult, isRecalled
 const nameFailure = (failure, record) =>
   ['handover', 'facility'].includes(failure.subjectType)
     ? { ...failure, kind: failure.subjectType }
-    : { ...failure, ...(failure.subjectId === record.id && { kind: record.kind }) };
+    : {
+        ...failure,
+        ...(failure.subjectId === record.id && { kind: record.kind, label: record.code }),
+      };
 
 /** Explains the record's state, each verification failure and each recall that reaches it. */
 const Notices = ({ record }) => {

@@ -75,12 +75,13 @@ const listOfflineActions = (record, { role }, stock) => {
   ];
 };
 
+const listOnlineActions = ({ actions, status, isRecalled }) => {
+  const names = status === 'released' ? [...actions, 'share', 'view_trace'] : actions;
+  return isRecalled ? names.filter((name) => !['print_labels', 'share'].includes(name)) : names;
+};
+
 const listAllowedActions = (record, facility, stock) => {
-  if (record.actions) {
-    return record.status === 'released'
-      ? [...record.actions, 'share', 'view_trace']
-      : record.actions;
-  }
+  if (record.actions) return listOnlineActions(record);
   if (record.status === 'draft' && record.localState !== 'waiting') {
     return facility.status === 'suspended' ? [] : ['edit', 'archive'];
   }

@@ -1,5 +1,7 @@
+import { getRecordStatus } from '../../../components/lists/recordRow/recordText';
 import { formatFieldValue, getFieldLabel } from '../../../domain/fieldFormat';
 import { RECORD_KINDS } from '../../../domain/recordKinds';
+import { getToday } from '../../../utils/dates';
 import { formatKg } from '../../../utils/numbers';
 import { listHistoryEntries } from './history/controller';
 
@@ -19,7 +21,17 @@ export const getHeading = (record) => record[HEADING_FIELDS[record.kind]];
 
 export const isCommitted = ({ hash, localState }) => Boolean(hash) || localState === 'waiting';
 
-export const isCorrected = ({ events = [] }) => events.some(({ action }) => action === 'correct');
+/** Returns the statuses of the header's badges. Corrected implies Sealed, so it replaces it. */
+export const listBadgeStatuses = (record) => {
+  const status = getRecordStatus(record);
+  const isCorrected = record.events?.some(({ action }) => action === 'correct');
+  return [
+    record.badge,
+    !(isCorrected && status === 'sealed') && status,
+    isCorrected && 'corrected',
+    record.hash && record.expiresOn < getToday() && 'expired',
+  ].filter(Boolean);
+};
 
 /**
  * Returns `{ label, value, previousValue }` for the fields of the record's kind. `previousValue` is

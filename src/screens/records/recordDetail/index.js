@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
@@ -16,10 +17,13 @@ import { createStyles } from './styles';
 import useRecordActions from './useRecordActions';
 
 const FOOTER_ACTION_COUNT = 2;
+// In a narrower window, two buttons fit side by side only without their icons.
+const MIN_WIDTH_FOR_ICONS = 360;
 
 const RecordDetail = ({ route }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
   const query = useRecord(route.params.recordId);
   const [confirmationName, setConfirmationName] = useState(null);
   const actions = useRecordActions(query.data, setConfirmationName);
@@ -31,7 +35,7 @@ const RecordDetail = ({ route }) => {
           key={label}
           variant={isPrimary && index === 0 ? 'primary' : 'secondary'}
           label={label}
-          icon={icon}
+          icon={width >= MIN_WIDTH_FOR_ICONS ? icon : undefined}
           onPress={onPress}
         />
       ))}
