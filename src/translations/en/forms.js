@@ -67,6 +67,7 @@ export default {
     choose: 'Choose lots',
     count: { one: '1 lot', other: '%{count} lots' },
     heldCount: { one: '1 lot in stock', other: '%{count} lots in stock' },
+    moreCount: { one: '1 more lot', other: '%{count} more lots' },
     selectAll: 'Select all (%{total})',
     selected: 'Selected',
     unsealed: 'Lot waiting to seal',
@@ -147,7 +148,16 @@ export default {
     failedTestWarning:
       'A failed test stops every handover of this batch and shows on each trace that includes it.',
   },
-  arrival: { title: 'Record arrival', confirm: 'Confirm arrival', saved: 'Arrival recorded' },
+  arrival: {
+    title: 'Record arrival',
+    confirm: 'Confirm arrival',
+    saved: 'Arrival recorded',
+    includeSiblings: {
+      one: 'The other lot arrived too',
+      other: 'The other %{count} lots arrived too',
+    },
+    siblingHint: 'Same vehicle and departure',
+  },
   ponds: {
     title: 'Ponds',
     newTitle: 'New pond',

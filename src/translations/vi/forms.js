@@ -67,6 +67,7 @@ export default {
     choose: 'Chọn lô',
     count: { other: '%{count} lô' },
     heldCount: { other: 'Trong kho có %{count} lô' },
+    moreCount: { other: '%{count} lô khác' },
     selectAll: 'Chọn tất cả (%{total})',
     selected: 'Đã chọn',
     unsealed: 'Lô chờ niêm phong',
@@ -151,7 +152,13 @@ export default {
     failedTestWarning:
       'Lô không đạt sẽ bị dừng mọi bàn giao, và kết quả này hiện trên mọi lượt truy xuất liên quan.',
   },
-  arrival: { title: 'Ghi giờ đến', confirm: 'Xác nhận đã đến', saved: 'Đã ghi giờ đến' },
+  arrival: {
+    title: 'Ghi giờ đến',
+    confirm: 'Xác nhận đã đến',
+    saved: 'Đã ghi giờ đến',
+    includeSiblings: { other: '%{count} lô đi cùng cũng đã đến' },
+    siblingHint: 'Cùng biển số và giờ đi',
+  },
   ponds: {
     title: 'Vuông tôm',
     newTitle: 'Vuông tôm mới',

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ spacing }) =>
+export const createStyles = ({ colors, radius, spacing }) =>
   StyleSheet.create({
-    signButton: { marginLeft: -spacing.md },
+    signButton: { marginLeft: -spacing.md, borderRadius: radius, backgroundColor: colors.surface },
     prompt: { gap: spacing.sm, marginTop: spacing.sm },
     datePicker: { alignItems: 'center' },
   });

@@ -1,14 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, radius, spacing }) =>
+export const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     gutter: { paddingHorizontal: spacing.gutter },
     list: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider },
-    adjust: { alignSelf: 'flex-start', marginVertical: -spacing.md },
-    weights: {
-      gap: spacing.md,
-      padding: spacing.md,
-      borderRadius: radius,
-      backgroundColor: colors.surface,
-    },
+    preview: { gap: 0, paddingTop: spacing.sm, paddingBottom: 0 },
+    adjust: { alignSelf: 'flex-start' },
+    weights: { gap: spacing.md, padding: spacing.md },
   });

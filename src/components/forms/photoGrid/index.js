@@ -32,15 +32,17 @@ const PhotoGrid = ({ tiles, onOpen, onRemove }) => {
               <Image source={source} resizeMethod='resize' style={styles.tile} />
             </Touchable>
           )}
-          <Touchable
-            aria-label={t('forms.photos.remove', { number: index + 1 })}
-            onPress={() => onRemove(index)}
-            style={styles.removeButton}
-          >
-            <View style={styles.removeIcon}>
-              <Icon icon={X} size={16} color='onSelected' />
-            </View>
-          </Touchable>
+          {onRemove && (
+            <Touchable
+              aria-label={t('forms.photos.remove', { number: index + 1 })}
+              onPress={() => onRemove(index)}
+              style={styles.removeButton}
+            >
+              <View style={styles.removeIcon}>
+                <Icon icon={X} size={16} color='onSelected' />
+              </View>
+            </Touchable>
+          )}
         </View>
       ))}
     </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '../../../translations';
 import { formatNumber } from '../../../utils/numbers';
+import { joinDetails } from '../../../utils/text';
 import OptionCards from '../../inputs/optionCards';
 import FieldLabel from '../fieldLabel';
 import useFormField from '../useFormField';
@@ -13,7 +14,10 @@ const SeedBatchField = ({ field, sources }) => {
   const options = sources.map((balance) => ({
     value: balance.id,
     title: balance.batchCode,
-    description: balance.hatcheryName,
+    description: joinDetails(
+      balance.hatcheryName,
+      balance.testResult !== 'pass' && t(`handovers.testResults.${balance.testResult}`),
+    ),
     trailing: t('forms.seedLeft', { quantity: formatNumber(balance.availableQty, locale) }),
   }));
   return (

@@ -1,6 +1,7 @@
 import NoticeBanner from '../../../components/cards/noticeBanner';
 import useErrorText from '../../../hooks/useErrorText';
 import { useTranslation } from '../../../translations';
+import RefusalNotice from '../RefusalNotice';
 import RestoredNotice from '../RestoredNotice';
 
 const FormNotices = ({ draft, editor }) => {
@@ -16,13 +17,7 @@ const FormNotices = ({ draft, editor }) => {
           onAction={editor.retrySave}
         />
       )}
-      {draft.refusal && (
-        <NoticeBanner
-          tone='error'
-          title={t('forms.refusedNotice')}
-          message={getErrorText(draft.refusal)}
-        />
-      )}
+      {draft.refusal && <RefusalNotice title={t('forms.refusedNotice')} error={draft.refusal} />}
       {editor.isPending && (
         <NoticeBanner
           tone='warning'

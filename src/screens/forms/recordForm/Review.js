@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
 
 import RecordSummary from '../../../components/cards/recordSummary';
 import { getLotTitle } from '../../../components/forms/lotsField/lotText';
 import KeyValueRow from '../../../components/lists/keyValueRow';
+import SectionHeader from '../../../components/lists/sectionHeader';
 import { getFormFields, toApiFields, validateRecord } from '../../../domain/recordValues';
 import { listSources } from '../../../domain/sources';
 import { useTranslation } from '../../../translations';
 import { formatDate } from '../../../utils/dates';
+import { formatKg } from '../../../utils/numbers';
 import SealNotice from '../SealNotice';
 
 const createReview = (kind, formValues, stock) => {
@@ -50,6 +53,18 @@ const Review = ({ kind, stock, onEdit }) => {
         )}
       </RecordSummary>
       <SealNotice />
+      {record.inputs && (
+        <View>
+          <SectionHeader variant='flush' title={t('forms.lots.inputsLabel')} />
+          {sources.map((lot) => (
+            <KeyValueRow
+              key={lot.id}
+              label={getLotTitle(lot, t)}
+              value={formatKg(record.inputs.find(({ lotId }) => lotId === lot.id).weightKg, locale)}
+            />
+          ))}
+        </View>
+      )}
     </>
   );
 };

@@ -17,6 +17,7 @@ import Review from './Review';
 const SinglePageForm = ({ header, draft, stock, editor }) => {
   const { t } = useTranslation();
   const [isReviewOpen, setIsReviewOpen] = useState(false);
+  const [isImporting, setIsImporting] = useState(false);
   const { form, commit } = editor;
 
   const openReview = () => {
@@ -28,8 +29,18 @@ const SinglePageForm = ({ header, draft, stock, editor }) => {
 
   const footer = (
     <ButtonRow>
-      <Button variant='secondary' label={t('forms.draft.keep')} onPress={editor.keepDraft} />
-      <Button icon={Lock} label={t('forms.commit')} onPress={form.handleSubmit(openReview)} />
+      <Button
+        variant='secondary'
+        label={t('forms.draft.keep')}
+        isDisabled={isImporting}
+        onPress={editor.keepDraft}
+      />
+      <Button
+        icon={Lock}
+        label={t('forms.commit')}
+        isDisabled={isImporting}
+        onPress={form.handleSubmit(openReview)}
+      />
     </ButtonRow>
   );
 
@@ -37,7 +48,7 @@ const SinglePageForm = ({ header, draft, stock, editor }) => {
     <FormScreen form={form} header={header} footer={footer}>
       <FormNotices draft={draft} editor={editor} />
       <RecordFields kind={draft.kind} stock={stock} />
-      <PhotoField />
+      <PhotoField isImporting={isImporting} onImportingChange={setIsImporting} />
       <ConfirmationSheet
         isVisible={isReviewOpen && !editor.isClosing}
         title={t('forms.review.sheetTitle')}

@@ -24,6 +24,7 @@ const SteppedForm = ({ header, draft, stock, editor }) => {
   const { form, commit } = editor;
   const navigation = useNavigation();
   const [step, setStep] = useState('details');
+  const [isImporting, setIsImporting] = useState(false);
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
 
   const showStep = (nextStep) => {
@@ -58,7 +59,13 @@ const SteppedForm = ({ header, draft, stock, editor }) => {
         <RecordFields kind={kind} stock={stock} />
       </>
     ),
-    photos: <PhotoField suggestion={t(`forms.photos.suggestions.${kind}`)} />,
+    photos: (
+      <PhotoField
+        isImporting={isImporting}
+        onImportingChange={setIsImporting}
+        suggestion={t(`forms.photos.suggestions.${kind}`)}
+      />
+    ),
     review: <Review kind={kind} stock={stock} onEdit={showDetails} />,
   };
 
@@ -75,7 +82,13 @@ const SteppedForm = ({ header, draft, stock, editor }) => {
         </ButtonRow>
       </>
     ),
-    photos: <Button label={t('common.actions.continue')} onPress={() => showStep('review')} />,
+    photos: (
+      <Button
+        label={t('common.actions.continue')}
+        isDisabled={isImporting}
+        onPress={() => showStep('review')}
+      />
+    ),
     review: (
       <>
         <SubmitButton

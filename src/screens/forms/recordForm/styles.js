@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     // The width is reserved so that the title does not reflow with each save.
-    saveStatus: { minWidth: 78 },
+    saveStatus: { minWidth: 78, marginRight: spacing.sm },
     totals: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -25,7 +25,8 @@ const NEXT_STEP_FINDERS = {
   farm_cycle: ({ id }) => createFormStep('addPondLog', 'pond_log', { cycleId: id }),
   harvest_lot: ({ id }, stock) => findLotHandoverStep(id, stock),
   buyer_lot: ({ id }) => createFormStep('addTrip', 'trip', { lotId: id }),
-  trip: ({ lotId }, stock) => findLotHandoverStep(lotId, stock),
+  trip: ({ lotId }, stock, tripCount) =>
+    tripCount > 1 ? createHandoverStep('lot') : findLotHandoverStep(lotId, stock),
   product_lot: ({ id, status }) =>
     status === 'sealed' && {
       name: 'release',
@@ -35,11 +36,11 @@ const NEXT_STEP_FINDERS = {
 };
 
 /** Returns what usually follows `record` as `{ name, iconType, route }`, or null. */
-export const findNextStep = (record, stock) => {
+export const findNextStep = (record, stock, recordCount) => {
   if (getSealState(record) === 'refused') {
     return { name: 'openDraft', route: ['RecordForm', { kind: record.kind, recordId: record.id }] };
   }
-  return NEXT_STEP_FINDERS[record.kind]?.(record, stock) || null;
+  return NEXT_STEP_FINDERS[record.kind]?.(record, stock, recordCount) || null;
 };
 
 /** Of the records committed together, returns the one to show: a refused, then a waiting one. */

@@ -9,19 +9,18 @@ import { TYPE_ICONS } from '../../../components/icons/typeIcons';
 import Screen from '../../../components/layout/screen';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import QueryState from '../../../components/states/queryState';
-import useErrorText from '../../../hooks/useErrorText';
 import useRecord from '../../../hooks/useRecord';
 import useStock from '../../../hooks/useStock';
 import { selectLocalRecords } from '../../../sync/projections/selectors';
 import { useTranslation } from '../../../translations';
 import FormPlaceholder from '../FormPlaceholder';
+import RefusalNotice from '../RefusalNotice';
 import { findNextStep, getSealState, summarizeGroup } from './controller';
 import ReceiptHeader from './ReceiptHeader';
 
 const RecordReceiptScreen = ({ navigation, route }) => {
   const { recordId, otherRecordIds = [] } = route.params;
   const { t } = useTranslation();
-  const { getErrorText } = useErrorText();
   const { data: stock } = useStock();
   const recordIds = [recordId, ...otherRecordIds];
   const { shownId, sealedCount } = summarizeGroup(recordIds, useSelector(selectLocalRecords));
@@ -37,7 +36,7 @@ const RecordReceiptScreen = ({ navigation, route }) => {
   }
 
   const state = getSealState(record);
-  const nextStep = findNextStep(record, stock);
+  const nextStep = findNextStep(record, stock, recordIds.length);
   const hasLotCodeRow = ['harvest_lot', 'trip'].includes(record.kind) && Boolean(record.code);
 
   const footer = (
@@ -68,7 +67,7 @@ const RecordReceiptScreen = ({ navigation, route }) => {
 
   return (
     <Screen isHeaderScrollable header={<ReceiptHeader state={state} />} footer={footer}>
-      {record.lastError && <NoticeBanner tone='error' message={getErrorText(record.lastError)} />}
+      {record.lastError && <RefusalNotice error={record.lastError} />}
       {recordIds.length > 1 && (
         <NoticeBanner
           tone={sealedCount === recordIds.length ? 'success' : 'info'}

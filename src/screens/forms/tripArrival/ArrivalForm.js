@@ -8,6 +8,7 @@ import SummaryCard from '../../../components/cards/summaryCard';
 import FieldList from '../../../components/forms/fieldList';
 import FormScreen from '../../../components/forms/formScreen';
 import PlainHeader from '../../../components/headers/plainHeader';
+import CheckboxRow from '../../../components/inputs/checkboxRow';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import DiscardGuard from '../../../components/modals/discardGuard';
 import { showToast } from '../../../components/modals/toast';
@@ -18,15 +19,20 @@ import { createResolver } from '../../../domain/validation';
 import useDevice from '../../../hooks/useDevice';
 import useFormSubmit from '../../../hooks/useFormSubmit';
 import useOutbox from '../../../hooks/useOutbox';
+import useRecords from '../../../hooks/useRecords';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDateTime } from '../../../utils/dates';
 import SealNotice from '../SealNotice';
+import { listSiblingTrips, OPEN_TRIP_FILTERS } from './controller';
 
 const ArrivalForm = ({ trip }) => {
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const { DatePicker } = useDevice();
   const { recordArrival } = useOutbox();
+  const { data: openTrips = [] } = useRecords(OPEN_TRIP_FILTERS);
+  const siblingTrips = listSiblingTrips(trip, openTrips);
+  const [includesSiblings, setIncludesSiblings] = useState(true);
   const [openedAt] = useState(() => toMinuteInstant(Date.now()));
   const form = useForm({
     defaultValues: { arriveAt: openedAt, tempC: trip.tempC ?? '' },
@@ -34,7 +40,9 @@ const ArrivalForm = ({ trip }) => {
   });
 
   const { submitForm, isBusy, errorText } = useFormSubmit(form, async (values) => {
-    await recordArrival({ recordId: trip.id, ...values });
+    for (const { id } of includesSiblings ? [trip, ...siblingTrips] : [trip]) {
+      await recordArrival({ recordId: id, ...values });
+    }
     showToast(t('forms.arrival.saved'));
     navigation.goBack();
   });
@@ -62,6 +70,14 @@ const ArrivalForm = ({ trip }) => {
         />
       </SummaryCard>
       <FieldList fields={ARRIVAL_FIELDS} DatePicker={DatePicker} />
+      {siblingTrips.length > 0 && (
+        <CheckboxRow
+          title={t('forms.arrival.includeSiblings', { count: siblingTrips.length })}
+          subtitle={t('forms.arrival.siblingHint')}
+          isChecked={includesSiblings}
+          onChange={setIncludesSiblings}
+        />
+      )}
       <SealNotice />
       <DiscardGuard isActive={form.formState.isDirty && !isBusy} />
     </FormScreen>

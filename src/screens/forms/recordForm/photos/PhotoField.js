@@ -19,15 +19,19 @@ import CameraModal from './CameraModal';
 import { createStyles } from './styles';
 import usePhotos, { MAX_PHOTO_COUNT } from './usePhotos';
 
-/** `suggestion` says what to photograph, and fills the place of the photos until there is one. */
-const PhotoField = ({ suggestion }) => {
+/**
+ * `suggestion` says what to photograph until there is a photo. The form holds `isImporting`, so that
+ * it cannot commit without a photo that is still being copied.
+ */
+const PhotoField = ({ suggestion, isImporting, onImportingChange }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { camera } = useDevice();
   const getPhotoSource = usePhotoSource();
   const { getErrorText } = useErrorText();
-  const { photos, missingPhotos, errorCode, isImporting, isCameraOpen, ...actions } = usePhotos();
+  const { photos, missingPhotos, errorCode, isCameraOpen, ...actions } =
+    usePhotos(onImportingChange);
 
   const tiles = photos.map((photo) => ({
     key: photo.fileName ?? photo.id,

@@ -8,13 +8,12 @@ import { listMissingPhotos } from './missingPhotos';
 export const MAX_PHOTO_COUNT = contract.constants.maxPhotosPerRecord;
 
 /** The form's `photos`. `errorCode` is a key of `forms.photos.errors`. */
-const usePhotos = () => {
+const usePhotos = (onImportingChange) => {
   const { camera, gallery, photoFiles } = useDevice();
   const { getValues, setValue } = useFormContext();
   const photos = useWatch({ name: 'photos' });
   const [missingPhotos, setMissingPhotos] = useState([]);
   const [errorCode, setErrorCode] = useState(null);
-  const [isImporting, setIsImporting] = useState(false);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const freeCount = MAX_PHOTO_COUNT - photos.length;
 
@@ -48,9 +47,9 @@ const usePhotos = () => {
   const showError = (error) => setErrorCode(error.code ?? 'photo_unreadable');
 
   const importPhotos = async (sourceUris) => {
-    setIsImporting(true);
+    onImportingChange(true);
     for (const sourceUri of sourceUris) await importPhoto(sourceUri).catch(showError);
-    setIsImporting(false);
+    onImportingChange(false);
   };
 
   const checkCapacity = () => {
@@ -86,7 +85,6 @@ const usePhotos = () => {
     photos,
     missingPhotos,
     errorCode,
-    isImporting,
     isCameraOpen,
     openCamera,
     closeCamera,

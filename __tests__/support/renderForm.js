@@ -1,0 +1,99 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../dev/fakes/backend';
+import { createMemoryDevice } from '../../dev/fakes/device/memoryDevice';
+import { openUserDatabase } from '../../src/db/userDatabase';
+import { RECORD_KINDS } from '../../src/domain/recordKinds';
+import formRoutes from '../../src/navigation/formRoutes';
+import { fillField, pressButton, pressControl } from './interactions';
+import { renderScreen } from './renderScreen';
+import { createStock } from './stockFactories';
+
+/** Runs the calling file's tests on fake timers, from 05:30 on 8 January 2027 in Vietnam. */
+export const setUpFakeClock = () => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T05:30:00+07:00') }));
+  afterEach(() => jest.useRealTimers());
+};
+
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Opens the form route `name` for a member of `facility`, whose balances and ponds are `stock`. */
+export const renderFormRoute = async (
+  name,
+  params,
+  { stock, facility, backend = createFakeBackend(), ...options } = {},
+) => {
+  if (stock) {
+    const { ponds, ...balances } = createStock(stock);
+    backend.reply('GET /balances', balances);
+    backend.reply('GET /ponds', { items: ponds, nextCursor: null });
+  }
+  const { component } = formRoutes.find((route) => route.name === name);
+  const view = await renderScreen(component, {
+    name,
+    params,
+    routes: formRoutes,
+    account: { facility: { role: 'farm', ...facility } },
+    backend,
+    ...options,
+  });
+  await advanceTime(100);
+  return view;
+};
+
+export const renderRecordForm = (kind, { params, facility, ...options } = {}) =>
+  renderFormRoute(
+    'RecordForm',
+    { kind, ...params },
+    { facility: { role: RECORD_KINDS[kind].role, ...facility }, ...options },
+  );
+
+/**
+ * Ends the app without running its clean-up. Returns a device that holds only what had been written
+ * by then, and the same backend.
+ */
+export const killApp = async ({ device, backend, unmount }) => {
+  const storedItems = await device.storage.getMany(await device.storage.getAllKeys());
+  const nextDevice = createMemoryDevice({ photoFiles: device.photoFiles });
+  await nextDevice.storage.setMany(storedItems);
+  unmount();
+  return { device: nextDevice, backend };
+};
+
+export const listStoredDrafts = async ({ storage, tokenStore }) => {
+  const { userId } = JSON.parse(await tokenStore.getToken());
+  return openUserDatabase(storage, userId).drafts.readItems();
+};
+
+export const pickDate = async (label, instant) => {
+  await pressButton(label);
+  fireEvent(screen.getByTestId('date-picker'), 'change', new Date(instant));
+  await pressButton('Done');
+};
+
+export const fillSeedBatch = async () => {
+  await fillField('Batch code', 'nc-pl15-0412');
+  await fillField('Broodstock origin', 'Rạch Gốc coast');
+  await fillField('Quantity', '2.000.000');
+  await pressControl('radio', 'Passed');
+};
+
+export const continueToReview = async () => {
+  await pressButton('Continue');
+  await pressButton('Continue');
+};
+
+export const commitSteppedForm = async () => {
+  await continueToReview();
+  await pressButton('Commit');
+  await advanceTime(100);
+};
+
+export const commitSinglePageForm = async () => {
+  await pressButton('Commit');
+  await pressButton('Confirm and seal');
+  await advanceTime(100);
+};
+
+export const listSentRecords = (backend) =>
+  backend.getRequests('PUT /records/:id').map(({ body }) => body);
