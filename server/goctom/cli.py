@@ -16,6 +16,7 @@ from sqlalchemy.orm import Session
 from goctom.audit.command import run_audit_command
 from goctom.core.database import create_session_factory, get_engine
 from goctom.core.errors import ApiError
+from goctom.core.logs import configure_logging
 from goctom.core.settings import ENVIRONMENT_PREFIX, MailSettings, MigrationSettings, Settings
 from goctom.inspections import facility_status
 from goctom.ledger.startup import (

@@ -49,5 +49,6 @@ def test_replies_conform_to_schema(operation_id, chain):
         is_json = case.media_type == "application/json"
         check_request(case, {"params": case.query, **(body if is_json else {})})
 
-    check_request(operation.Case(), call.options)
+    path_parameters = dict.fromkeys(ROUTES[operation_id].param_convertors, call.path_value)
+    check_request(operation.Case(path_parameters=path_parameters), call.options)
     check_generated_request()
