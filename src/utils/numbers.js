@@ -19,6 +19,3 @@ export const formatPercent = (percent, locale) => `${formatNumber(percent, local
 
 export const formatTemperature = (celsius, locale) =>
   `${formatNumber(celsius, locale, 1).replace('-', '−')} °C`;
-
-export const formatCoordinates = ({ lat, lng }) =>
-  `${formatNumber(lat, 'en', 5)}, ${formatNumber(lng, 'en', 5)}`;

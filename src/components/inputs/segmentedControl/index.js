@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { useStyles } from '../../../themes';
 import Touchable from '../../buttons/touchable';
 import Icon from '../../icons/icon';
+import useIsNarrow from '../../layout/useIsNarrow';
 import AppText from '../../text/appText';
 import { createStyles } from './styles';
 
 const SegmentedControl = ({ label, options, value, onChange, isFullWidth = false }) => {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrow();
   return (
     <View
       role='radiogroup'
@@ -31,7 +33,7 @@ const SegmentedControl = ({ label, options, value, onChange, isFullWidth = false
             ]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+              {option.icon && !isNarrow && <Icon icon={option.icon} size={16} color={color} />}
               <AppText variant='label' color={color} align='center' style={styles.label}>
                 {option.label}
               </AppText>

@@ -4,8 +4,8 @@ export const createStyles = ({ colors, radius, sizes, spacing }) =>
   StyleSheet.create({
     control: { flexDirection: 'row', borderRadius: radius, backgroundColor: colors.card },
     outlined: { borderWidth: 1.5, borderColor: colors.inputBorder },
-    touchArea: { minWidth: sizes.touchTarget, minHeight: 44, padding: 3 },
-    stretched: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget },
+    touchArea: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, padding: 3 },
+    stretched: { flexGrow: 1, flexShrink: 1 },
     divided: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.inputBorder },
     segment: {
       flexGrow: 1,

@@ -5,6 +5,7 @@ import { useStyles } from '../../../themes';
 import StatusBadge from '../../badges/statusBadge';
 import Icon from '../../icons/icon';
 import IconAvatar from '../../icons/iconAvatar';
+import useIsNarrow from '../../layout/useIsNarrow';
 import AppText from '../../text/appText';
 import { createStyles } from './styles';
 
@@ -26,6 +27,7 @@ const RowContent = ({
   children,
 }) => {
   const styles = useStyles(createStyles);
+  const isStacked = useIsNarrow() && Boolean(status);
   return (
     <View style={styles.row}>
       {left}
@@ -39,7 +41,7 @@ const RowContent = ({
           {children}
         </View>
         {Boolean(value || detail || status) && (
-          <View style={styles.trailing}>
+          <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
             {Boolean(value) && (
               <AppText variant='rowTitle' align='right'>
                 {value}

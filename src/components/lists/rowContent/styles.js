@@ -14,4 +14,13 @@ export const createStyles = ({ spacing }) =>
     },
     texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
     trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+    stackedTrailing: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+      width: '100%',
+      marginTop: spacing.xs,
+    },
   });
