@@ -61,17 +61,13 @@ test('trace-failed-seed-test', async ({ openTrace, capture }) => {
 });
 
 test('trace-stage', async ({ page, openTrace, t, capture }) => {
+  const name = 'Vuông tôm Bà Thanh';
   await openTrace(getDemoCode('verified'));
-  await page
-    .getByRole('button', { name: t('trace.stages.farm.facilityCount', { count: 25 }) })
-    .click();
-  await page
-    .getByRole('button', { name: t('common.eventActions.approve') })
-    .nth(1)
-    .click();
-  await capture('events');
-  await page.getByRole('radio', { name: t('map.facilityCount', { count: 25 }) }).click();
+  await page.getByText(t('trace.stages.farm.title'), { exact: true }).click();
   await capture('facilities');
+  await page.getByRole('button', { name: t('trace.stage.siteEvents', { name }) }).click();
+  await page.getByRole('button', { name: t('common.kinds.farm_cycle') }).click();
+  await capture('events');
 });
 
 test('trace-scanner', async ({ page, openTrace, t, capture }) => {

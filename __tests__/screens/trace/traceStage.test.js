@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import TraceStage from '../../../src/screens/trace/traceStage';
+import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { buildPage, buildTrace, buildTraceEvent, TRACE_CODE } from '../../support/traceFactories';
 
@@ -48,4 +49,16 @@ test('the facility list has only the sites of the stage', async () => {
 
   expect(await screen.findByText('Rạch Gốc Farm')).toBeOnTheScreen();
   expect(screen.queryByText('Đất Mũi Plant')).toBeNull();
+});
+
+test('the records button of a site requests only its events', async () => {
+  const { backend } = await renderStage();
+  await pressControl('radio', '1 facility');
+
+  await pressButton('Records of Rạch Gốc Farm');
+
+  expect(backend.getRequests('GET /trace/:code/events').at(-1).query).toEqual({
+    stage: 'farm',
+    facilityId: 'farm-1',
+  });
 });

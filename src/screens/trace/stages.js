@@ -7,6 +7,7 @@ const MAX_NAMED_DISTRICT_COUNT = 2;
 const describeFacilities = ({ stage, facilityCount, facilityNames, districts }, t) => {
   if (facilityCount <= 1) return facilityNames[0];
   const facilities = t(`trace.stages.${stage}.facilityCount`, { count: facilityCount });
+  if (stage !== 'farm') return facilities;
   const area =
     districts.length > MAX_NAMED_DISTRICT_COUNT
       ? t('trace.timeline.districtCount', { count: districts.length })

@@ -1,4 +1,5 @@
 export default {
+  title: 'Search',
   placeholder: 'Name, code or district',
   view: 'Show results as',
   list: 'List',
@@ -19,7 +20,7 @@ export default {
     code: 'Facility code',
     address: 'Address',
     joined: 'On Gốc Tôm since',
-    approximatePin: 'A farm is often a home, so its pin is rounded to about 1 km.',
+    approximatePin: 'For privacy, a farm’s pin is rounded to about 1 km.',
     certificates: 'Certificates',
     validity: {
       upcoming: 'Valid from %{from}',

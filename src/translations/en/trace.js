@@ -136,8 +136,9 @@ export default {
     harvests: { one: 'Harvest', other: 'Harvests' },
     kilograms: { one: 'kg harvested', other: 'kg harvested' },
     mangroveCover: 'Mangrove cover',
+    coverBadge: '%{percent} mangrove, declared',
     declared: 'Share of pond area, as declared by the farms',
-    declaredRange: 'Average of ponds with %{min}–%{max}, as declared by the farms',
+    declaredRange: 'From %{min} to %{max} of each pond, as declared by the farms',
     certified: 'Every farm held this certificate on its harvest day',
   },
   product: {
@@ -153,6 +154,7 @@ export default {
   stage: {
     sections: 'Show records or facilities',
     eventCount: { one: '%{count} record', other: '%{count} records' },
+    siteEvents: 'Records of %{name}',
     noEvents: 'No sealed records at this stage',
     noFacilities: 'No facilities at this stage',
   },

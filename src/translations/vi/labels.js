@@ -3,7 +3,7 @@ export default {
   language: 'Ngôn ngữ trên tem',
   paper: 'Khổ giấy',
   formats: {
-    sheet: { title: 'Tờ A4', description: '36 tem. In đúng kích thước 100%' },
+    sheet: { title: 'Tờ A4', description: '36 tem. In ở tỷ lệ 100%' },
     single: { title: 'Tem rời', description: '50 × 30 mm, cho máy in tem' },
   },
   share: 'Chia sẻ hoặc in PDF',

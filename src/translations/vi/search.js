@@ -1,4 +1,5 @@
 export default {
+  title: 'Cơ sở',
   placeholder: 'Tên, mã hoặc huyện',
   view: 'Cách xem kết quả',
   list: 'Danh sách',

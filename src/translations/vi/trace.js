@@ -35,11 +35,11 @@ export default {
   },
   result: {
     packedOn: 'Đóng gói %{date}',
-    useBy: 'HSD %{date}',
+    useBy: 'HSD\u00a0%{date}',
     unchangedCount: { other: '%{count} ghi chép nguyên vẹn từ khi niêm phong' },
     changedCount: {
       other:
-        'Có %{count} ghi chép bị thay đổi sau khi niêm phong. Hãy hỏi người bán trước khi tin vào thông tin này.',
+        'Có %{count} ghi chép bị thay đổi sau khi niêm phong. Hãy hỏi lại người bán về nguồn gốc.',
     },
     expiredTitle: 'Đã hết hạn.',
     expiredMessage: 'Hạn sử dụng của sản phẩm là %{date}.',
@@ -119,9 +119,10 @@ export default {
   origin: {
     title: 'Nơi tôm lớn lên',
     farms: { other: 'Hộ nuôi' },
-    harvests: { other: 'Đợt thu hoạch' },
+    harvests: { other: 'Đợt thu' },
     kilograms: { other: 'kg tôm' },
     mangroveCover: 'Tỷ lệ rừng ngập mặn',
+    coverBadge: '%{percent} rừng, tự khai',
     declared: 'Trên diện tích vuông, do hộ nuôi tự khai',
     declaredRange: 'Trung bình các vuông (%{min}–%{max}), do hộ nuôi tự khai',
     certified: 'Mọi hộ nuôi đều có chứng nhận này vào ngày thu hoạch',
@@ -139,6 +140,7 @@ export default {
   stage: {
     sections: 'Xem ghi chép hoặc cơ sở',
     eventCount: { other: '%{count} ghi chép' },
+    siteEvents: 'Ghi chép của %{name}',
     noEvents: 'Khâu này không có ghi chép niêm phong',
     noFacilities: 'Khâu này không có cơ sở nào',
   },

@@ -1,6 +1,4 @@
 import { useMemo, useState } from 'react';
-import { Path } from 'react-native-svg';
-import { useTheme } from '../../../themes';
 import MapCanvas from '../mapCanvas';
 import { DEFAULT_CENTER, fitCamera } from '../mapCanvas/camera';
 import Marker from './Marker';
@@ -11,7 +9,7 @@ import {
   layOutMarkers,
   MAX_CLUSTER_ZOOM,
 } from './markers';
-import { buildRoutePath } from './routePath';
+import RouteLines from './RouteLines';
 
 // The right padding clears the zoom buttons; a full-screen map also clears a card at the bottom.
 const EMBEDDED_PADDING = { top: 32, right: 80, bottom: 32, left: 48 };
@@ -20,7 +18,6 @@ const SINGLE_PIN_ZOOM = 9;
 const MAX_FIT_ZOOM = 11;
 
 const ClusteredMap = ({ pins, links, size, fullScreen, selectedId, onSelect, onSelectMany }) => {
-  const { colors } = useTheme();
   const padding = fullScreen ? FULL_SCREEN_PADDING : EMBEDDED_PADDING;
 
   // A camera that the user moved applies only to the pins that it was moved over.
@@ -68,13 +65,11 @@ const ClusteredMap = ({ pins, links, size, fullScreen, selectedId, onSelect, onS
       onFit={hasMoved ? () => setMovement(null) : undefined}
       lines={
         hasRoute && (
-          <Path
-            d={buildRoutePath({ links, pins, markersByPinId, viewport })}
-            fill='none'
-            stroke={colors.text}
-            strokeWidth={1.5}
-            strokeDasharray='2 5'
-            strokeLinecap='round'
+          <RouteLines
+            links={links}
+            pins={pins}
+            markersByPinId={markersByPinId}
+            viewport={viewport}
           />
         )
       }

@@ -1,5 +1,5 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../../components/buttons/iconButton';
@@ -33,7 +33,7 @@ const DistrictFilter = ({ onChange }) => {
     <>
       <IconButton
         isFilled
-        icon={MapPin}
+        icon={SlidersHorizontal}
         label={t('search.districtFilter')}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -26,19 +26,21 @@ const SearchHeader = (props) => {
   const { value: district, onChange: setDistrict } = bindFilter('district');
 
   const viewSwitch = (
-    <SegmentedControl
-      label={t('search.view')}
-      value={view}
-      onChange={onViewChange}
-      options={[
-        { value: 'list', label: t('search.list'), icon: List },
-        { value: 'map', label: t('map.label'), icon: MapIcon },
-      ]}
-    />
+    <View style={styles.viewSwitch}>
+      <SegmentedControl
+        label={t('search.view')}
+        value={view}
+        onChange={onViewChange}
+        options={[
+          { value: 'list', label: t('search.list'), icon: List },
+          { value: 'map', label: t('map.label'), icon: MapIcon },
+        ]}
+      />
+    </View>
   );
 
   return (
-    <HeaderBand title={t('common.tabs.search')} right={viewSwitch} hasWave={false}>
+    <HeaderBand title={t('search.title')} right={viewSwitch} hasWave={false}>
       <View style={styles.searchRow}>
         <SearchField
           placeholder={t('search.placeholder')}

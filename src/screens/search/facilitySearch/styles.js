@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 export const createStyles = ({ colors, radius, shadow, spacing }) =>
   StyleSheet.create({
+    viewSwitch: { marginRight: spacing.sm, marginBottom: spacing.xs },
     searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     searchField: { flex: 1 },
     activeFilter: { alignSelf: 'flex-start' },

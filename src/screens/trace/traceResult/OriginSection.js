@@ -54,18 +54,19 @@ const Highlight = ({ graphic, title, caption }) => {
 };
 
 const OriginSection = ({ trace: { stages, certificateSchemes, mangroveCover } }) => {
+  const styles = useStyles(createStyles);
   const { t, locale } = useTranslation();
   const { facilityCount, harvestCount, harvestKg } = stages.find(({ stage }) => stage === 'farm');
   const counts = { farms: facilityCount, harvests: harvestCount, kilograms: harvestKg ?? 0 };
 
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader variant='flush' title={t('trace.origin.title')} />
-      <Card tone='default'>
+      <Card tone='default' style={styles.originCard}>
         <StatsCard
           items={Object.entries(counts).map(([name, count]) => ({
             label: t(`trace.origin.${name}`, { count }),
-            value: formatNumber(count, locale, 1),
+            value: formatNumber(count, locale, 0),
           }))}
         />
         {mangroveCover && (

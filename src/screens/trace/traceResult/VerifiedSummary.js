@@ -1,12 +1,16 @@
+import Award from 'lucide-react-native/icons/award';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
+import Badge from '../../../components/badges/badge';
 import Touchable from '../../../components/buttons/touchable';
 import Icon from '../../../components/icons/icon';
 import IconAvatar from '../../../components/icons/iconAvatar';
+import { TYPE_ICONS } from '../../../components/icons/typeIcons';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
+import { formatPercent } from '../../../utils/numbers';
 import ProductHeading from './ProductHeading';
 import ProductWarnings from './ProductWarnings';
 import RecallBanner from './RecallBanner';
@@ -14,10 +18,23 @@ import { createStyles } from './styles';
 
 const VerifiedSummary = ({ trace, onExplain }) => {
   const styles = useStyles(createStyles);
-  const { t } = useTranslation();
+  const { t, locale } = useTranslation();
+  const highlights = trace.certificateSchemes.map((label) => ({ icon: Award, label }));
+  if (trace.mangroveCover) {
+    const percent = formatPercent(Math.round(trace.mangroveCover.averagePct), locale);
+    highlights.push({ icon: TYPE_ICONS.farm, label: t('trace.origin.coverBadge', { percent }) });
+  }
+
   return (
     <View style={styles.verifiedBand}>
       <ProductHeading product={trace.product} />
+      {!trace.recall && highlights.length > 0 && (
+        <View style={styles.badges}>
+          {highlights.map(({ icon, label }) => (
+            <Badge key={label} tone='success' icon={icon} label={label} />
+          ))}
+        </View>
+      )}
       {trace.recall && <RecallBanner recall={trace.recall} />}
       <ProductWarnings trace={trace} />
       <Touchable
@@ -30,7 +47,7 @@ const VerifiedSummary = ({ trace, onExplain }) => {
           <AppText variant='input' weight='bold' color='success'>
             {t('common.statuses.verified')}
           </AppText>
-          <AppText color='textSecondary'>
+          <AppText variant='caption' color='textSecondary'>
             {t('trace.result.unchangedCount', { count: trace.eventCount })}
           </AppText>
         </View>

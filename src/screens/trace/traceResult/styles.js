@@ -15,6 +15,7 @@ export const createStyles = ({ colors, radius, spacing }) =>
       paddingBottom: spacing.lg,
       backgroundColor: colors.header,
     },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     verifiedCard: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -67,12 +68,13 @@ export const createStyles = ({ colors, radius, spacing }) =>
     },
 
     sections: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+    section: { gap: spacing.sm },
+    originCard: { gap: spacing.lg, padding: spacing.md },
     belowMap: { paddingTop: spacing.xl },
     highlight: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      marginTop: spacing.sm,
     },
     gauge: {
       width: GAUGE_SIZE,

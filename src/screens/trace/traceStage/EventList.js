@@ -11,10 +11,10 @@ import FailureCard from '../FailureCard';
 import EventRow from './EventRow';
 import { createStyles } from './styles';
 
-const EventList = ({ code, stage, failures }) => {
+const EventList = ({ filters, failures }) => {
   const styles = useStyles(createStyles);
   const { t, locale } = useTranslation();
-  const query = useListTraceEventsInfiniteQuery({ code, stage });
+  const query = useListTraceEventsInfiniteQuery(filters);
 
   const failureCards = (
     <View style={styles.failures}>

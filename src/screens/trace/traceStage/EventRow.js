@@ -12,7 +12,8 @@ import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { abbreviateHash, joinDetails } from '../../../utils/text';
-import { formatEventNumber, formatPublicValue, getFieldLabel, getRecordTitle } from '../eventText';
+import { formatEventNumber, formatPublicValue, getFieldLabel } from '../eventText';
+import { getEventSummary, getEventTitle } from './controller';
 import { createStyles } from './styles';
 
 const EventRow = ({ event }) => {
@@ -20,7 +21,6 @@ const EventRow = ({ event }) => {
   const { t, locale } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isMismatch = event.badge === 'mismatch';
-  const action = event.action && t(`common.eventActions.${event.action}`);
 
   return (
     <View style={styles.event}>
@@ -36,8 +36,8 @@ const EventRow = ({ event }) => {
           size={40}
         />
         <View style={styles.eventText}>
-          <AppText variant='rowTitle'>{getRecordTitle(event, t)}</AppText>
-          <AppText color='textSecondary'>{joinDetails(action, event.facilityName)}</AppText>
+          <AppText variant='rowTitle'>{getEventTitle(event, t)}</AppText>
+          <AppText color='textSecondary'>{getEventSummary(event, { t, locale })}</AppText>
           <AppText variant='caption' color='textSecondary'>
             {joinDetails(formatEventNumber(event.seq, { t, locale }), abbreviateHash(event.hash))}
           </AppText>

@@ -4,56 +4,57 @@ import StatusBadge from '../../../components/badges/statusBadge';
 import HeaderBand from '../../../components/headers/headerBand';
 import FilterChips from '../../../components/inputs/filterChips';
 import Screen from '../../../components/layout/screen';
-import FacilityRow from '../../../components/lists/facilityRow';
-import PagedList from '../../../components/lists/pagedList';
-import EmptyState from '../../../components/states/emptyState';
 import QueryState from '../../../components/states/queryState';
 import AppText from '../../../components/text/appText';
 import { useTranslation } from '../../../translations';
 import { joinDetails } from '../../../utils/text';
 import { getStagePeriod, getStageSummary, listStageFailures } from '../stages';
+import { getInitialSection } from './controller';
 import EventList from './EventList';
+import SiteList from './SiteList';
 
-const TraceStage = ({ navigation, route }) => {
-  const { code, stage: stageName } = route.params;
+const StageSummary = ({ stage, section, onSectionChange }) => {
   const { t, locale } = useTranslation();
+  return (
+    <>
+      <StatusBadge status={stage.badge} />
+      <AppText>
+        {joinDetails(getStageSummary(stage, { t, locale }), getStagePeriod(stage, locale))}
+      </AppText>
+      <FilterChips
+        label={t('trace.stage.sections')}
+        value={section}
+        onChange={onSectionChange}
+        options={[
+          { value: 'sites', label: t('map.facilityCount', { count: stage.facilityCount }) },
+          { value: 'events', label: t('trace.stage.eventCount', { count: stage.eventCount }) },
+        ]}
+      />
+    </>
+  );
+};
+
+/** With the route parameter `facilityId`, shows only that facility's events. */
+const TraceStage = ({ navigation, route }) => {
+  const { code, stage: stageName, facilityId } = route.params;
+  const { t } = useTranslation();
   // The result screen below this one holds the same trace.
   const query = useGetTraceQuery(code, { refetchOnMountOrArgChange: false });
-  const [section, setSection] = useState('events');
+  const [selectedSection, setSelectedSection] = useState(facilityId ? 'events' : null);
   const stage = query.data?.stages.find((candidate) => candidate.stage === stageName);
+  const site = query.data?.sites.find(({ id }) => id === facilityId);
+  const section = selectedSection ?? (stage && getInitialSection(stage));
 
   const header = (
     <HeaderBand
-      title={t(`trace.stages.${stageName}.name`)}
+      title={site?.name ?? t(`trace.stages.${stageName}.name`)}
       hasWave={false}
       onBack={navigation.goBack}
     >
-      {stage && (
-        <>
-          <StatusBadge status={stage.badge} />
-          <AppText>
-            {joinDetails(getStageSummary(stage, { t, locale }), getStagePeriod(stage, locale))}
-          </AppText>
-          <FilterChips
-            label={t('trace.stage.sections')}
-            value={section}
-            onChange={setSection}
-            options={[
-              { value: 'events', label: t('trace.stage.eventCount', { count: stage.eventCount }) },
-              { value: 'sites', label: t('map.facilityCount', { count: stage.facilityCount }) },
-            ]}
-          />
-        </>
+      {stage && !site && (
+        <StageSummary stage={stage} section={section} onSectionChange={setSelectedSection} />
       )}
     </HeaderBand>
-  );
-
-  const renderSite = (site) => (
-    <FacilityRow
-      facility={site}
-      status={site.badge === 'mismatch' ? site.badge : undefined}
-      onPress={() => navigation.navigate('FacilityDetail', { facilityId: site.id })}
-    />
   );
 
   return (
@@ -62,15 +63,18 @@ const TraceStage = ({ navigation, route }) => {
         {(trace) =>
           section === 'events' ? (
             <EventList
-              code={code}
-              stage={stageName}
-              failures={listStageFailures(trace, stageName)}
+              filters={route.params}
+              failures={listStageFailures(trace, stageName).filter(
+                (failure) => !site || failure.facilityId === site.id,
+              )}
             />
           ) : (
-            <PagedList
-              items={trace.sites.filter(({ role }) => role === stageName)}
-              renderItem={renderSite}
-              empty={<EmptyState title={t('trace.stage.noFacilities')} />}
+            <SiteList
+              sites={trace.sites.filter(({ role }) => role === stageName)}
+              onOpenSite={({ id }) => navigation.navigate('FacilityDetail', { facilityId: id })}
+              onOpenEvents={({ id }) =>
+                navigation.push(route.name, { ...route.params, facilityId: id })
+              }
             />
           )
         }

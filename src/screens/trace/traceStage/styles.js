@@ -3,6 +3,14 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     failures: { gap: spacing.sm, padding: spacing.gutter },
+    site: { flexDirection: 'row' },
+    siteRow: { flex: 1 },
+    siteAction: {
+      justifyContent: 'center',
+      paddingRight: spacing.md,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.divider,
+    },
     event: { borderBottomWidth: 1, borderBottomColor: colors.divider },
     eventHeading: {
       flexDirection: 'row',
