@@ -29,16 +29,18 @@ class LotInput(Base):
 
     record_id: Mapped[UUID] = mapped_column(ForeignKey("record.id"), primary_key=True)
     lot_id: Mapped[UUID] = mapped_column(ForeignKey("lot.id"), primary_key=True, index=True)
+    # The position in the draft's `inputs`, by which field errors address this row.
+    input_index: Mapped[int] = mapped_column(server_default="0")
     weight_kg: Mapped[Decimal] = mapped_column(KILOGRAMS)
     # The facility whose balance the weight came from. NULL in a draft, which uses nothing.
     used_by_facility_id: Mapped[UUID | None] = mapped_column(ForeignKey("facility.id"))
 
 
 def map_inputs(class_name: str) -> Mapped[list[LotInput]]:
-    """Map the `lot_input` rows of the record class `class_name`, in lot id order."""
+    """Map the `lot_input` rows of the record class `class_name`."""
     return relationship(
         primaryjoin=f"{class_name}.id == foreign(LotInput.record_id)",
-        order_by=LotInput.lot_id,
+        order_by=LotInput.input_index,
         cascade="all, delete-orphan",
         overlaps="inputs",
         lazy="raise",

@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from goctom.core.limits import TRACE_CODE_LENGTH as TRACE_CODE_LENGTH
 from goctom.models.base import Base
 from goctom.models.lot import LotInput, map_inputs
 from goctom.models.record import (

@@ -38,7 +38,8 @@ from goctom.records.view_schemas import DescendantTotals, RecallReply, RecallSta
 
 
 def preview_recall(session: Session, member: Member, record_id: UUID) -> DescendantTotals:
-    return compute_subtree_totals(session, _get_recallable_record(session, member, record_id))
+    record = _get_recallable_record(session, member, record_id)
+    return compute_subtree_totals(session, member, record)
 
 
 def recall_record(session: Session, member: Member, request: RecallRequest) -> RecallReply:

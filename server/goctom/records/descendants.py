@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, distinct, func, or_, select
+from sqlalchemy import ColumnElement, case, distinct, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
@@ -37,21 +37,33 @@ def list_descendants(
     return DescendantPage(
         items=_load_descendants(session, member, [row.id for row in rows]),
         next_cursor=next_cursor,
-        totals=_compute_totals(session, SUMMARY.c.id.in_(visible)),
+        totals=_compute_totals(session, member, match_selected(SUMMARY.c.id, visible)),
     )
 
 
-def compute_subtree_totals(session: Session, record: Record) -> DescendantTotals:
+def compute_subtree_totals(session: Session, member: Member, record: Record) -> DescendantTotals:
     """Return the totals of `record` together with all its descendants."""
-    return _compute_totals(session, match_selected(SUMMARY.c.id, select_subtree_ids(record)))
+    return _compute_totals(
+        session, member, match_selected(SUMMARY.c.id, select_subtree_ids(record))
+    )
 
 
-def _compute_totals(session: Session, condition: ColumnElement[bool]) -> DescendantTotals:
+def _match_disclosed(member: Member) -> ColumnElement[bool]:
+    """Match the records whose balance and dispatches `member` may see."""
+    return true() if member.is_inspector else SUMMARY.c.holder_id == member.facility_id
+
+
+def _compute_totals(
+    session: Session, member: Member, condition: ColumnElement[bool]
+) -> DescendantTotals:
     is_lot = SUMMARY.c.kind.in_(LOT_KINDS)
     is_product = SUMMARY.c.kind == RecordKind.PRODUCT_LOT
     is_released = SUMMARY.c.status == RecordStatus.RELEASED
-    stock_kg = func.sum(SUMMARY.c.remaining_qty).filter(is_lot | is_product)
-    dispatched_kg = func.sum(SUMMARY.c.amount - SUMMARY.c.remaining_qty).filter(is_product)
+    is_disclosed = _match_disclosed(member)
+    stock_kg = func.sum(SUMMARY.c.remaining_qty).filter(is_lot | is_product, is_disclosed)
+    dispatched_kg = func.sum(SUMMARY.c.amount - SUMMARY.c.remaining_qty).filter(
+        is_product, is_disclosed
+    )
     totals = select(
         func.count().filter(SUMMARY.c.kind == RecordKind.FARM_CYCLE).label("cycle_count"),
         func.count().filter(is_lot).label("lot_count"),
@@ -65,18 +77,15 @@ def _compute_totals(session: Session, condition: ColumnElement[bool]) -> Descend
 
 
 def _load_descendants(session: Session, member: Member, record_ids: list[UUID]) -> list[Descendant]:
-    rows = session.execute(select(SUMMARY).where(SUMMARY.c.id.in_(record_ids))).all()
+    is_disclosed = _match_disclosed(member).label("is_disclosed")
+    rows = session.execute(select(SUMMARY, is_disclosed).where(SUMMARY.c.id.in_(record_ids))).all()
     holders = list_facility_summaries(session, (row.holder_id for row in rows))
-    # Balances and dispatches are private to the holder.
-    disclosed_ids = {
-        row.id for row in rows if member.is_inspector or row.holder_id == member.facility_id
-    }
-    dispatches = list_dispatches(session, disclosed_ids)
+    dispatches = list_dispatches(session, [row.id for row in rows if row.is_disclosed])
     descendants = {
         row.id: Descendant(
             **row._asdict(),
             holder=holders[row.holder_id],
-            available_qty=row.remaining_qty if row.id in disclosed_ids else None,
+            available_qty=row.remaining_qty if row.is_disclosed else None,
             dispatches=dispatches[row.id],
         )
         for row in rows

@@ -1,41 +1,56 @@
 """One record with its verification, history and links."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
+from pydantic import ValidationError
 from sqlalchemy import and_, select
+from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.database import get_settings
 from goctom.facilities.access import get_facility
 from goctom.facilities.schemas import FacilitySummary
-from goctom.ledger.payload import parse_data
-from goctom.models.account import User
 from goctom.models.facility import Facility
 from goctom.models.handover import Handover
-from goctom.models.ledger import LedgerEvent
 from goctom.models.lot import Lot, LotInput
 from goctom.models.product_lot import ProductLot
 from goctom.models.recall import Recall, RecallScope
 from goctom.models.record import Record
 from goctom.records.access import get_readable_record
 from goctom.records.actions import list_actions
+from goctom.records.corrupt_detail import find_corrupt_record_detail
 from goctom.records.dispatches import list_dispatches
 from goctom.records.handover_replies import load_handover_replies, match_readable_handovers
+from goctom.records.history import list_record_events
 from goctom.records.recall_replies import load_recall_replies
+from goctom.records.repository import RecordNotFoundError
 from goctom.records.rows import load_row_fields
 from goctom.records.seals import get_subject_type
 from goctom.records.summary import SUMMARY
 from goctom.records.verification.service import verify_record
-from goctom.records.view_schemas import RecordDetail, RecordEvent, RecordRow, RecordSource
+from goctom.records.view_schemas import RecordDetail, RecordRow, RecordSource
 
 
 def get_record_detail(session: Session, member: Member, record_id: UUID) -> RecordDetail:
+    try:
+        return _load_detail(session, member, record_id)
+    except (DataError, LookupError, ValidationError, RecordNotFoundError):
+        # Raised by an infinite date, an unknown enum value, NaN and a deleted row.
+        detail = find_corrupt_record_detail(session, member, record_id)
+        if detail is None:
+            raise
+        return detail
+
+
+def _load_detail(session: Session, member: Member, record_id: UUID) -> RecordDetail:
     record = get_readable_record(session, member, record_id)
     [row_fields] = load_row_fields(session, member, [record])
     handovers = _list_handovers(session, member, record)
-    events = _list_events(session, member, [record.id, *(handover.id for handover in handovers)])
+    events = list_record_events(
+        session, member, [record.id, *(handover.id for handover in handovers)]
+    )
     # A draft that has events was sealed and then tampered with.
     verification = None
     if record.is_sealed or events:
@@ -73,26 +88,6 @@ def _list_handovers(session: Session, member: Member, record: Record) -> Sequenc
         .where(Handover.subject_id == record.id, match_readable_handovers(member))
         .order_by(Handover.sent_at.desc())
     ).all()
-
-
-def _list_events(
-    session: Session, member: Member, subject_ids: Collection[UUID]
-) -> list[RecordEvent]:
-    is_colleague = and_(
-        User.id == LedgerEvent.actor_user_id, LedgerEvent.facility_id == member.facility_id
-    )
-    rows = session.execute(
-        select(
-            LedgerEvent.__table__,
-            Facility.name.label("facility_name"),
-            User.display_name.label("actor_name"),
-        )
-        .outerjoin_from(LedgerEvent, Facility, Facility.id == LedgerEvent.facility_id)
-        .outerjoin(User, is_colleague)
-        .where(LedgerEvent.subject_id.in_(subject_ids))
-        .order_by(LedgerEvent.seq)
-    )
-    return [RecordEvent(**row._asdict(), data=parse_data(row.payload)) for row in rows]
 
 
 def _list_sources(session: Session, record: Record) -> list[RecordSource]:

@@ -63,6 +63,3 @@ def get_record(session: Session, record_id: UUID) -> Record:
     if record is None:
         raise RecordNotFoundError(record_id)
     return record
-
-
-build_not_found_error = RecordNotFoundError

@@ -16,10 +16,11 @@ from goctom.models.lot import BuyerLot, HarvestLot
 from goctom.models.product_lot import ProductLot
 from goctom.models.record import Record
 
-# The payload holds these outside `data`, or later events determine them.
+# The payload holds these outside `data`, later events determine them, or they only order rows.
 _UNSEALED_COLUMN_NAMES = {
     "id",
     "record_id",
+    "input_index",
     "facility_id",
     "transporter_facility_id",
     "plant_facility_id",

@@ -46,8 +46,8 @@ def assign_values(record: Record, draft: Draft) -> None:
     if isinstance(record, BuyerLot | ProductLot):
         used_by_facility_id = record.facility_id if record.is_sealed else None
         values["inputs"] = [
-            LotInput(**lot_input, used_by_facility_id=used_by_facility_id)
-            for lot_input in values["inputs"]
+            LotInput(**lot_input, input_index=index, used_by_facility_id=used_by_facility_id)
+            for index, lot_input in enumerate(values["inputs"])
         ]
     for name, value in values.items():
         setattr(record, name, value)

@@ -127,9 +127,15 @@ def get_record(account, record):
     return get_body(account.get(f"/records/{record['id']}"))
 
 
+def get_stock(account, record):
+    """Return the status of `record` and the quantity of it that `account` can use."""
+    detail = get_record(account, record)
+    return detail["status"], detail["availableQty"]
+
+
+def list_event_actions(account, record):
+    return [event["action"] for event in get_record(account, record)["events"]]
+
+
 def list_records(account, **params):
     return get_body(account.get("/records", params=params))["items"]
-
-
-def count_events(connection):
-    return connection.execute("SELECT count(*) FROM ledger_event").fetchone()[0]

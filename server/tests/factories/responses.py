@@ -18,6 +18,10 @@ def get_refusal(response):
     return response.status_code, error["code"], error.get("field")
 
 
+def list_ids(items):
+    return [item["id"] for item in items]
+
+
 def send_concurrently(*requests):
     """Call each function in `requests` at once, on its own thread, and return the responses."""
     barrier = Barrier(len(requests))

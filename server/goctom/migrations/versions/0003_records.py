@@ -132,6 +132,7 @@ def _create_lot_tables() -> None:
         "lot_input",
         sa.Column("record_id", sa.Uuid, sa.ForeignKey("record.id"), primary_key=True),
         sa.Column("lot_id", sa.Uuid, sa.ForeignKey("lot.id"), primary_key=True),
+        sa.Column("input_index", sa.Integer, nullable=False, server_default="0"),
         sa.Column("weight_kg", sa.Numeric(13, 3), nullable=False),
         sa.Column("used_by_facility_id", sa.Uuid, sa.ForeignKey("facility.id")),
         sa.Index("ix_lot_input_lot_id", "lot_id"),
