@@ -1,6 +1,7 @@
 """Assembles the ASGI application."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -51,6 +52,7 @@ ROUTERS = (
 )
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 logger = structlog.get_logger()
 
@@ -98,7 +100,12 @@ def create_app(
 def create_app_from_environment() -> FastAPI:
     """Build the application of one `goctom serve` worker."""
     configure_logging()
-    return create_app(Settings(), SmtpMailer(MailSettings()))
+    app = create_app(Settings(), SmtpMailer(MailSettings()))
+    # A large trace allocates enough objects to trigger full collections, each of which would
+    # rescan every imported module.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    return app
 
 
 @asynccontextmanager

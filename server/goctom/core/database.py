@@ -22,6 +22,8 @@ CONNECTION_PARAMETERS = {
     "tcp_user_timeout": "10000",
     "keepalives_idle": "10",
     "keepalives_interval": "5",
+    # The same on the server's side, so that a host that loses power releases the ledger lock.
+    "options": "-c tcp_user_timeout=30000 -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5",
 }
 
 ArgumentTypes = TypeVarTuple("ArgumentTypes")

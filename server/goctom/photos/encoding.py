@@ -1,7 +1,6 @@
 """Checks an uploaded image by its content and re-encodes it upright, without metadata."""
 
 import hashlib
-import threading
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -15,9 +14,6 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_DIMENSIONS = (2560, 2560)
 THUMBNAIL_DIMENSIONS = (480, 480)
 JPEG_QUALITY = 85
-
-# Decoding the largest accepted PNG takes about 400 MB, so a process decodes one image at a time.
-_decoder_lock = threading.Lock()
 
 
 @dataclass(frozen=True)
@@ -41,8 +37,7 @@ def encode_photo(upload: bytes, upload_sha256: str) -> EncodedPhoto:
             "sha256 does not match the uploaded file",
             field="sha256",
         )
-    with _decoder_lock:
-        image = _decode_image(upload)
+    image = _decode_image(upload)
     content = _encode_jpeg(image)
     return EncodedPhoto(content, hashlib.sha256(content).hexdigest())
 

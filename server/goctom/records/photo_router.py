@@ -1,7 +1,8 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, Response, UploadFile
+from fastapi import APIRouter, Depends, Form, Query, Response, UploadFile
 
 from goctom.auth.dependencies import CurrentMember, OptionalMember
 from goctom.core.dependencies import DatabaseSession
@@ -15,7 +16,16 @@ SHA256_PATTERN = r"^[0-9a-fA-F]{64}$"
 router = APIRouter(tags=["photos"])
 
 
-@router.post("/photos")
+async def hold_upload_slot() -> AsyncIterator[None]:
+    yield
+
+
+# A worker decodes one upload at a time, because the largest takes hundreds of megabytes. The other
+# uploads wait here, before they take a database connection from other requests.
+UPLOAD_SLOT = Depends(hold_upload_slot, scope="function", max_concurrency=1)
+
+
+@router.post("/photos", dependencies=[UPLOAD_SLOT])
 def upload_photo(
     file: UploadFile,
     subject_id: Annotated[UUID, Form(alias="subjectId")],
