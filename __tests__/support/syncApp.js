@@ -136,7 +136,13 @@ export const importPhoto = async (device) => ({
 /** Returns a device on which the fake backend's first user has queued `operations`. */
 export const createDeviceWithQueue = async (operations) => {
   const device = createMemoryDevice();
-  await openUserDatabase(device.storage, 'user-1').operations.writeItems(
+  const database = openUserDatabase(device.storage, 'user-1');
+  await database.drafts.writeItems(
+    operations
+      .filter(({ kind }) => kind === 'commit')
+      .map(({ body, createdAt }) => ({ ...body, isListed: true, updatedAt: createdAt })),
+  );
+  await database.operations.writeItems(
     operations.map((operation, index) => ({ ...operation, sequence: index + 1 })),
   );
   return device;

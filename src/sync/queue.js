@@ -12,7 +12,7 @@ const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const updateOperation = (operationId, changes) =>
   updateDatabase(async (database) => {
     const operation = selectOperations(database.getState()).find(({ id }) => id === operationId);
-    if (!operation) return;
+    if (operation?.status !== 'waiting') return;
     // The draft goes first: after a crash between the two writes, the operation is sent again.
     if (changes.status === 'sent' && operation.kind === 'commit') {
       await removeDraft(database, operation.body.id);

@@ -56,7 +56,10 @@ const listObsoleteOperations = (state) => {
   const names = SNAPSHOT_NAMES_BY_ROLE[selectFacility(state)?.role] ?? [];
   const requestTimes = names.map((name) => selectSnapshot(state, name)?.requestedAt ?? 0);
   const oldestRequestTime = Math.min(...requestTimes);
-  return selectOperations(state).filter((operation) => operation.sentAt <= oldestRequestTime);
+  // A `sentAt` in the future means that the phone's clock has been set back since.
+  return selectOperations(state).filter(
+    ({ sentAt }) => sentAt <= oldestRequestTime || sentAt > Date.now(),
+  );
 };
 
 const saveSnapshot =

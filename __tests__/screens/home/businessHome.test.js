@@ -119,7 +119,7 @@ test('a recall is shown with its reason', async () => {
 
   await renderHome();
 
-  expect(await screen.findByText('White spot')).toBeOnTheScreen();
+  expect(await screen.findByText('Reason: White spot')).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {

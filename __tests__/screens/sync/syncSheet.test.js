@@ -18,9 +18,9 @@ let backend;
 beforeEach(() => {
   backend = createFakeBackend();
   backend.reply('GET /ponds', { items: [{ id: 'pond-1', name: 'East pond' }] });
-  backend.refuse('PUT /records/cycle-1', 422, 'exceeds_available', {
-    params: { available: 100_000 },
-  });
+  const params = { available: 100_000 };
+  const fieldErrors = [{ field: 'stockedQty', code: 'exceeds_available', params }];
+  backend.refuse('PUT /records/cycle-1', 422, 'exceeds_available', { params, fieldErrors });
 });
 
 const renderIndicator = async (operations) =>
@@ -43,7 +43,7 @@ test('a refusal shows its reason, and its dependant says what it waits for', asy
 
   await pressButton('1 to fix');
 
-  expect(screen.getByText('Only 100,000 available')).toBeOnTheScreen();
+  expect(screen.getByText('Quantity stocked: Only 100,000 available')).toBeOnTheScreen();
   expect(await screen.findByText('Waits for: Stocking · East pond')).toBeOnTheScreen();
 });
 

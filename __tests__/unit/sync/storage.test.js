@@ -122,6 +122,15 @@ describe('snapshots', () => {
     expect(app.select(selectPonds)).toEqual([{ id: 'pond-1', name: 'East pond' }]);
   });
 
+  test('a sent operation is deleted although the clock was set back', async () => {
+    await app.dispatch(savePond({ id: 'pond-1', name: 'East pond' }));
+
+    jest.setSystemTime(Date.now() - 86_400_000);
+    await advanceTime(1_000);
+
+    expect(app.select(selectOperations)).toEqual([]);
+  });
+
   test('a reply that Android could not read back is not stored', async () => {
     const lots = Array.from({ length: 12_000 }, (_, index) => buildHeldLot({ id: `lot-${index}` }));
     app.backend.reply('GET /balances', { ...EMPTY_BALANCES, lots });

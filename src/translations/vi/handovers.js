@@ -2,7 +2,7 @@ export default {
   title: 'Phiếu bàn giao',
   handOver: 'Bàn giao',
   review: 'Kiểm nhận',
-  seed: 'Tôm giống',
+  seed: 'Giống',
   receiver: 'Bên nhận',
   status: 'Trạng thái',
   origin: 'Gom từ',

@@ -23,7 +23,7 @@ export default {
     inbox: 'Phiếu bàn giao',
     sent: 'Đã giao',
     recalls: 'Thu hồi',
-    massBalance: 'Xuất nhập tồn',
+    massBalance: 'Cân đối',
   },
   pendingTitle: 'Cơ sở đang chờ duyệt.',
   pendingMessage: 'Bạn có thể lưu bản nháp và niêm phong sau khi được duyệt.',

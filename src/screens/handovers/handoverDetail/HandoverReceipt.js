@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
 
 import LinkButton from '../../../components/buttons/linkButton';
 import Card from '../../../components/cards/card';
@@ -73,14 +74,16 @@ const HandoverReceipt = ({ query, facility }) => {
           <AppText>{reason || note}</AppText>
         </Card>
       )}
-      {(isSender || status === 'accepted') && (
-        <LinkButton
-          icon={FileText}
-          label={t(`handovers.viewSubject.${handover.subjectType}`)}
-          onPress={() => navigation.navigate('RecordDetail', { recordId: subjectId })}
-        />
-      )}
-      {canCancel && <CancelAction handover={handover} />}
+      <View>
+        {(isSender || status === 'accepted') && (
+          <LinkButton
+            icon={FileText}
+            label={t(`handovers.viewSubject.${handover.subjectType}`)}
+            onPress={() => navigation.navigate('RecordDetail', { recordId: subjectId })}
+          />
+        )}
+        {canCancel && <CancelAction handover={handover} />}
+      </View>
       <LastUpdated query={query} />
     </Screen>
   );

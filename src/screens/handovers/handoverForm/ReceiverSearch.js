@@ -13,7 +13,7 @@ import QueryState from '../../../components/states/queryState';
 import useDebouncedValue from '../../../hooks/useDebouncedValue';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { listReceivers } from './controller';
+import { filterFacilities, listReceivers } from './controller';
 import { createStyles } from './styles';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -25,7 +25,11 @@ const ReceiverResults = ({ partners, roles, onSelect }) => {
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const query = useSearchFacilitiesInfiniteQuery({ q, role: roles });
   const { loadMore, isLoadingMore } = getPagingControls(query);
-  const receivers = listReceivers(partners, getPageItems(query.currentData), searchText);
+  // Until the reply arrives, the previous results that still match stay in the list.
+  const results = query.currentData
+    ? getPageItems(query.currentData)
+    : filterFacilities(getPageItems(query.data), searchText);
+  const receivers = listReceivers(partners, results, searchText);
 
   // The partners are on the phone, so the state of the search goes below them.
   const searchState = (

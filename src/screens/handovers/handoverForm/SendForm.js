@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import Button from '../../../components/buttons/button';
+import FormField from '../../../components/forms/formField';
 import FormScreen from '../../../components/forms/formScreen';
 import { TYPE_ICONS } from '../../../components/icons/typeIcons';
 import LastUpdated from '../../../components/states/lastUpdated';
@@ -15,10 +16,10 @@ import useOutbox from '../../../hooks/useOutbox';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
 import FacilityNotice from '../FacilityNotice';
-import { buildHandovers, checkStock, FIELDS, getDefaultValues } from './controller';
+import { buildHandovers, checkStock, FIELDS, getDefaultValues, QUANTITY_FIELD } from './controller';
 import ReceiverField from './ReceiverField';
 import SendConfirmation from './SendConfirmation';
-import { BatchField, LotSelection, QuantityField } from './SubjectFields';
+import { BatchField, BatchRemainder, LotSelection } from './SubjectFields';
 
 const SendForm = ({ subjectType, subjectId, subjects, stock, header }) => {
   const { t } = useTranslation();
@@ -50,12 +51,15 @@ const SendForm = ({ subjectType, subjectId, subjects, stock, header }) => {
   });
 
   const footer = (
-    <Button
-      icon={TYPE_ICONS.handover}
-      label={t('handovers.handOver')}
-      isDisabled={facility.status !== 'approved'}
-      onPress={openConfirmation}
-    />
+    <>
+      {subjectType === 'seed' && <BatchRemainder batches={subjects} />}
+      <Button
+        icon={TYPE_ICONS.handover}
+        label={t('handovers.handOver')}
+        isDisabled={facility.status !== 'approved'}
+        onPress={openConfirmation}
+      />
+    </>
   );
 
   return (
@@ -67,7 +71,9 @@ const SendForm = ({ subjectType, subjectId, subjects, stock, header }) => {
         <LotSelection lots={subjects} />
       )}
       <ReceiverField partners={partners} roles={RECEIVER_ROLES[facility.role]} />
-      {subjectType === 'seed' && <QuantityField batches={subjects} />}
+      {subjectType === 'seed' && (
+        <FormField field={QUANTITY_FIELD} label={t('handovers.form.quantity')} />
+      )}
       <LastUpdated query={stock} />
       {handovers && (
         <SendConfirmation

@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import SummaryCard from '../../../components/cards/summaryCard';
-import FormField from '../../../components/forms/formField';
 import LotsField from '../../../components/forms/lotsField';
 import useFormField from '../../../components/forms/useFormField';
 import OptionCards from '../../../components/inputs/optionCards';
@@ -23,7 +22,7 @@ export const BatchField = ({ batches }) => {
     const blockingCode = findBlockingCode(batch);
     const availability = joinDetails(
       t('handovers.form.available', { count: batch.availableQty }),
-      t(`handovers.testResults.${batch.testResult}`),
+      batch.testResult === 'pending' && t('handovers.testResults.pending'),
     );
     return {
       value: batch.id,
@@ -47,24 +46,18 @@ export const BatchField = ({ batches }) => {
   );
 };
 
-/** The number of post-larvae to send, with what the batch will have left. */
-export const QuantityField = ({ batches }) => {
+/** What the selected batch will have left after the typed quantity. */
+export const BatchRemainder = ({ batches }) => {
   const { t, locale } = useTranslation();
   const [seedBatchId, sentQtyText] = useWatch({ name: [BATCH_FIELD.name, QUANTITY_FIELD.name] });
   const [batch] = listSelectedSubjects({ seedBatchId }, batches);
   const sentQty = Math.max(parseNumber(sentQtyText, QUANTITY_FIELD).value ?? 0, 0);
+  if (!batch || sentQty > batch.availableQty) return null;
   return (
-    <>
-      <FormField field={QUANTITY_FIELD} label={t('handovers.form.quantity')} />
-      {batch?.availableQty >= sentQty && (
-        <SummaryCard>
-          <KeyValueRow
-            label={t('handovers.form.remainder')}
-            value={formatNumber(batch.availableQty - sentQty, locale)}
-          />
-        </SummaryCard>
-      )}
-    </>
+    <KeyValueRow
+      label={t('handovers.form.remainder')}
+      value={formatNumber(batch.availableQty - sentQty, locale)}
+    />
   );
 };
 

@@ -68,11 +68,14 @@ export const buildHandovers = (subjectType, values, subjects, facility) =>
 export const sumSentQuantities = (handovers) =>
   sumKilograms(handovers.map((handover) => handover.sentQty));
 
-/** Returns the partners that match `searchText`, then the other search results. */
-export const listReceivers = (partners, searchResults, searchText) => {
-  const matchingPartners = partners.filter(({ name, code, district }) =>
+export const filterFacilities = (facilities, searchText) =>
+  facilities.filter(({ name, code, district }) =>
     foldText(`${name} ${code} ${district}`).includes(foldText(searchText)),
   );
+
+/** Returns the partners that match `searchText`, then the other search results. */
+export const listReceivers = (partners, searchResults, searchText) => {
+  const matchingPartners = filterFacilities(partners, searchText);
   const partnerIds = new Set(matchingPartners.map(({ id }) => id));
   return [...matchingPartners, ...searchResults.filter(({ id }) => !partnerIds.has(id))];
 };

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import PlainHeader from '../../../components/headers/plainHeader';
 import Screen from '../../../components/layout/screen';
 import EmptyState from '../../../components/states/emptyState';
@@ -19,7 +21,11 @@ const HandoverForm = ({ navigation, route }) => {
     <PlainHeader title={t(`handovers.form.${subjectType}.title`)} onBack={navigation.goBack} />
   );
 
-  if (subjects.length > 0) {
+  // Once shown, the form stays: sending the last lot empties the stock before the screen closes.
+  const [hasForm, setHasForm] = useState(false);
+  if (!hasForm && subjects.length > 0) setHasForm(true);
+
+  if (hasForm) {
     return <SendForm {...route.params} header={header} subjects={subjects} stock={stock} />;
   }
   return (

@@ -16,7 +16,8 @@ const InboxSection = ({ facilityId }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { data: handovers } = useHandovers('openHandovers');
-  const count = handovers?.length;
+  if (!handovers) return null;
+  const count = handovers.length;
 
   return (
     <>
@@ -27,7 +28,7 @@ const InboxSection = ({ facilityId }) => {
       />
       <View style={styles.inbox}>
         {count === 0 && <AppText color='textSecondary'>{t('home.emptyInbox')}</AppText>}
-        {handovers?.slice(0, MAX_ROW_COUNT).map((handover) => (
+        {handovers.slice(0, MAX_ROW_COUNT).map((handover) => (
           <HandoverRow
             key={handover.id}
             variant='card'

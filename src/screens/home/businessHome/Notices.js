@@ -32,7 +32,7 @@ const Notices = ({ facility, recalls = [] }) => {
           tone='error'
           icon={OctagonAlert}
           title={t('home.recallTitle')}
-          message={recalls[0].reason}
+          message={t('home.reason', { reason: recalls[0].reason })}
           actionLabel={t('home.viewRecalls')}
           onAction={() => navigation.navigate('RecallList')}
         />
