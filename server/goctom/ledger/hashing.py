@@ -2,6 +2,7 @@
 
 import hashlib
 import hmac
+from functools import cache
 
 GENESIS_HASH = "0" * 64
 
@@ -18,4 +19,12 @@ def compute_event_hash(
 
 
 def compute_signature(ledger_key: str, seq: int, event_hash: str) -> str:
-    return hmac.digest(ledger_key.encode(), f"{seq}:{event_hash}".encode(), "sha256").hex()
+    signer = _create_keyed_hmac(ledger_key).copy()
+    signer.update(f"{seq}:{event_hash}".encode())
+    return signer.hexdigest()
+
+
+@cache
+def _create_keyed_hmac(ledger_key: str) -> hmac.HMAC:
+    """Copying a keyed HMAC is faster than keying a new one for each event."""
+    return hmac.new(ledger_key.encode(), digestmod="sha256")

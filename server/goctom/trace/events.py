@@ -43,6 +43,13 @@ def build_event_page(
     return Page(items=items, next_cursor=str(items[-1].seq) if len(matches) > page.limit else None)
 
 
+def get_event_label(index: PathIndex, subject: Subject) -> str | None:
+    """Return the subject's code. A handover, trip or stocking takes that of its lot or batch."""
+    sealed = subject.sealed
+    linked_id = sealed.get("subjectId") or sealed.get("lotId") or sealed.get("seedBatchId", "")
+    return get_label(index.subjects.get(linked_id, subject))
+
+
 def _parse_cursor(cursor: str | None) -> float:
     try:
         return int(cursor) if cursor else float("-inf")
@@ -63,20 +70,13 @@ def _build_trace_event(index: PathIndex, path_event: PathEvent) -> TraceEvent:
         action=stored.action if event else None,
         created_at=stored.created_at if event else None,
         kind=get_kind(subject),
-        label=get_label(subject) or _get_linked_label(index, subject),
+        label=get_event_label(index, subject),
         stage=index.get_stage(facility_id),
         facility_id=facility_id,
         facility_name=index.get_facility_name(facility_id),
         badge=get_badge(stored.seq in failing_seqs),
         fields=_list_fields(event) if event else [],
     )
-
-
-def _get_linked_label(index: PathIndex, subject: Subject) -> str | None:
-    """Name a handover, trip or stocking after the lot or batch that it concerns."""
-    sealed = subject.sealed
-    linked_id = sealed.get("subjectId") or sealed.get("lotId") or sealed.get("seedBatchId")
-    return get_label(index.subjects[linked_id]) if linked_id in index.subjects else None
 
 
 def _list_fields(event: IntactEvent) -> list[TraceField]:

@@ -21,7 +21,7 @@ class PathIndex:
         self._sealed_subjects: dict[str, list[Subject]] = defaultdict(list)
         for subject in path.subjects.values():
             if subject.latest_snapshot:
-                self._sealed_subjects[subject.latest_snapshot.stored.subject_type].append(subject)
+                self._sealed_subjects[subject.type].append(subject)
         self._profiles: dict[str | None, Values] = {
             subject.id: _get_known_values(subject)
             for subject in path.subjects.values()

@@ -108,3 +108,13 @@ def test_cyclic_inputs(list_undetected):
     )
 
     assert list_undetected(every_lot_from_every_lot) == []
+
+
+def test_row_with_the_id_of_a_row_in_another_table(list_undetected):
+    statements = [
+        f"UPDATE {name} SET id = (SELECT id FROM {other_name} LIMIT 1)"
+        for name in ("trip", "farm_cycle", "product_lot")
+        for other_name in ("pond_log", "handover", "facility")
+    ]
+
+    assert list_undetected(*statements) == []

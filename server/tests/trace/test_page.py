@@ -4,10 +4,17 @@ from base64 import b64encode
 
 import pytest
 
-from tests.factories.records import post_recall
+from tests.factories.chain import Chain
+from tests.factories.inspections import post_certificate
+from tests.factories.records import post_correction, post_recall
 from tests.factories.responses import get_body
 from tests.factories.tampering import execute_unchecked
-from tests.factories.traces import get_trace_page, release_product, release_product_with_photo
+from tests.factories.traces import (
+    get_trace_page,
+    release_harvests,
+    release_product,
+    release_product_with_photo,
+)
 
 
 def get_visible_text(response):
@@ -30,7 +37,7 @@ def get_visible_text(response):
         (
             "vi",
             [
-                "19 ghi chép không đổi từ khi niêm phong",
+                "19 ghi chép nguyên vẹn từ khi niêm phong",
                 "Đóng gói 08/12/2025 · HSD 08/12/2099",
                 "Vận chuyển ở 2 °C 06/12/2025 Thu mua Cửa Lớn · 3 giờ 20 phút",
             ],
@@ -54,7 +61,7 @@ def test_mismatch_shows_the_sealed_and_stored_values(client, product, owner_conn
 
     page_text = get_visible_text(get_trace_page(client, product, "vi"))
 
-    assert "Khối lượng khi niêm phong 500 kg Đang lưu 1.850,5 kg" in page_text
+    assert "Khối lượng khi niêm phong 500 kg Hiện đang lưu 1.850,5 kg" in page_text
 
 
 def test_recall_banner_precedes_the_badge(client, chain, product):
@@ -69,6 +76,23 @@ def test_expired_product_has_a_notice(client, chain):
     product = release_product(chain.plant, chain.delivered_lot, expiresOn="2025-12-15")
 
     assert "Expired on 15 Dec 2025" in get_visible_text(get_trace_page(client, product))
+
+
+def test_failed_seed_test_has_a_notice(client, chain, product):
+    get_body(post_correction(chain.hatchery, chain.seed_batch, testResult="fail"))
+
+    assert "A seed batch failed its test" in get_visible_text(get_trace_page(client, product))
+
+
+def test_several_farms_are_summarized_with_their_certificate(client, accounts, chain):
+    chains = [chain, Chain(accounts)]
+    for source in chains:
+        get_body(post_certificate(chain.inspector, source.farm))
+
+    page_text = get_visible_text(get_trace_page(client, release_harvests(chain.plant, *chains)))
+
+    assert "2 farms in Ngọc Hiển" in page_text
+    assert "Naturland Every source farm held this certificate" in page_text
 
 
 def test_markup_in_names_stays_text(client, accounts, chain):

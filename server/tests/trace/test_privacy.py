@@ -11,8 +11,9 @@ PRIVATE_TEXT = "PRIVATE-TEXT"
 
 
 @pytest.fixture
-def product(chain):
+def product(accounts, chain):
     """A released product with PRIVATE_TEXT in every private text field on its path."""
+    chain.farm = accounts.create_member("farm", lat=8.623456, lng=104.923456)
     farm, collector, inspector = chain.farm, chain.collector, chain.inspector
     get_body(farm.patch("/me", json={"displayName": PRIVATE_TEXT}))
     chain.pond = records.create_pond(farm, name=PRIVATE_TEXT, lat=8.612345, lng=104.912345)
@@ -40,7 +41,7 @@ def list_leaked_values(client, chain, product):
     members = [chain.hatchery, chain.farm, chain.collector, chain.plant, chain.inspector]
     private_values = [
         *(PRIVATE_TEXT, "69C-123.45", "Ấp Ông Trang", "dispatch", "123.456"),
-        *("8.654321", "104.987654", "8.612345", "104.912345"),
+        *("8.623456", "104.923456", "8.612345", "104.912345"),
         *(member.user_id for member in members),
         *(member.email for member in members),
     ]

@@ -5,6 +5,7 @@ Only sealed values decide, so altering a row cannot take it off the path.
 
 from dataclasses import dataclass
 
+from goctom.models.handover import HandoverSubjectType
 from goctom.models.ledger import EventAction, SubjectType
 from goctom.records.verification.checks import is_draft
 from goctom.records.verification.subject import Subject
@@ -37,7 +38,7 @@ def select_relevant_subjects(product: Subject, subjects: list[Subject]) -> list[
         match subject.type:
             case SubjectType.POND_LOG:
                 return precedes_release
-            case SubjectType.HANDOVER if sealed["subjectType"] == "seed":
+            case SubjectType.HANDOVER if sealed["subjectType"] == HandoverSubjectType.SEED:
                 is_stocked = (sealed["subjectId"], sealed["toFacilityId"]) in stockings
                 return is_stocked and precedes_release
             case SubjectType.HANDOVER if merge := merges.get(sealed["subjectId"]):

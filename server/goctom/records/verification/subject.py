@@ -47,10 +47,11 @@ class Subject:
         event = verify_event(stored, ledger_key)
         if event is None:
             self.altered_events.append(stored)
-            return
-        self.events.append(event)
-        if stored.action in SNAPSHOT_ACTIONS:
-            self.latest_snapshot = event
+        # A forged row may reuse the id of a subject in another table.
+        elif stored.subject_type == self.type:
+            self.events.append(event)
+            if stored.action in SNAPSHOT_ACTIONS:
+                self.latest_snapshot = event
 
     def list_events(self, *actions: EventAction) -> list[IntactEvent]:
         return [event for event in self.events if event.stored.action in actions]

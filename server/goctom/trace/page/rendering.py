@@ -15,7 +15,10 @@ from goctom.trace.page.translator import load_translator
 from goctom.trace.schemas import Trace
 
 # Inlined, so that the first paint needs one request on a weak signal.
-_STYLESHEET = (files(__package__) / "templates" / "styles.css").read_text(encoding="utf-8")
+_STYLESHEET = "".join(
+    (files(__package__) / "styles" / f"{name}.css").read_text(encoding="utf-8")
+    for name in ("theme", "base", "header", "map", "timeline", "product", "not_found")
+)
 _STYLESHEET_HASH = b64encode(hashlib.sha256(_STYLESHEET.encode()).digest()).decode()
 
 CONTENT_SECURITY_POLICY = (

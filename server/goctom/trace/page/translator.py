@@ -14,7 +14,7 @@ from goctom.models.account import Locale
 # A longer period is shown in months.
 MAX_DAY_PERIOD_DAYS = 31
 
-_DATE_FIELDS = {
+DATE_FIELDS = {
     "producedOn",
     "stockedOn",
     "date",
@@ -23,8 +23,8 @@ _DATE_FIELDS = {
     "packedOn",
     "expiresOn",
 }
-_TIMESTAMP_FIELDS = {"departAt", "arriveAt"}
-_UNITS = {
+TIMESTAMP_FIELDS = {"departAt", "arriveAt"}
+FIELD_UNITS = {
     "quantity": "",
     "stockedQty": "",
     "sentQty": "",
@@ -88,11 +88,11 @@ class Translator:
             return value
 
     def _format_valid_field(self, field: str, value: str) -> str:
-        if field in _UNITS:
-            return self.format_number(Decimal(value)) + _UNITS[field]
-        if field in _DATE_FIELDS:
+        if field in FIELD_UNITS:
+            return self.format_number(Decimal(value)) + FIELD_UNITS[field]
+        if field in DATE_FIELDS:
             return self.format_date(date.fromisoformat(value))
-        if field in _TIMESTAMP_FIELDS:
+        if field in TIMESTAMP_FIELDS:
             local_time = datetime.fromisoformat(value).astimezone(VIETNAM_TIME_ZONE)
             return f"{self.format_date(local_time.date())}, {local_time:%H:%M}"
         return str(self.messages["values"].get(field, {}).get(value, value))
