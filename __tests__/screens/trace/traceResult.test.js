@@ -70,7 +70,7 @@ test.each([
   ['an expired product', { product: { isExpired: true } }, /use-by date was 8 Jan 2029/],
   ['a failed seed test', { stages: { hatchery: { testResult: 'fail' } } }, /Seed test failed/],
   ['a lot without a trip', { stages: { transport: { tripCount: 0 } } }, 'No trip recorded'],
-  ['a certificate scheme', { certificateSchemes: ['Naturland'] }, 'Naturland'],
+  ['a certificate scheme', { certificateSchemes: ['Naturland'] }, /Every farm held/],
   ['mangrove cover', { mangroveCover: { minPct: 50, maxPct: 70, averagePct: 61.6 } }, '62%'],
 ])('%s is shown beside Verified', async (_description, overrides, expectedText) => {
   await renderResult(buildTrace(overrides));

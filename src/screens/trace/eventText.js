@@ -3,7 +3,7 @@ import { findField } from '../../domain/recordKinds';
 import { formatNumber } from '../../utils/numbers';
 
 const ENUM_SCOPES = { role: 'common.roles', status: 'common.statuses' };
-const NUMBER_FIELDS = ['sentQty', 'receivedQty', 'pondAreaM2', 'lat', 'lng'];
+const NUMBER_FIELDS = ['sentQty', 'receivedQty', 'pondAreaM2'];
 const DATE_FIELDS = ['validFrom', 'validUntil'];
 
 /** Returns a title such as "Harvest RG-270107-1" for a trace event or failure. */
@@ -24,7 +24,7 @@ export const getFieldLabel = (field, t) =>
 export const formatPublicValue = (field, value, { t, locale }) => {
   if (value === null) return t('common.notSet');
   if (field in ENUM_SCOPES) return t(`${ENUM_SCOPES[field]}.${value}`, { defaultValue: value });
-  if (NUMBER_FIELDS.includes(field)) return formatNumber(Number(value), locale, 6);
+  if (NUMBER_FIELDS.includes(field)) return formatNumber(value, locale);
   const definition = DATE_FIELDS.includes(field) ? { name: field, type: 'date' } : findField(field);
   return definition ? formatFieldValue(definition, value, { t, locale }) : value;
 };

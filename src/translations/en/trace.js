@@ -136,7 +136,7 @@ export default {
     harvests: { one: 'Harvest', other: 'Harvests' },
     kilograms: { one: 'kg harvested', other: 'kg harvested' },
     mangroveCover: 'Mangrove cover',
-    coverBadge: '%{percent} mangrove, declared',
+    coverBadge: 'Declared %{percent} mangrove',
     declared: 'Share of pond area, as declared by the farms',
     declaredRange: 'From %{min} to %{max} of each pond, as declared by the farms',
     certified: 'Every farm held this certificate on its harvest day',
@@ -175,11 +175,8 @@ export default {
   fields: {
     code: 'Code',
     traceCode: 'Trace code',
-    name: 'Name',
     role: 'Role',
     district: 'District',
-    lat: 'Latitude',
-    lng: 'Longitude',
     status: 'Status',
     pondAreaM2: 'Pond area (m²)',
     sentQty: 'Quantity sent',
@@ -189,6 +186,5 @@ export default {
     issuer: 'Issuer',
     validFrom: 'Valid from',
     validUntil: 'Valid until',
-    reason: 'Reason',
   },
 };

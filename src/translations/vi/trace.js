@@ -161,11 +161,8 @@ export default {
   fields: {
     code: 'Mã',
     traceCode: 'Mã truy xuất',
-    name: 'Tên',
     role: 'Loại cơ sở',
     district: 'Huyện',
-    lat: 'Vĩ độ',
-    lng: 'Kinh độ',
     status: 'Trạng thái',
     pondAreaM2: 'Diện tích vuông (m²)',
     sentQty: 'Số lượng giao',
@@ -175,6 +172,5 @@ export default {
     issuer: 'Nơi cấp',
     validFrom: 'Hiệu lực từ',
     validUntil: 'Hiệu lực đến',
-    reason: 'Lý do',
   },
 };

@@ -10,7 +10,7 @@ import Terrain from './Terrain';
 import { layOutTownLabels } from './townLabels';
 import useMapGesture from './useMapGesture';
 
-const SCALE_BAR_BOX = { left: 0, top: 0, right: 96, bottom: 36 };
+const SCALE_BAR_BOX = { left: 0, top: 0, right: 96, bottom: 40 };
 
 /**
  * Draws the map for `camera` at `size`. `lines` are SVG elements and `children` are absolutely
@@ -33,7 +33,7 @@ const MapCanvas = (props) => {
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={gesture} touchAction={allowsScroll ? 'pan-y' : 'none'}>
         <View style={styles.layer} collapsable={false}>
           <Animated.View style={[styles.layer, { transform }]}>
             <View style={styles.drawing} aria-hidden>

@@ -18,6 +18,15 @@ export const createStyles = ({ colors, radius, shadow, spacing }) =>
       backgroundColor: colors.card,
     },
     pressedControl: { backgroundColor: colors.divider },
-    scale: { position: 'absolute', top: spacing.sm, left: spacing.md, pointerEvents: 'none' },
+    scale: {
+      position: 'absolute',
+      top: spacing.sm,
+      left: spacing.sm,
+      paddingHorizontal: spacing.xs,
+      paddingBottom: spacing.xs,
+      borderRadius: radius,
+      backgroundColor: colors.mapLand,
+      pointerEvents: 'none',
+    },
     scaleBar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.textSecondary },
   });

@@ -9,11 +9,9 @@ import PlainHeader from '../../../components/headers/plainHeader';
 import OptionCards from '../../../components/inputs/optionCards';
 import SegmentedControl from '../../../components/inputs/segmentedControl';
 import Screen from '../../../components/layout/screen';
-import { showToast } from '../../../components/modals/toast';
 import EmptyState from '../../../components/states/emptyState';
 import QueryState from '../../../components/states/queryState';
-import useDevice from '../../../hooks/useDevice';
-import useErrorText from '../../../hooks/useErrorText';
+import useSharing from '../../../hooks/useSharing';
 import useRecord from '../../../hooks/useRecord';
 import { LANGUAGE_NAMES, LOCALES, useTranslation } from '../../../translations';
 import { buildLabel, PAPER_FORMATS } from './controller';
@@ -24,8 +22,7 @@ const FORMAT_ICONS = { sheet: LayoutGrid, single: Tag };
 
 const ProductLabels = ({ navigation, route }) => {
   const { t, locale } = useTranslation();
-  const { sharing } = useDevice();
-  const { getErrorText } = useErrorText();
+  const sharing = useSharing();
   const query = useRecord(route.params.recordId);
   const [formatName, setFormatName] = useState('sheet');
   const [labelLocale, setLabelLocale] = useState(locale);
@@ -34,13 +31,11 @@ const ProductLabels = ({ navigation, route }) => {
 
   const sharePdf = async () => {
     setIsSharing(true);
-    await sharing
-      .sharePdf({
-        html: buildLabelDocument(label, formatName),
-        fileName: `goctom-${query.data.traceCode}-${formatName}.pdf`,
-        pageSize: PAPER_FORMATS[formatName].pageSize,
-      })
-      .catch((error) => showToast(getErrorText(error), 'error'));
+    await sharing.sharePdf({
+      html: buildLabelDocument(label, formatName),
+      fileName: `goctom-${query.data.traceCode}-${formatName}.pdf`,
+      pageSize: PAPER_FORMATS[formatName].pageSize,
+    });
     setIsSharing(false);
   };
 

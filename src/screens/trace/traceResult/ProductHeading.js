@@ -13,20 +13,20 @@ const ProductHeading = ({ product }) => {
   const [photo] = product.photos;
 
   return (
-    <View style={styles.productHeading}>
-      <View style={styles.textColumn}>
-        <AppText role='heading' variant='heading'>
+    <View>
+      <View style={styles.productHeading}>
+        <AppText role='heading' variant='heading' style={styles.textColumn}>
           {product.productType ?? t('common.kinds.product_lot')}
         </AppText>
-        <AppText>{describeShelfLife(product, { t, locale })}</AppText>
+        {photo && (
+          <Image
+            alt={t('trace.product.photo', { number: 1 })}
+            source={getPhotoSource(photo, 'thumbnail')}
+            style={styles.thumbnail}
+          />
+        )}
       </View>
-      {photo && (
-        <Image
-          alt={t('trace.product.photo', { number: 1 })}
-          source={getPhotoSource(photo, 'thumbnail')}
-          style={styles.thumbnail}
-        />
-      )}
+      <AppText>{describeShelfLife(product, { t, locale })}</AppText>
     </View>
   );
 };

@@ -4,12 +4,10 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import IconButton from '../../../components/buttons/iconButton';
 import HeaderBand from '../../../components/headers/headerBand';
 import Screen from '../../../components/layout/screen';
-import { showToast } from '../../../components/modals/toast';
 import EmptyState from '../../../components/states/emptyState';
 import QueryState from '../../../components/states/queryState';
 import { parseTraceCode } from '../../../domain/traceCode';
-import useDevice from '../../../hooks/useDevice';
-import useErrorText from '../../../hooks/useErrorText';
+import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
 import { formatTraceCode } from '../../../utils/text';
 import TraceContent from './TraceContent';
@@ -17,8 +15,7 @@ import useTrace from './useTrace';
 
 const TraceResult = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { sharing } = useDevice();
-  const { getErrorText } = useErrorText();
+  const sharing = useSharing();
   const code = parseTraceCode(route.params.code);
   const query = useTrace(code);
   const trace = query.data;
@@ -26,9 +23,10 @@ const TraceResult = ({ navigation, route }) => {
 
   const shareTrace = () => {
     const title = trace.product.productType ?? formatTraceCode(code);
-    sharing
-      .shareText({ title, message: t('trace.result.shareMessage', { title, url: trace.shareUrl }) })
-      .catch((error) => showToast(getErrorText(error), 'error'));
+    sharing.shareText({
+      title,
+      message: t('trace.result.shareMessage', { title, url: trace.shareUrl }),
+    });
   };
 
   const header = (

@@ -37,8 +37,13 @@ export const createStyles = ({ colors, radius, spacing }) =>
       borderColor: colors.white,
       backgroundColor: colors.errorHeader,
     },
-    productHeading: { flexDirection: 'row', gap: spacing.md },
-    thumbnail: { width: 72, height: 72, borderRadius: radius, backgroundColor: colors.surface },
+    productHeading: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      marginBottom: spacing.xs,
+    },
+    thumbnail: { width: 64, height: 64, borderRadius: radius, backgroundColor: colors.surface },
 
     timeline: { paddingTop: spacing.xl, paddingHorizontal: spacing.gutter },
     stage: { paddingBottom: spacing.xl },
