@@ -7,7 +7,7 @@ import {
   getDateFromToday,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { fillField, findText, reviewSeedBatch } from './support/formSteps';
+import { continueToReview, fillField, findText, reviewSeedBatch } from './support/formSteps';
 
 test('acceptance 2: a pending hatchery saves a draft and cannot commit it', async ({
   page,
@@ -35,9 +35,8 @@ test('acceptance 4: a committed draft is sealed, read-only and shows its hash', 
   await clickButton(page, 'Keep as draft');
   await page.getByRole('tab', { name: 'Records' }).click();
   await page.getByRole('button', { name: /NC-PL15-0412/ }).click();
-  await clickButton(page, 'Continue draft');
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Continue');
+  await clickButton(page, 'Edit draft');
+  await continueToReview(page);
 
   await clickButton(page, 'Commit');
 
@@ -50,7 +49,7 @@ test('acceptance 4: a committed draft is sealed, read-only and shows its hash', 
   expect(records).toMatchObject([{ status: 'sealed', hash: hashText.replace(/\s/g, '') }]);
   await expect(findText(page, 'Verified')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expect(page.getByRole('button', { name: 'Continue draft' })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Edit draft' })).toHaveCount(0);
 });
 
 test('acceptance 5: stocking 120,000 of 100,000 is refused and saves nothing', async ({

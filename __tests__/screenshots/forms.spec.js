@@ -28,6 +28,9 @@ const test = baseTest.extend({
     ),
 });
 
+const createStocking = ({ farm, pond, seedBatch }, fields) =>
+  commitRecord(farm, { kind: 'farm_cycle', pondId: pond.id, seedBatchId: seedBatch.id, ...fields });
+
 const createLotHolder = async (role, weightsKg) => {
   const { farm, cycle } = await createStockedFarm({ name: 'Vuông tôm Rạch Gốc' });
   const holder = await createMember(role);
@@ -112,7 +115,9 @@ test('form-harvest', async ({
   waitForHeading,
   page,
 }) => {
-  await openApp(await signInAsDemo('farm'));
+  const chain = await createStockedFarm();
+  await createStocking(chain, { stockedOn: getDateFromToday(-90), stockedQty: 20_000 });
+  await openApp(chain.farm);
   await clickButton('home.links.harvest_lot');
   await fillField('weightKg', '12.450');
   await context.setOffline(true);
@@ -152,8 +157,8 @@ test('form-stocking', async ({
   fillField,
   waitForHeading,
 }) => {
-  const { farm, pond, seedBatch } = await createFarmWithSeed();
-  await openApp(farm);
+  const chain = await createFarmWithSeed();
+  await openApp(chain.farm);
   await clickButton('home.links.farm_cycle');
   await fillField('stockedQty', '120.000');
   await clickButton('common.actions.continue');
@@ -164,13 +169,7 @@ test('form-stocking', async ({
   await context.setOffline(true);
   await clickButton('forms.commit');
   await waitForHeading('forms.receipt.waiting.title');
-  await commitRecord(farm, {
-    kind: 'farm_cycle',
-    pondId: pond.id,
-    seedBatchId: seedBatch.id,
-    stockedOn: getDateFromToday(0),
-    stockedQty: 60_000,
-  });
+  await createStocking(chain, { stockedOn: getDateFromToday(0), stockedQty: 60_000 });
   await context.setOffline(false);
   await waitForHeading('forms.receipt.refused.title');
   await capture('refused');

@@ -61,7 +61,7 @@ export const toApiFields = (kind, values) =>
 
 /** Maps the `field` of a server error, such as 'inputs.2.weightKg', to the name of a form field. */
 export const toFormFieldName = (apiFieldPath, formValues) => {
-  const [name, index, inputField] = apiFieldPath.replace(/^changes\./, '').split('.');
+  const [name, index, inputField] = apiFieldPath.split('.');
   if (name === 'inputs' && inputField === 'weightKg') {
     return `inputWeights.${formValues.lotIds[index]}`;
   }

@@ -107,6 +107,18 @@ describe('harvest', () => {
     expect(listSentRecords(backend)).toMatchObject([{ weightKg }]);
   });
 
+  test('the confirmation shows a weight that was edited after the first review', async () => {
+    await renderRecordForm('harvest_lot', { stock });
+    await fillField('Weight', '185');
+    await pressButton('Commit');
+    await pressButton('Edit');
+
+    await fillField('Weight', '18,5');
+    await pressButton('Commit');
+
+    expect(screen.getByText('18.5 kg')).toBeOnTheScreen();
+  });
+
   test('takes the stockings of the chosen pond', async () => {
     const { backend } = await renderRecordForm('harvest_lot', { stock });
 

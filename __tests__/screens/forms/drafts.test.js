@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeBackend } from '../../../dev/fakes/backend';
 import { fillField, pressButton } from '../../support/interactions';
 import {
   advanceTime,
+  commitSinglePageForm,
   killApp,
   listStoredDrafts,
   renderRecordForm,
@@ -123,6 +125,36 @@ test('Back does not close a form whose input could not be saved', async () => {
   await pressButton('Back');
 
   expect(navigation.getCurrentRoute().name).toBe('RecordForm');
+});
+
+test('a commit that cannot be stored shows the error and sends nothing', async () => {
+  const { backend, device, navigation } = await renderRecordForm('harvest_lot', { stock });
+  await fillField('Weight', '18,5');
+  failWrites(device);
+
+  await commitSinglePageForm();
+
+  expect(screen.getAllByText(/Could not save on this phone/)[0]).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('RecordForm');
+  expect(backend.events).toEqual([]);
+});
+
+test('a draft that only the server has opens with its values', async () => {
+  const backend = createFakeBackend();
+  backend.reply('GET /records/:id', {
+    id: 'record-1',
+    kind: 'harvest_lot',
+    status: 'draft',
+    sourceCycleIds: ['cycle-1'],
+    harvestedOn: '2027-01-07',
+    weightKg: 12.345,
+    photos: [],
+  });
+
+  await renderRecordForm('harvest_lot', { stock, backend, params: { recordId: 'record-1' } });
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('12.345');
+  expect(screen.queryByText('Which do you mean?')).toBeNull();
 });
 
 describe('a stocking above the seed balance', () => {

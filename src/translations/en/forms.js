@@ -119,7 +119,7 @@ export default {
     },
   },
   receipt: {
-    sealed: { title: 'Sealed', message: 'Any later change to this record will show.' },
+    sealed: { title: 'Sealed', message: 'Any later change will show.' },
     waiting: {
       title: 'Waiting to seal',
       message: 'Saved on this phone. It seals by itself as soon as there is signal.',

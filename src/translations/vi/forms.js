@@ -6,7 +6,7 @@ export default {
     harvest_lot: 'Ghi thu hoạch',
     buyer_lot: 'Gộp, tách lô',
     trip: 'Chuyến mới',
-    product_lot: 'Lô thành phẩm mới',
+    product_lot: 'Ghi thành phẩm',
   },
   steps: { details: 'Thông tin', photos: 'Hình ảnh', review: 'Xem lại' },
   commit: 'Niêm phong',

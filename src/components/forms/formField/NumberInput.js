@@ -1,10 +1,12 @@
 import Diff from 'lucide-react-native/icons/diff';
+import { View } from 'react-native';
 
 import { formatFieldRange } from '../../../domain/fieldFormat';
 import { parseNumber, toggleSign, toInputText } from '../../../domain/numbers';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import IconButton from '../../buttons/iconButton';
+import Touchable from '../../buttons/touchable';
+import Icon from '../../icons/icon';
 import TextField from '../../inputs/textField';
 import AmbiguityPrompt from './AmbiguityPrompt';
 import { createStyles } from './styles';
@@ -22,12 +24,15 @@ const NumberInput = ({ field, binding, hint, ...textFieldProps }) => {
 
   // Numeric keypads have no minus key.
   const signButton = field.min < 0 && (
-    <IconButton
-      icon={Diff}
-      label={t('fields.toggleSign')}
+    <Touchable
+      aria-label={t('fields.toggleSign')}
       onPress={() => binding.setValue(toggleSign(text))}
       style={styles.signButton}
-    />
+    >
+      <View style={styles.signKey}>
+        <Icon icon={Diff} size={20} />
+      </View>
+    </Touchable>
   );
 
   return (

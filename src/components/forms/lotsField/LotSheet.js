@@ -4,13 +4,14 @@ import { formatFieldValue } from '../../../domain/fieldFormat';
 import { toggleId } from '../../../domain/sources';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
+import { formatShortDate } from '../../../utils/dates';
 import { formatKg } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import Button from '../../buttons/button';
 import CheckboxRow from '../../inputs/checkboxRow';
 import KeyValueRow from '../../lists/keyValueRow';
 import BottomSheet from '../../modals/bottomSheet';
-import { getLotSubtitle, getLotTitle } from './lotText';
+import { getLotTitle } from './lotText';
 import { createStyles } from './styles';
 
 /** With `isSingleSpecies`, the first selected lot decides which other lots can join it. */
@@ -30,8 +31,9 @@ const LotSheet = ({ isVisible, lots, selectedLots, isSingleSpecies, onChange, on
     return (
       <CheckboxRow
         title={getLotTitle(lot, t)}
-        subtitle={joinDetails(getLotSubtitle(lot, locale), getSpeciesText(lot.species))}
+        subtitle={joinDetails(lot.facilityName, getSpeciesText(lot.species))}
         value={formatKg(lot.availableKg, locale)}
+        detail={lot.harvestedOn && formatShortDate(lot.harvestedOn, locale)}
         isChecked={isChecked}
         isDisabled={!isChecked && selectedIds.length > 0 && !isCompatible(lot)}
         onChange={() => onChange(toggleId(selectedIds, lot.id))}

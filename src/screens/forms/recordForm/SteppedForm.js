@@ -40,8 +40,8 @@ const SteppedForm = ({ header, draft, stock, editor }) => {
   });
 
   const keepDraft = async () => {
-    const isValid = await editor.keepDraft();
-    if (!isValid) showDetails();
+    const isKept = await editor.keepDraft();
+    if (!isKept) showDetails();
   };
   const keepButton = (
     <Button
@@ -86,7 +86,7 @@ const SteppedForm = ({ header, draft, stock, editor }) => {
       <Button
         label={t('common.actions.continue')}
         isDisabled={isImporting}
-        onPress={() => showStep('review')}
+        onPress={form.handleSubmit(() => showStep('review'), showDetails)}
       />
     ),
     review: (

@@ -4,6 +4,7 @@ export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     // The width is reserved so that the title does not reflow with each save.
     saveStatus: { minWidth: 78, marginRight: spacing.sm },
+    narrowSaveStatus: { minWidth: 44, maxWidth: 64 },
     totals: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -70,7 +70,7 @@ const useRecordEditor = (draft, stock) => {
     if (exitAction) navigation.dispatch(exitAction);
   }, [exitAction, navigation]);
 
-  // A draft may have blank fields, but no value that breaks a rule.
+  // A draft may have blank fields, but no value that breaks a rule. Resolves to whether it was kept.
   const keepDraft = async () => {
     const { errors } = validate(form.getValues());
     const invalidNames = Object.keys(errors).filter((name) => !isMissingValueError(errors[name]));
@@ -78,10 +78,9 @@ const useRecordEditor = (draft, stock) => {
       form.trigger(invalidNames, { shouldFocus: true });
       return false;
     }
-    if (await autosave.saveNow({ resumeKey: null })) {
-      showToast(t('forms.draft.kept'));
-      setExitAction(StackActions.pop());
-    }
+    if (!(await autosave.saveNow({ resumeKey: null }))) return false;
+    showToast(t('forms.draft.kept'));
+    setExitAction(StackActions.pop());
     return true;
   };
 
