@@ -95,7 +95,7 @@ def create_development_app(database: Database, port: int, mailer: Mailer) -> Fas
         hourly_codes_per_email=HOURLY_CODE_LIMIT,
         hourly_codes_per_address=HOURLY_CODE_LIMIT,
     )
-    app = create_app(settings, ConsoleMailer(), get_fixed_code)
+    app = create_app(settings, mailer, get_fixed_code)
     # The browser preview is served from another port.
     app.add_middleware(
         CORSMiddleware,

@@ -34,6 +34,7 @@ from goctom.live.subscriptions import SubscriptionRegistry
 from goctom.recalls.router import router as recalls_router
 from goctom.records.photo_router import router as photos_router
 from goctom.records.router import router as records_router
+from goctom.reports.router import router as reports_router
 from goctom.trace.router import router as trace_router
 
 ROUTERS = (
@@ -47,6 +48,7 @@ ROUTERS = (
     inspections_router,
     trace_router,
     audit_router,
+    reports_router,
     live_router,
     health_router,
 )

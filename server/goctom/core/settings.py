@@ -1,5 +1,6 @@
 """Configuration, read from GOCTOM_* environment variables."""
 
+from decimal import Decimal
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -45,6 +46,12 @@ class Settings(EnvironmentSettings):
     hourly_codes_per_address: PositiveInt = 300
     android_certificate_fingerprints: CommaSeparatedList = Field(default_factory=list)
     apple_team_id: str | None = None
+    # Inspectors see a flag on each value above its threshold.
+    flag_pond_yield_kg_per_ha: Decimal = Decimal(500)
+    flag_headless_yield_pct: Decimal = Decimal(72)
+    flag_peeled_yield_pct: Decimal = Decimal(62)
+    flag_trip_temp_c: Decimal = Decimal(4)
+    flag_shortfall_pct: Decimal = Decimal(5)
 
 
 class MailSettings(EnvironmentSettings):

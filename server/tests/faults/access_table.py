@@ -24,6 +24,7 @@ UNCONFIGURED = Statuses(404, 404, 404, 404, 404, 404, intended=404)
 
 REASON = {"reason": "Nhập nhầm"}
 POND = {"name": "Vuông 1", "areaM2": 50_000, "lat": 8.65, "lng": 104.98}
+PERIOD = {"startDate": "2025-01-01", "endDate": "2025-12-31"}
 ARRIVAL = {"arriveAt": "2025-12-06T09:20:00+07:00", "tempC": 2}
 DISPATCH = {"buyerName": "Siêu thị", "dispatchedOn": "2025-12-10", "weightKg": 1}
 CERTIFICATE = {
@@ -177,6 +178,14 @@ ACCESS_TABLE = {
         lambda c: Call(c.inspector, params={"seq": 1, "hash": "0" * 64}),
     ),
     "export_ledger": (INSPECTOR, lambda c: Call(c.inspector)),
+    # Reports
+    "list_flags": (INSPECTOR, lambda c: Call(c.inspector)),
+    "get_mass_balance": (READ_OWN, lambda c: Call(c.farm, c.farm.facility_id, params=PERIOD)),
+    "export_mass_balance": (READ_OWN, lambda c: Call(c.farm, c.farm.facility_id, params=PERIOD)),
+    "export_product_lot": (
+        READ_OWN,
+        lambda c: Call(c.plant, c.product_lot["id"], params={"format": "epcis"}),
+    ),
     # Trace
     "get_trace": (PUBLIC, build_trace_call),
     "list_trace_events": (PUBLIC, build_trace_call),
