@@ -41,6 +41,9 @@ test('access-code', async ({ page, openApp, t, capture }) => {
     await expect(page.getByText(t(`errors.${code}`))).toBeVisible();
     await capture(code);
   }
+  await clickButton(page, t('access.code.resend'));
+  await expect(page.getByText(t('access.code.resent'))).toBeVisible();
+  await capture('resent');
 });
 
 test('access-onboarding', async ({ page, openApp, t, capture }) => {

@@ -6,6 +6,7 @@ import Splash from '../components/states/splash';
 import DataProvider from '../hooks/DataProvider';
 import { DeviceProvider } from '../hooks/useDevice';
 import useLocale from '../hooks/useLocale';
+import { ThemeProvider } from '../themes';
 import { TranslationProvider } from '../translations';
 
 const PreferredTranslationProvider = ({ children }) => {
@@ -17,12 +18,14 @@ const PreferredTranslationProvider = ({ children }) => {
 const AppProviders = ({ device, transport, children }) => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <DeviceProvider device={device}>
-        <DataProvider transport={transport} fallback={<Splash />}>
-          <PreferredTranslationProvider>{children}</PreferredTranslationProvider>
-        </DataProvider>
-      </DeviceProvider>
-      <ToastHost />
+      <ThemeProvider>
+        <DeviceProvider device={device}>
+          <DataProvider transport={transport} fallback={<Splash />}>
+            <PreferredTranslationProvider>{children}</PreferredTranslationProvider>
+          </DataProvider>
+        </DeviceProvider>
+        <ToastHost />
+      </ThemeProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );

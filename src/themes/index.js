@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 import darkPalette from './dark';
@@ -25,7 +26,15 @@ const createTheme = ({ isDark, colors, tones }) => ({
 export const lightTheme = createTheme(lightPalette);
 export const darkTheme = createTheme(darkPalette);
 
-export const useTheme = () => (useColorScheme() === 'dark' ? darkTheme : lightTheme);
+const ThemeContext = createContext(lightTheme);
+
+/** Follows the phone's light or dark setting, with one subscription for the whole app. */
+export const ThemeProvider = ({ children }) => {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return <ThemeContext.Provider value={theme}>{children}</ThemeContext.Provider>;
+};
+
+export const useTheme = () => useContext(ThemeContext);
 
 const styleCacheByTheme = new Map([
   [lightTheme, new WeakMap()],

@@ -21,7 +21,7 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 22 },
   rowTitle: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 23 },
-  input: { fontFamily: fonts.regular, fontSize: 18 },
+  input: { fontFamily: fonts.regular, fontSize: 18, lineHeight: 28 },
   title: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 28 },
   heading: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 33 },
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 50 },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.background },
-    notice: { borderRadius: 0 },
+    notice: { paddingHorizontal: spacing.gutter, borderRadius: 0 },
     tabs: { flexDirection: 'row' },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
     indicator: {

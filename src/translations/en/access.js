@@ -66,7 +66,7 @@ export default {
     codeInvalid: 'Use %{min}–%{max} letters or digits',
     districtRequired: 'Choose a district',
     address: 'Address',
-    addressPlaceholder: 'e.g. Ấp 3, Tân Ân',
+    addressPlaceholder: 'e.g. Hamlet 3, Tân Ân',
     position: 'Map pin *',
     farmPrivacy: 'Customers see this pin only to about 1\u00a0km, and never your address.',
     businessPrivacy: 'Customers can see this pin and your address.',

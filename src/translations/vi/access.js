@@ -66,7 +66,7 @@ export default {
     codeInvalid: 'Mã gồm %{min}–%{max} chữ cái hoặc chữ số',
     districtRequired: 'Hãy chọn huyện',
     address: 'Địa chỉ',
-    addressPlaceholder: 'VD: Ấp 3, xã Tân Ân',
+    addressPlaceholder: 'VD: ấp 3, xã Tân Ân',
     position: 'Vị trí trên bản đồ *',
     farmPrivacy:
       'Khách hàng chỉ thấy vị trí gần đúng (khoảng 1\u00a0km) và không thấy địa chỉ của bạn.',

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, fonts, radius, sizes, spacing, typography }) =>
+export const createStyles = ({ colors, radius, sizes, spacing, typography }) =>
   StyleSheet.create({
     field: {
       flexDirection: 'row',
@@ -11,13 +11,12 @@ export const createStyles = ({ colors, fonts, radius, sizes, spacing, typography
     },
     outlined: { borderWidth: 1, borderColor: colors.inputBorder },
     input: {
+      ...typography.body,
       flex: 1,
       minWidth: 0,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.sm,
       paddingVertical: 0,
-      fontFamily: fonts.regular,
-      fontSize: typography.body.fontSize,
       color: colors.text,
     },
   });
