@@ -21,7 +21,7 @@ from goctom.models.seed_batch import SeedBatch
 from goctom.records.access import get_readable_record, require_sealed
 from goctom.records.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY, get_balance
 from goctom.records.checks import require_available
-from goctom.records.client_ids import find_replayed_row, lock_client_id
+from goctom.records.client_ids import find_replayed_row, lock_client_id, require_unused_subject_id
 from goctom.records.handover_replies import load_handover_replies
 from goctom.records.kinds.lot import require_lot_in_stock
 from goctom.records.kinds.seed_batch import require_open_batch
@@ -47,6 +47,7 @@ def send_handover(session: Session, member: Member, request: HandoverRequest) ->
     values = {**request.model_dump(), "from_facility_id": member.facility_id}
     if replayed := find_replayed_row(session, Handover, values):
         return load_handover_replies(session, [replayed])[0]
+    require_unused_subject_id(session, request.id)
 
     subject = get_readable_record(session, member, request.subject_id)
     _lock_receiver(session, member, request.to_facility_id)

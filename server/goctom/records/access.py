@@ -29,12 +29,18 @@ def get_readable_record(session: Session, member: Member, record_id: UUID) -> Re
 
 
 def get_authored_record(session: Session, member: Member, record_id: UUID) -> Record:
-    record = get_readable_record(session, member, record_id)
+    record = get_record(session, record_id)
+    require_author(session, member, record)
+    return record
+
+
+def require_author(session: Session, member: Member, record: Record) -> None:
+    if not _can_read(session, member, record):
+        raise RecordNotFoundError(record.id)
     if record.facility_id != member.facility_id:
         raise ForbiddenError(
-            CommonErrorCode.FORBIDDEN, f"Only the authoring facility can change record {record_id}"
+            CommonErrorCode.FORBIDDEN, f"Only the authoring facility can change record {record.id}"
         )
-    return record
 
 
 def require_sealed(record: Record) -> None:

@@ -26,7 +26,11 @@ from goctom.records.locking import lock_record_with_sources, require_model
 from goctom.records.replies import build_reply_fields, list_record_photos, load_record_reply
 from goctom.records.schemas import ArrivalRequest, CorrectionRequest, RecordReply
 from goctom.records.sealed_data import build_record_data
-from goctom.records.seals import append_record_event, get_latest_seal, merge_changed_data
+from goctom.records.seals import (
+    append_record_event,
+    get_latest_seal,
+    merge_changed_data,
+)
 from goctom.records.values import assign_values, flush_record, get_record_values, has_same_values
 
 _LINK_FIELDS = {"pondId", "seedBatchId", "cycleId", "sourceCycleIds", "lotId"}
@@ -94,7 +98,8 @@ def _seal_amendment(
         assign_values(record, amended)
         rules.check_values()
     flush_record(rules)
-    rules.update_statuses()
+    rules.update_status()
+    rules.update_source_statuses()
     photos = list_record_photos(session, record)
     _notify_readers(session, record)
 

@@ -12,12 +12,12 @@ from goctom.models.ledger import EventAction
 from goctom.models.record import Record, RecordStatus
 from goctom.photos.attachments import retain_photos
 from goctom.records.access import get_authored_record
-from goctom.records.client_ids import lock_client_id
+from goctom.records.client_ids import lock_client_id, require_unused_subject_id
 from goctom.records.draft_schemas import Draft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.registry import RULES_BY_KIND
 from goctom.records.listings import add_listing
-from goctom.records.locking import lock_record_with_sources, require_version
+from goctom.records.locking import lock_record_with_sources
 from goctom.records.replies import build_reply_fields, list_record_photos, load_record_reply
 from goctom.records.repository import (
     RecordNotFoundError,
@@ -43,6 +43,7 @@ def save_draft(session: Session, member: Member, record_id: UUID, draft: Draft) 
     record = lock_records(session, [record_id]).get(record_id)
 
     if record is None:
+        require_unused_subject_id(session, record_id)
         record = rules_class.model(
             id=record_id, facility_id=member.facility_id, status=RecordStatus.DRAFT, version=0
         )
@@ -79,8 +80,11 @@ def commit_draft(
     """Check every rule under lock and seal the draft. A sealed record is returned as it is."""
     rules = lock_record_with_sources(session, member, record_id)
     record = rules.record
-    if expected_version is not None:
-        require_version(record, expected_version)
+    if expected_version not in (None, record.version):
+        raise ConflictError(
+            RecordErrorCode.DRAFT_CHANGED,
+            f"Record {record.id} is at version {record.version}, expected {expected_version}",
+        )
     if record.is_sealed:
         return load_record_reply(session, record)
     _require_draft(record)
@@ -90,10 +94,10 @@ def commit_draft(
         rules.check_values()
         photos = list_record_photos(session, record)
         notify_facilities(session, [member.facility_id], Topic.RECORDS)
+        record.status = RecordStatus.SEALED
         rules.prepare_commit()
-    record.status = RecordStatus.SEALED
     flush_record(rules)
-    rules.update_statuses()
+    rules.update_source_statuses()
 
     event = append_record_event(
         session,

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, any_, distinct, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.ledger.columns import match_any
 from goctom.models.handover import Handover
 from goctom.records.summary import SUMMARY, list_facility_summaries
 from goctom.records.tables import FARM_CYCLE, TRIP, match_sealed
@@ -27,7 +28,7 @@ _SELECT_SUBJECTS = select(
     SUMMARY.c.is_recalled,
     _FARM_COUNT.label("farm_count"),
     _WARMEST_TRIP.label("temp_c"),
-)
+).where(match_any(SUMMARY.c.id))
 
 
 def match_readable_handovers(member: Member) -> ColumnElement[bool]:
@@ -46,7 +47,7 @@ def load_handover_replies(session: Session, handovers: Sequence[Handover]) -> li
     subject_ids = {handover.subject_id for handover in handovers}
     subjects = {
         row.id: HandoverSubject.model_validate(row)
-        for row in session.execute(_SELECT_SUBJECTS.where(SUMMARY.c.id.in_(subject_ids)))
+        for row in session.execute(_SELECT_SUBJECTS, {"ids": subject_ids})
     }
     sender_ids = [handover.from_facility_id for handover in handovers]
     receiver_ids = [handover.to_facility_id for handover in handovers]

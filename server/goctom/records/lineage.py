@@ -1,15 +1,13 @@
 """Queries along the links: seed batch → cycle → harvest lot → buyer lots → product lot."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import CTE, ColumnElement, SelectBase, and_, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import array
-from sqlalchemy.orm import Session
 
 from goctom.models.lot import LotInput
 from goctom.models.record import LOT_KINDS, Record, RecordKind
-from goctom.records.tables import FARM_CYCLE, LOT, match_sealed
+from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, TRIP, match_sealed
 
 # Joins a `farm_cycle` row to its sealed harvest lots. Buyer lots have another author.
 IS_HARVEST_OF_CYCLE = and_(
@@ -30,10 +28,23 @@ def select_upstream_lots(root_condition: ColumnElement[bool]) -> CTE:
     )
 
 
-def list_upstream_lot_ids(session: Session, lot_ids: Collection[UUID]) -> list[UUID]:
-    """Return `lot_ids` and the ids of all lots that they were made from."""
-    upstream = select_upstream_lots(LOT.c.id.in_(lot_ids))
-    return list(session.scalars(select(upstream.c.lot_id).distinct()))
+def select_dependency_ids(record_id: ColumnElement[UUID]) -> SelectBase:
+    """Select `record_id`, its direct sources, and every lot upstream of them."""
+    start_ids = union_all(
+        select(record_id.label("id")), select(TRIP.c.lot_id).where(TRIP.c.id == record_id)
+    )
+    upstream = select(start_ids.subquery()).cte(recursive=True)
+    upstream = upstream.union(
+        select(LotInput.lot_id).join(upstream, LotInput.record_id == upstream.c.id)
+    )
+    return union_all(
+        select(upstream),
+        select(FARM_CYCLE.c.seed_batch_id).where(FARM_CYCLE.c.id == record_id),
+        select(POND_LOG.c.cycle_id).where(POND_LOG.c.id == record_id),
+        select(func.unnest(LOT.c.source_cycle_ids)).where(
+            LOT.c.id == record_id, LOT.c.harvested_on.is_not(None)
+        ),
+    )
 
 
 def select_downstream_records(root_condition: ColumnElement[bool]) -> CTE:

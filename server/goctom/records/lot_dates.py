@@ -4,12 +4,12 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from goctom.core.calendar import to_vietnam_date
 from goctom.records.lineage import select_downstream_records, select_upstream_lots
-from goctom.records.tables import LOT, PRODUCT_LOT, TRIP, match_sealed
+from goctom.records.tables import LOT, PRODUCT_LOT, TRIP, match_sealed, match_selected
 
 
 @dataclass(frozen=True)
@@ -24,17 +24,19 @@ def list_upstream_dates(
 ) -> dict[UUID, UpstreamDates]:
     """Return the lower date bounds of each lot that matches `lot_condition`."""
     upstream = select_upstream_lots(lot_condition)
-    last_trip_time = func.max(func.coalesce(TRIP.c.arrive_at, TRIP.c.depart_at))
+    # Subqueries rather than joins: the planner overestimates the recursion and would scan tables.
+    harvest_date = select(LOT.c.harvested_on).where(LOT.c.id == upstream.c.lot_id)
+    trip_time = select(func.max(func.coalesce(TRIP.c.arrive_at, TRIP.c.depart_at))).where(
+        TRIP.c.lot_id == upstream.c.lot_id, match_sealed(TRIP)
+    )
+    last_trip_time = func.max(trip_time.scalar_subquery())
     rows = session.execute(
         select(
             upstream.c.root_id,
-            func.coalesce(func.max(LOT.c.harvested_on), date.min),
+            func.coalesce(func.max(harvest_date.scalar_subquery()), date.min),
             last_trip_time.filter(upstream.c.lot_id != upstream.c.root_id),
             last_trip_time,
-        )
-        .join_from(upstream, LOT, LOT.c.id == upstream.c.lot_id)
-        .outerjoin(TRIP, and_(TRIP.c.lot_id == LOT.c.id, match_sealed(TRIP)))
-        .group_by(upstream.c.root_id)
+        ).group_by(upstream.c.root_id)
     )
     return {
         lot_id: UpstreamDates(
@@ -55,13 +57,13 @@ def find_first_downstream_date(
     """
     downstream_ids = select(select_downstream_records(LOT.c.id == lot_id))
     departures = select(func.min(TRIP.c.depart_at)).where(
-        TRIP.c.lot_id.in_(downstream_ids), match_sealed(TRIP)
+        match_selected(TRIP.c.lot_id, downstream_ids), match_sealed(TRIP)
     )
     if not includes_own_trips:
         departures = departures.where(TRIP.c.lot_id != lot_id)
     runs = select(
         func.min(func.coalesce(PRODUCT_LOT.c.processed_on, PRODUCT_LOT.c.packed_on))
-    ).where(PRODUCT_LOT.c.id.in_(downstream_ids))
+    ).where(match_selected(PRODUCT_LOT.c.id, downstream_ids))
 
     depart_at, run_date = session.execute(
         select(departures.scalar_subquery(), runs.scalar_subquery())

@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, select
 from sqlalchemy.orm import Session, aliased
 
 from goctom.core.errors import RuleError
+from goctom.ledger.columns import match_any
 from goctom.models.recall import Recall, RecallScope
 from goctom.records.errors import RecordErrorCode
 from goctom.records.tables import RECORD
@@ -30,7 +31,9 @@ def match_recalled(record_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     )
 
 
-_SELECT_RECALLED_ID = select(RECORD.c.id).where(match_recalled(RECORD.c.id)).limit(1)
+_SELECT_RECALLED_ID = (
+    select(RECORD.c.id).where(match_any(RECORD.c.id), match_recalled(RECORD.c.id)).limit(1)
+)
 
 
 def lock_lineage(session: Session) -> None:
@@ -42,8 +45,9 @@ def require_not_recalled(
     session: Session, record_ids: Collection[UUID], field: str | None = None
 ) -> None:
     """Refuse recalled `record_ids`. Take every row lock before calling this."""
-    session.execute(_LOCK_SHARED)
-    recalled_id = session.scalar(_SELECT_RECALLED_ID.where(RECORD.c.id.in_(record_ids)))
+    connection = session.connection()
+    connection.execute(_LOCK_SHARED)
+    recalled_id = connection.scalar(_SELECT_RECALLED_ID, {"ids": record_ids})
     if recalled_id is not None:
         raise RuleError(
             RecordErrorCode.RECORD_RECALLED, f"Record {recalled_id} is recalled", field=field

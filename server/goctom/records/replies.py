@@ -40,7 +40,7 @@ def build_reply_fields(
 
 
 def list_record_photos(session: Session, record: Record) -> list[PhotoReply]:
-    return list_photos(session, [record.id]).get(record.id, [])
+    return list_photos(session, [record.id])[record.id]
 
 
 def load_record_reply(session: Session, record: Record) -> RecordReply:

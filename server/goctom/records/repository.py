@@ -7,10 +7,11 @@ lot code counter, chain.
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.orm import Session, selectinload, with_polymorphic
 
 from goctom.core.errors import NotFoundError
+from goctom.ledger.columns import match_any
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.lot import BuyerLot, HarvestLot
 from goctom.models.pond_log import PondLog
@@ -19,20 +20,23 @@ from goctom.models.record import Record
 from goctom.models.seed_batch import SeedBatch
 from goctom.models.trip import Trip
 from goctom.records.errors import RecordErrorCode
-from goctom.records.tables import RECORD
+from goctom.records.lineage import select_dependency_ids
+from goctom.records.tables import RECORD, match_selected
 
 _ANY_RECORD = with_polymorphic(
     Record, [SeedBatch, FarmCycle, PondLog, HarvestLot, BuyerLot, Trip, ProductLot]
 )
-_HAS_ID = RECORD.c.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+_HAS_ID = match_any(RECORD.c.id)
 _LOAD_RECORDS = (
     select(_ANY_RECORD)
     .where(_HAS_ID)
     .options(selectinload(_ANY_RECORD.BuyerLot.inputs), selectinload(_ANY_RECORD.ProductLot.inputs))
     .execution_options(populate_existing=True)
 )
-_LOCK_RECORDS = (
-    select(RECORD.c.id).where(_HAS_ID).order_by(RECORD.c.id).with_for_update(key_share=True)
+_LOCK_IN_ID_ORDER = select(RECORD.c.id).order_by(RECORD.c.id).with_for_update(key_share=True)
+_LOCK_RECORDS = _LOCK_IN_ID_ORDER.where(_HAS_ID)
+_LOCK_DEPENDENCIES = _LOCK_IN_ID_ORDER.where(
+    match_selected(RECORD.c.id, select_dependency_ids(bindparam("record_id", type_=Uuid)))
 )
 
 
@@ -45,7 +49,7 @@ def load_records(session: Session, record_ids: Collection[UUID]) -> dict[UUID, R
     """Return the records among `record_ids` that exist, each as the class of its kind."""
     if not record_ids:
         return {}
-    records = session.scalars(_LOAD_RECORDS, {"ids": list(record_ids)})
+    records = session.scalars(_LOAD_RECORDS, {"ids": record_ids})
     return {record.id: record for record in records}
 
 
@@ -54,8 +58,14 @@ def lock_records(session: Session, record_ids: Collection[UUID]) -> dict[UUID, R
 
     Loading is a second statement because one that waited for a lock sees stale joined rows.
     """
-    session.execute(_LOCK_RECORDS, {"ids": list(record_ids)})
-    return load_records(session, record_ids)
+    locked_ids = session.connection().scalars(_LOCK_RECORDS, {"ids": record_ids}).all()
+    return load_records(session, locked_ids)
+
+
+def lock_dependencies(session: Session, record_id: UUID) -> dict[UUID, Record]:
+    """Lock and load the record together with every record whose values its rules read."""
+    locked_ids = session.connection().scalars(_LOCK_DEPENDENCIES, {"record_id": record_id}).all()
+    return load_records(session, locked_ids)
 
 
 def get_record(session: Session, record_id: UUID) -> Record:

@@ -48,7 +48,7 @@ def load_row_fields(
         summary = summaries[record.id]
         rows.append(
             {
-                **build_reply_fields(record, photos.get(record.id, []), seals.get(record.id)),
+                **build_reply_fields(record, photos[record.id], seals.get(record.id)),
                 **harvest_totals.get(record.id, {}),
                 "record_date": record.record_date,
                 "code": summary.code,

@@ -8,6 +8,7 @@ from pydantic import ConfigDict, Field
 
 from goctom.core.fields import (
     CalendarDate,
+    Count,
     DecimalNumber,
     Name,
     RequiredNote,
@@ -23,7 +24,7 @@ from goctom.records.draft_schemas import Temperature
 
 
 class CommitRequest(RequestModel):
-    version: int | None = None
+    version: Count | None = None
 
 
 class ArrivalRequest(RequestModel):

@@ -1,6 +1,6 @@
 """Reads and appends the events that seal a record's values."""
 
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from goctom.auth.caller import Member
 from goctom.core.errors import ConflictError
 from goctom.ledger.append import AppendedEvent, append_event
+from goctom.ledger.columns import match_any
 from goctom.ledger.payload import parse_data
 from goctom.models.ledger import EventAction, EventType, LedgerEvent, SubjectType
 from goctom.models.record import Record
@@ -18,6 +19,11 @@ from goctom.records.errors import RecordErrorCode
 
 # The events whose `data` holds every value of their subject.
 _VALUE_ACTIONS = (EventAction.COMMIT, EventAction.ARRIVE, EventAction.CORRECT, EventAction.SEND)
+_SELECT_SEALS = (
+    select(*LedgerEvent.__table__.c["subject_id", "id", "hash", "created_at", "payload"])
+    .where(match_any(LedgerEvent.subject_id), LedgerEvent.action.in_(_VALUE_ACTIONS))
+    .order_by(LedgerEvent.seq)
+)
 
 
 @dataclass(frozen=True)
@@ -32,19 +38,9 @@ def get_subject_type(record: Record) -> SubjectType:
     return SubjectType(record.__tablename__)
 
 
-def list_latest_seals(session: Session, subject_ids: Collection[UUID]) -> dict[UUID, Seal]:
+def list_latest_seals(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, Seal]:
     """Return the latest event that sealed the values of each of `subject_ids`."""
-    rows = session.execute(
-        select(
-            LedgerEvent.subject_id,
-            LedgerEvent.id,
-            LedgerEvent.hash,
-            LedgerEvent.created_at,
-            LedgerEvent.payload,
-        )
-        .where(LedgerEvent.subject_id.in_(subject_ids), LedgerEvent.action.in_(_VALUE_ACTIONS))
-        .order_by(LedgerEvent.seq)
-    )
+    rows = session.connection().execute(_SELECT_SEALS, {"ids": subject_ids})
     return {row.subject_id: Seal(row.id, row.hash, row.created_at, row.payload) for row in rows}
 
 
@@ -52,7 +48,8 @@ def get_latest_seal(session: Session, subject_id: UUID) -> Seal:
     seal = list_latest_seals(session, [subject_id]).get(subject_id)
     if seal is None:
         raise ConflictError(
-            RecordErrorCode.RECORD_NOT_SEALED, f"The ledger has no event for subject {subject_id}"
+            RecordErrorCode.RECORD_NOT_SEALED,
+            f"The ledger has no event for subject {subject_id}",
         )
     return seal
 

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from goctom.ledger.columns import match_any
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.record import Record, RecordStatus
 from goctom.records.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY, get_balance
@@ -17,13 +18,13 @@ SELECT_CYCLE_FACTS = select(
     exists().where(POND_LOG.c.cycle_id == FARM_CYCLE.c.id, match_sealed(POND_LOG)),
     exists().where(IS_HARVEST_OF_CYCLE),
     exists().where(IS_HARVEST_OF_CYCLE, LOT.c.holder_facility_id == FARM_CYCLE.c.facility_id),
-)
+).where(match_any(FARM_CYCLE.c.id))
 SELECT_LOT_FACTS = select(
     LOT.c.id,
     exists().where(Handover.subject_id == LOT.c.id, Handover.status == HandoverStatus.SENT),
     LOT.c.holder_facility_id != LOT.c.facility_id,
     LOT_REMAINING_KG,
-)
+).where(match_any(LOT.c.id))
 
 
 def update_seed_batch_status(session: Session, batch: Record) -> None:
@@ -33,13 +34,13 @@ def update_seed_batch_status(session: Session, batch: Record) -> None:
 
 def update_cycle_statuses(session: Session, cycles: Iterable[Record]) -> None:
     cycles_by_id = {cycle.id: cycle for cycle in cycles}
-    rows = session.execute(SELECT_CYCLE_FACTS.where(FARM_CYCLE.c.id.in_(cycles_by_id)))
+    rows = session.execute(SELECT_CYCLE_FACTS, {"ids": cycles_by_id})
     for cycle_id, has_logs, has_harvests, holds_harvest in rows:
         cycles_by_id[cycle_id].status = derive_cycle_status(has_logs, has_harvests, holds_harvest)
 
 
 def update_lot_statuses(session: Session, lots: Iterable[Record]) -> None:
     lots_by_id = {lot.id: lot for lot in lots}
-    rows = session.execute(SELECT_LOT_FACTS.where(LOT.c.id.in_(lots_by_id)))
+    rows = session.execute(SELECT_LOT_FACTS, {"ids": lots_by_id})
     for lot_id, has_open_handover, is_received, remaining_kg in rows:
         lots_by_id[lot_id].status = derive_lot_status(has_open_handover, is_received, remaining_kg)

@@ -1,7 +1,7 @@
 """The interface through which drafts, commits and corrections apply a kind's rules."""
 
 from abc import ABC, abstractmethod
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from datetime import date
 from typing import ClassVar, Generic, TypeVar
 from uuid import UUID
@@ -23,9 +23,9 @@ class KindRules(ABC, Generic[RecordT, SourceT, DraftT]):
     """The rules of one record and its `sources`, the records that it links to.
 
     - Save runs `check_draft` and `check_values`.
-    - Commit runs both again, then `prepare_commit` and `update_statuses`.
-    - Correction runs `check_correction`, assigns the values, then runs `check_values` and
-      `update_statuses`.
+    - Commit runs both again, then `prepare_commit` and `update_source_statuses`.
+    - Correction runs `check_correction`, assigns the values, then runs `check_values`,
+      `update_status` and `update_source_statuses`.
 
     Checks run before the record is flushed, so queries see its previously stored values.
     """
@@ -48,11 +48,6 @@ class KindRules(ABC, Generic[RecordT, SourceT, DraftT]):
                 field=self.source_field,
             )
 
-    @classmethod
-    def list_lock_ids(cls, session: Session, record: Record) -> Sequence[UUID]:
-        """Return the ids of the other records whose values the checks depend on."""
-        return record.source_ids
-
     def check_draft(self) -> None:
         """Check that the facility may use the sources now, and copy the values they determine."""
 
@@ -66,8 +61,11 @@ class KindRules(ABC, Generic[RecordT, SourceT, DraftT]):
     def prepare_commit(self) -> None:
         """Set the values that only a sealed record has."""
 
-    def update_statuses(self) -> None:
-        """Recompute the statuses that the record's values affect."""
+    def update_status(self) -> None:
+        """Recompute the status of the record from its new values."""
+
+    def update_source_statuses(self) -> None:
+        """Recompute the statuses of the sources."""
 
     @abstractmethod
     def get_record_date(self) -> date:

@@ -32,8 +32,8 @@ class BuyerLotRules(InputRules[BuyerLot, BuyerLotDraft]):
         super().prepare_commit()
         assign_lot_code(self.session, self.record, self.get_record_date())
 
-    def update_statuses(self) -> None:
-        update_lot_statuses(self.session, [self.record, *self.sources])
+    def update_status(self) -> None:
+        update_lot_statuses(self.session, [self.record])
 
     def get_record_date(self) -> date:
         """A buyer lot has no date field, so it takes the latest harvest date of its inputs."""

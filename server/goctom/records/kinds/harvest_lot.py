@@ -5,6 +5,7 @@ from datetime import date
 from sqlalchemy import select
 
 from goctom.core.errors import RuleError
+from goctom.ledger.columns import match_any
 from goctom.models.facility import FacilityRole
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.lot import HarvestLot
@@ -17,6 +18,8 @@ from goctom.records.lot_dates import find_first_downstream_date
 from goctom.records.recall_guard import require_not_recalled
 from goctom.records.status_updates import update_cycle_statuses, update_lot_statuses
 from goctom.records.tables import SEED_BATCH
+
+_SELECT_SPECIES = select(SEED_BATCH.c.species).where(match_any(SEED_BATCH.c.id))
 
 
 class HarvestLotRules(KindRules[HarvestLot, FarmCycle, HarvestLotDraft]):
@@ -39,8 +42,8 @@ class HarvestLotRules(KindRules[HarvestLot, FarmCycle, HarvestLotDraft]):
             )
         require_not_recalled(self.session, lot.source_ids, self.source_field)
         batch_ids = [cycle.seed_batch_id for cycle in self.sources]
-        species = select(SEED_BATCH.c.species).where(SEED_BATCH.c.id.in_(batch_ids))
-        lot.species = get_single_species("sourceCycleIds", self.session.scalars(species))
+        species = self.session.scalars(_SELECT_SPECIES, {"ids": batch_ids})
+        lot.species = get_single_species("sourceCycleIds", species)
         lot.holder_facility_id = lot.facility_id
 
     def check_values(self) -> None:
@@ -59,8 +62,10 @@ class HarvestLotRules(KindRules[HarvestLot, FarmCycle, HarvestLotDraft]):
     def prepare_commit(self) -> None:
         assign_lot_code(self.session, self.record, self.get_record_date())
 
-    def update_statuses(self) -> None:
+    def update_status(self) -> None:
         update_lot_statuses(self.session, [self.record])
+
+    def update_source_statuses(self) -> None:
         update_cycle_statuses(self.session, self.sources)
 
     def get_record_date(self) -> date:

@@ -60,7 +60,7 @@ class InputRules(KindRules[OutputT, Lot, OutputDraftT]):
         for lot_input in self.record.inputs:
             lot_input.used_by_facility_id = self.record.facility_id
 
-    def update_statuses(self) -> None:
+    def update_source_statuses(self) -> None:
         update_lot_statuses(self.session, self.sources)
 
     def require_within_inputs(self, field: str, output_kg: Decimal) -> None:

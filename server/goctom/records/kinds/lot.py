@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -18,21 +18,24 @@ from goctom.records.errors import RecordErrorCode
 
 _FACILITY_PREFIX_LENGTH = 2
 
+_SELECT_PREFIX = select(
+    func.concat(func.left(Facility.code, _FACILITY_PREFIX_LENGTH), bindparam("date", type_=Text))
+).where(Facility.id == bindparam("facility_id"))
+_INCREMENT_COUNTER = (
+    insert(LotCodeCounter)
+    .values(prefix=_SELECT_PREFIX.scalar_subquery(), last_number=1)
+    .on_conflict_do_update(
+        index_elements=[LotCodeCounter.prefix],
+        set_={"last_number": LotCodeCounter.last_number + 1},
+    )
+    .returning(LotCodeCounter.prefix, LotCodeCounter.last_number)
+)
+
 
 def assign_lot_code(session: Session, lot: Lot, lot_date: date) -> None:
     """Give `lot` a unique code such as RG-270108-1: facility code prefix, date and counter."""
-    prefix = select(
-        func.concat(func.left(Facility.code, _FACILITY_PREFIX_LENGTH), f"-{lot_date:%y%m%d}")
-    ).where(Facility.id == lot.facility_id)
-    counter = session.execute(
-        insert(LotCodeCounter)
-        .values(prefix=prefix.scalar_subquery(), last_number=1)
-        .on_conflict_do_update(
-            index_elements=[LotCodeCounter.prefix],
-            set_={"last_number": LotCodeCounter.last_number + 1},
-        )
-        .returning(LotCodeCounter.prefix, LotCodeCounter.last_number)
-    ).one()
+    parameters = {"facility_id": lot.facility_id, "date": f"-{lot_date:%y%m%d}"}
+    counter = session.connection().execute(_INCREMENT_COUNTER, parameters).one()
     lot.code = f"{counter.prefix}-{counter.last_number}"
 
 

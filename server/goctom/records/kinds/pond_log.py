@@ -26,7 +26,7 @@ class PondLogRules(KindRules[PondLog, FarmCycle, PondLogDraft]):
     def check_values(self) -> None:
         require_date_between("date", self.record.date, earliest=self.sources[0].stocked_on)
 
-    def update_statuses(self) -> None:
+    def update_source_statuses(self) -> None:
         # A log cannot change the status of a cycle that already has a log or a harvest.
         if self.sources[0].status is RecordStatus.SEALED:
             update_cycle_statuses(self.session, self.sources)

@@ -1,21 +1,17 @@
 """Rules of a product lot."""
 
 from datetime import date, timedelta
-from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
 
 from goctom.core.codes import generate_code
 from goctom.core.limits import TRACE_CODE_LENGTH
 from goctom.models.facility import FacilityRole
 from goctom.models.product_lot import Dispatch, ProductLot
-from goctom.models.record import Record
 from goctom.records.balances import PRODUCT_LOT_DISPATCHED_KG, get_balance
 from goctom.records.checks import require_date_between, require_date_from, require_not_below_used
 from goctom.records.draft_schemas import ProductLotDraft
 from goctom.records.kinds.inputs import InputRules
-from goctom.records.lineage import list_upstream_lot_ids
 from goctom.records.lot_dates import list_upstream_dates
 from goctom.records.tables import LOT
 
@@ -24,10 +20,6 @@ class ProductLotRules(InputRules[ProductLot, ProductLotDraft]):
     role = FacilityRole.PLANT
     model = ProductLot
     draft_schema = ProductLotDraft
-
-    @classmethod
-    def list_lock_ids(cls, session: Session, record: Record) -> list[UUID]:
-        return list_upstream_lot_ids(session, record.source_ids)
 
     def check_draft(self) -> None:
         super().check_draft()

@@ -44,7 +44,7 @@ class SeedBatchRules(KindRules[SeedBatch, Record, SeedBatchDraft]):
         if corrected.species != batch.species:
             self._require_no_harvest()
 
-    def update_statuses(self) -> None:
+    def update_status(self) -> None:
         update_seed_batch_status(self.session, self.record)
 
     def get_record_date(self) -> date:

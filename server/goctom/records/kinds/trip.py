@@ -1,21 +1,16 @@
 """Rules of a trip."""
 
 from datetime import date
-from uuid import UUID
-
-from sqlalchemy.orm import Session
 
 from goctom.core.calendar import to_vietnam_date
 from goctom.core.errors import RuleError
 from goctom.models.facility import FacilityRole
 from goctom.models.lot import Lot
-from goctom.models.record import Record
 from goctom.models.trip import Trip
 from goctom.records.checks import require_date_between
 from goctom.records.draft_schemas import TripDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
-from goctom.records.lineage import list_upstream_lot_ids
 from goctom.records.listings import is_listed
 from goctom.records.lot_dates import find_first_downstream_date, list_upstream_dates
 from goctom.records.status import derive_trip_status
@@ -28,10 +23,6 @@ class TripRules(KindRules[Trip, Lot, TripDraft]):
     model = Trip
     source_model = Lot
     draft_schema = TripDraft
-
-    @classmethod
-    def list_lock_ids(cls, session: Session, record: Record) -> list[UUID]:
-        return list_upstream_lot_ids(session, record.source_ids)
 
     def check_draft(self) -> None:
         # An earlier holder qualifies too: trips are often logged after the delivery.
@@ -66,7 +57,10 @@ class TripRules(KindRules[Trip, Lot, TripDraft]):
                 field="arriveAt",
             )
 
-    def update_statuses(self) -> None:
+    def prepare_commit(self) -> None:
+        self.update_status()
+
+    def update_status(self) -> None:
         self.record.status = derive_trip_status(self.record.arrive_at is not None)
 
     def get_record_date(self) -> date:
