@@ -1,0 +1,97 @@
+"""A facility's stock movements over a period, and their totals."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, RowMapping, func, select
+from sqlalchemy.orm import Session
+
+from goctom.auth.caller import Member
+from goctom.core.errors import RuleError
+from goctom.facilities.access import FacilityNotFoundError, get_facility
+from goctom.models.facility import FacilityRole
+from goctom.records.errors import RecordErrorCode
+from goctom.reports.movements import FLOWS, MOVEMENTS_BY_ROLE
+from goctom.reports.schemas import MassBalance, Material, MaterialBalance
+
+TERMS = ("opening", *FLOWS, "closing")
+
+_MATERIALS_BY_ROLE = {
+    FacilityRole.HATCHERY: [Material.SEED],
+    FacilityRole.FARM: [Material.RAW_SHRIMP, Material.SEED],
+    FacilityRole.TRANSPORT: [Material.RAW_SHRIMP],
+    FacilityRole.PLANT: [Material.RAW_SHRIMP, Material.PRODUCT],
+}
+
+
+@dataclass(frozen=True)
+class Period:
+    """Both dates are included."""
+
+    start_date: date
+    end_date: date
+
+    def __post_init__(self) -> None:
+        if self.end_date < self.start_date:
+            raise RuleError(
+                RecordErrorCode.DATE_TOO_EARLY,
+                f"endDate {self.end_date} is before startDate {self.start_date}",
+                field="endDate",
+                params={"earliest": self.start_date.isoformat()},
+            )
+
+
+def compute_mass_balance(
+    session: Session, member: Member, facility_id: UUID, period: Period
+) -> MassBalance:
+    """Only the facility's members and inspectors may read it. An agency has none."""
+    facility = get_facility(session, facility_id)
+    is_readable = member.is_inspector or member.facility_id == facility_id
+    if not is_readable or facility.role is FacilityRole.AGENCY:
+        raise FacilityNotFoundError(facility_id)
+
+    movement = MOVEMENTS_BY_ROLE[facility.role].c
+    change = movement.received + movement.produced - movement.used - movement.sent - movement.lost
+    is_in_period = movement.date >= period.start_date
+    statement = (
+        select(
+            movement.material,
+            _select_total(change, ~is_in_period).label("opening"),
+            *(_select_total(movement[flow], is_in_period).label(flow) for flow in FLOWS),
+            func.sum(change).label("closing"),
+        )
+        .where(movement.date <= period.end_date)
+        .group_by(movement.material)
+    )
+    rows = session.execute(statement, {"facility_id": facility_id})
+    balances = {row.material: MaterialBalance.model_validate(row) for row in rows}
+    return MassBalance(
+        facility=facility,
+        start_date=period.start_date,
+        end_date=period.end_date,
+        materials=[
+            balances.get(material) or MaterialBalance(material=material, **dict.fromkeys(TERMS, 0))
+            for material in _MATERIALS_BY_ROLE[facility.role]
+        ],
+    )
+
+
+def list_movements(session: Session, balance: MassBalance) -> Sequence[RowMapping]:
+    """Return the movements that `balance` sums, oldest first."""
+    movements = MOVEMENTS_BY_ROLE[balance.facility.role]
+    statement = (
+        select(movements)
+        .where(movements.c.date.between(balance.start_date, balance.end_date))
+        .order_by(movements.c.date, movements.c.sent > 0, movements.c.used > 0, movements.c.code)
+    )
+    return session.execute(statement, {"facility_id": balance.facility.id}).mappings().all()
+
+
+def _select_total(
+    quantity: ColumnElement[Any], condition: ColumnElement[bool]
+) -> ColumnElement[Decimal]:
+    return func.coalesce(func.sum(quantity).filter(condition), 0)
