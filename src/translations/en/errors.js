@@ -109,6 +109,8 @@ export default {
   field_not_correctable: 'This value cannot be corrected.',
   product_not_released: 'Release this product lot first.',
   product_not_found: 'No product found for this code',
+  chain_mismatch:
+    'A record on this chain no longer matches its seal. The spreadsheet export shows which one.',
 
   // Handovers
   handover_not_found: 'This handover could not be found.',

@@ -1,5 +1,6 @@
 export default {
   trace: 'Trace a product',
+  millions: '%{value}M',
   counts: {
     openBatchCount: 'Open batches',
     seedAvailableQty: 'Seed left',
@@ -9,6 +10,9 @@ export default {
     stockKg: 'kg in stock',
     openTripCount: 'Open trips',
     unreleasedProductCount: 'To release',
+    pendingFacilityCount: 'To review',
+    approvedFacilityCount: 'Facilities',
+    activeRecallCount: 'Active recalls',
   },
   links: {
     seed_batch: 'Seed batch',
@@ -24,6 +28,10 @@ export default {
     sent: 'Sent',
     recalls: 'Recalls',
     massBalance: 'Mass balance',
+    findLot: 'Find a lot',
+    trace: 'Scan code',
+    flags: 'Flags',
+    audit: 'Ledger audit',
   },
   pendingTitle: 'Your facility is waiting for approval.',
   pendingMessage: 'You can save drafts now and commit them once an inspector approves it.',

@@ -108,6 +108,8 @@ export default {
   field_not_correctable: 'Không đính chính được thông tin này.',
   product_not_released: 'Hãy phát hành lô thành phẩm trước.',
   product_not_found: 'Không tìm thấy sản phẩm nào có mã này',
+  chain_mismatch:
+    'Có ghi chép trong chuỗi không còn khớp với niêm phong. Hãy xuất bảng tính để biết ghi chép nào.',
 
   // Handovers
   handover_not_found: 'Không tìm thấy phiếu bàn giao này.',

@@ -1,5 +1,6 @@
 export default {
   trace: 'Truy xuất sản phẩm',
+  millions: '%{value} tr',
   counts: {
     openBatchCount: 'Lô đang mở',
     seedAvailableQty: 'Giống còn lại',
@@ -9,6 +10,9 @@ export default {
     stockKg: 'kg tồn kho',
     openTripCount: 'Đang chở',
     unreleasedProductCount: 'Chờ phát hành',
+    pendingFacilityCount: 'Chờ duyệt',
+    approvedFacilityCount: 'Cơ sở',
+    activeRecallCount: 'Đang thu hồi',
   },
   links: {
     seed_batch: 'Lô giống',
@@ -24,6 +28,10 @@ export default {
     sent: 'Đã giao',
     recalls: 'Thu hồi',
     massBalance: 'Cân đối',
+    findLot: 'Tìm lô',
+    trace: 'Quét mã',
+    flags: 'Cảnh báo',
+    audit: 'Đối soát sổ cái',
   },
   pendingTitle: 'Cơ sở đang chờ duyệt.',
   pendingMessage: 'Bạn có thể lưu bản nháp và niêm phong sau khi được duyệt.',
