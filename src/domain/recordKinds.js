@@ -11,7 +11,7 @@ import contract from './apiContract.json';
  * @property {'ponds'|'seedBalances'|'cycles'|'lots'} [source] What a link selects from.
  */
 
-const WEIGHT = { type: 'number', unit: 'kg', decimals: 3 };
+export const WEIGHT = { type: 'number', unit: 'kg', decimals: 3 };
 const SEED_COUNT = { type: 'number', unit: 'seed', decimals: 0 };
 const INPUTS = { type: 'inputs', source: 'lots', isMultiple: true };
 
@@ -33,7 +33,7 @@ const defineChoice = (enumName, optionScope, defaultValue) => ({
  * Completes `definitionsByName` with the limits of the server's request schema `schemaName`.
  * @returns {FieldDefinition[]}
  */
-const defineFields = (schemaName, definitionsByName) =>
+export const defineFields = (schemaName, definitionsByName) =>
   Object.entries(definitionsByName).map(([name, definition]) => {
     const limits = contract.limits[schemaName][name] ?? {};
     return {

@@ -77,7 +77,7 @@ export default {
   },
   totals: {
     input: 'Nguyên liệu %{weight}',
-    yield: 'Thành phẩm đạt %{percent}',
+    yield: 'Tỷ lệ %{percent}',
     loss: 'Hao hụt %{weight}',
   },
   photos: {
@@ -123,7 +123,7 @@ export default {
     },
   },
   receipt: {
-    sealed: { title: 'Đã niêm phong', message: 'Mọi thay đổi về sau đều sẽ để lại dấu vết.' },
+    sealed: { title: 'Đã niêm phong', message: 'Mọi thay đổi đều để lại dấu vết.' },
     waiting: {
       title: 'Chờ niêm phong',
       message: 'Đã lưu trên điện thoại. Có sóng là ghi chép tự được niêm phong.',
@@ -146,7 +146,7 @@ export default {
     title: 'Đính chính',
     explanation: 'Hãy sửa chỗ chưa đúng và ghi rõ lý do. Giá trị cũ vẫn được giữ trong lịch sử.',
     review: 'Xem lại thay đổi',
-    sheetTitle: 'Niêm phong thay đổi này?',
+    sheetTitle: 'Kiểm tra thay đổi',
     confirm: 'Niêm phong đính chính',
     sealed: 'Đã niêm phong đính chính',
     failedTestWarning:

@@ -36,7 +36,6 @@ const SinglePageForm = ({ header, draft, stock, editor }) => {
         onPress={editor.keepDraft}
       />
       <Button
-        icon={Lock}
         label={t('forms.commit')}
         isDisabled={isImporting}
         onPress={form.handleSubmit(openReview)}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { memo } from 'react';
+import { memo, useContext, useRef } from 'react';
 import { View } from 'react-native';
 
 import Button from '../../../../components/buttons/button';
 import ButtonRow from '../../../../components/buttons/buttonRow';
 import NoticeBanner from '../../../../components/cards/noticeBanner';
+import { ScrollContext } from '../../../../components/forms/formScreen/scrollContext';
 import PhotoGrid from '../../../../components/forms/photoGrid';
 import IconAvatar from '../../../../components/icons/iconAvatar';
 import AppText from '../../../../components/text/appText';
@@ -28,6 +29,8 @@ const PhotoField = ({ suggestion, isImporting, onImportingChange }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { camera } = useDevice();
+  const scrollToView = useContext(ScrollContext);
+  const containerRef = useRef(null);
   const getPhotoSource = usePhotoSource();
   const { getErrorText } = useErrorText();
   const { photos, missingPhotos, errorCode, isCameraOpen, ...actions } =
@@ -44,8 +47,13 @@ const PhotoField = ({ suggestion, isImporting, onImportingChange }) => {
     navigation.navigate('PhotoViewer', { uris, index });
   };
 
+  // An error's banner makes the field taller, and would otherwise end below the footer.
+  const scrollToError = () => {
+    if (errorCode && containerRef.current) scrollToView(containerRef.current);
+  };
+
   return (
-    <View style={styles.field}>
+    <View ref={containerRef} onLayout={scrollToError} style={styles.field}>
       <View style={styles.heading}>
         <AppText variant='rowTitle'>{t('forms.photos.optionalTitle')}</AppText>
         <AppText color='textSecondary'>
