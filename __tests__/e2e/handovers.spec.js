@@ -6,12 +6,11 @@ import {
   sendHandover,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { fillField, findText } from './support/formSteps';
 import {
   createFarmWithCollector,
   createOpenHandover,
   FARM_NAME,
-  fillField,
-  findText,
   PLANT_NAME,
 } from './support/handoverSteps';
 import { openRow, pressButton } from './support/recordSteps';

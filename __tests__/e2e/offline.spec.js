@@ -1,11 +1,10 @@
 import { createStockedFarm } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { fillField, findText } from './support/formSteps';
 import {
   COLLECTOR_NAME,
   createFarmWithCollector,
   disconnectFarm,
-  fillField,
-  findText,
   stockRemainingSeed,
 } from './support/handoverSteps';
 import { pressButton } from './support/recordSteps';

@@ -1,12 +1,11 @@
 import { signInAsDemo } from '../e2e/support/api';
 import { createHarvestLot, createMember, inspectFacility } from '../e2e/support/factories';
+import { fillField, findText } from '../e2e/support/formSteps';
 import {
   createFarmWithCollector,
   createOpenHandover,
   disconnectFarm,
   FARM_NAME,
-  fillField,
-  findText,
   PLANT_NAME,
 } from '../e2e/support/handoverSteps';
 import { openRow, pressButton } from '../e2e/support/recordSteps';

@@ -1,8 +1,7 @@
+import { fillField, findText } from '../e2e/support/formSteps';
 import {
   createFarmWithCollector,
   disconnectFarm,
-  fillField,
-  findText,
   stockRemainingSeed,
 } from '../e2e/support/handoverSteps';
 import { pressButton } from '../e2e/support/recordSteps';

@@ -12,12 +12,6 @@ export const FARM_NAME = 'Vuông tôm rừng Rạch Gốc';
 export const COLLECTOR_NAME = 'Vựa tôm Cửa Lớn';
 export const PLANT_NAME = 'Nhà máy thủy sản Đất Mũi';
 
-export const fillField = (page, name, text) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-
-/** Finds text on the top screen; the screens below it in the stack come earlier in the page. */
-export const findText = (page, text) => page.getByText(text).filter({ visible: true }).last();
-
 /** Creates a farm that has sent a lot of 500 kg to a plant. */
 export const createOpenHandover = async () => {
   const { farm, cycle } = await createStockedFarm({ name: FARM_NAME });

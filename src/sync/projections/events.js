@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { HANDOVER_KINDS } from '../operations';
 
 const describeHandover = (action, handover) => ({
@@ -10,21 +12,20 @@ const describeHandover = (action, handover) => ({
     : handover.fromFacility.name,
 });
 
-const describeSubject = ({ kind, body }, recordsById) => {
+const describeSubject = ({ kind, body }, record = {}) => {
   if (HANDOVER_KINDS.includes(kind)) return describeHandover(kind, body);
   if (kind === 'pond') return { kind, subjectType: 'pond', pondName: body.name };
-  const record = recordsById.get(body.id) ?? {};
   const { code, pondName, amount, salinityPpt } = record;
   return { recordId: body.id, kind: record.kind, code, pondName, amount, salinityPpt };
 };
 
-/** Gives an operation the shape of an event of GET /home. */
-export const projectEvent = (operation, recordsById) => ({
+/** Gives an operation the shape of an event of GET /home. `record` is its subject, if known. */
+export const projectEvent = weakMapMemoize((operation, record) => ({
   id: operation.id,
   action: operation.kind,
   subjectId: operation.body.id,
   createdAt: operation.createdAt,
   localState: operation.status === 'sent' ? null : operation.status,
   isOutsideLedger: ['pond', 'archive'].includes(operation.kind),
-  ...describeSubject(operation, recordsById),
-});
+  ...describeSubject(operation, record),
+}));

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { toVietnamDate } from '../../utils/dates';
 import { foldText } from '../../utils/text';
 
@@ -13,25 +15,48 @@ const getRecordDate = (fields, savedAt) =>
   );
 
 /** Gives a draft the shape of a row of GET /records. */
-const createLocalRecord = ({ id, kind, fields, photos }, savedAt, { sourcesById, facility }) => {
+const createLocalRecord = ({ id, kind, fields, photos }, savedAt, labels) => ({
+  ...fields,
+  ...labels,
+  id,
+  kind,
+  photos,
+  status: 'draft',
+  createdAt: savedAt,
+  updatedAt: savedAt,
+  recordDate: getRecordDate(fields, savedAt),
+  amount: fields.quantity ?? fields.stockedQty ?? fields.weightKg ?? fields.netKg ?? null,
+  isRecalled: false,
+});
+
+// These three are memoised, so that a change to one queued record re-renders one row.
+const createLabels = weakMapMemoize((facility, code, pondName) => ({
+  facility,
+  facilityId: facility?.id,
+  code,
+  pondName,
+}));
+
+const convertDraft = weakMapMemoize((draft, labels, lastError) => ({
+  ...createLocalRecord(draft, draft.updatedAt, labels),
+  localState: lastError ? 'refused' : 'draft',
+  lastError,
+}));
+
+const convertCommit = weakMapMemoize(({ body, createdAt, status, sentAt, result }, labels) => ({
+  ...createLocalRecord(body, createdAt, labels),
+  ...result,
+  localState: status === 'waiting' ? 'waiting' : null,
+  sentAt,
+}));
+
+const getLabels = ({ fields }, { sourcesById, facility }) => {
   const cycle = sourcesById.get(fields.cycleId ?? fields.sourceCycleIds?.[0]);
-  const lot = sourcesById.get(fields.lotId);
-  return {
-    ...fields,
-    id,
-    kind,
-    photos,
-    status: 'draft',
+  return createLabels(
     facility,
-    facilityId: facility?.id,
-    createdAt: savedAt,
-    updatedAt: savedAt,
-    recordDate: getRecordDate(fields, savedAt),
-    code: fields.batchCode ?? lot?.code ?? null,
-    pondName: sourcesById.get(fields.pondId)?.name ?? cycle?.pondName ?? null,
-    amount: fields.quantity ?? fields.stockedQty ?? fields.weightKg ?? fields.netKg ?? null,
-    isRecalled: false,
-  };
+    fields.batchCode ?? sourcesById.get(fields.lotId)?.code ?? null,
+    sourcesById.get(fields.pondId)?.name ?? cycle?.pondName ?? null,
+  );
 };
 
 /**
@@ -44,19 +69,12 @@ export const listLocalRecords = (editableDrafts, operations, context) => {
 
   const draftRecords = editableDrafts
     .filter((draft) => draft.isListed || errorsById.has(draft.id))
-    .map((draft) => ({
-      ...createLocalRecord(draft, draft.updatedAt, context),
-      localState: errorsById.has(draft.id) ? 'refused' : 'draft',
-      lastError: errorsById.get(draft.id) ?? null,
-    }));
+    .map((draft) =>
+      convertDraft(draft, getLabels(draft, context), errorsById.get(draft.id) ?? null),
+    );
   const committedRecords = commits
     .filter(({ status }) => status !== 'refused')
-    .map(({ body, createdAt, status, sentAt, result }) => ({
-      ...createLocalRecord(body, createdAt, context),
-      ...result,
-      localState: status === 'waiting' ? 'waiting' : null,
-      sentAt,
-    }));
+    .map((commit) => convertCommit(commit, getLabels(commit.body, context)));
 
   return [...committedRecords.reverse(), ...draftRecords].sort(
     (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),

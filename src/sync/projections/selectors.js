@@ -43,7 +43,7 @@ export const selectDescribedOperations = createSelector(
     const recordsById = new Map(records.map((record) => [record.id, record]));
     return operations.map((operation) => ({
       ...operation,
-      event: projectEvent(operation, recordsById),
+      event: projectEvent(operation, recordsById.get(operation.body.id)),
     }));
   },
 );

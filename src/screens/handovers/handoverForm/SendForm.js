@@ -70,10 +70,10 @@ const SendForm = ({ subjectType, subjectId, subjects, stock, header }) => {
       ) : (
         <LotSelection lots={subjects} />
       )}
-      <ReceiverField partners={partners} roles={RECEIVER_ROLES[facility.role]} />
       {subjectType === 'seed' && (
         <FormField field={QUANTITY_FIELD} label={t('handovers.form.quantity')} />
       )}
+      <ReceiverField partners={partners} roles={RECEIVER_ROLES[facility.role]} />
       <LastUpdated query={stock} />
       {handovers && (
         <SendConfirmation

@@ -13,10 +13,9 @@ import useStock from '../../../hooks/useStock';
 import useSyncStatus from '../../../hooks/useSyncStatus';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { formatNumber } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import SyncIndicator from '../../sync/SyncIndicator';
-import { countStock } from './controller';
+import { countStock, formatCount } from './controller';
 import { createStyles } from './styles';
 
 const HomeHeader = ({ facility, countNames, serverCounts }) => {
@@ -58,7 +57,7 @@ const HomeHeader = ({ facility, countNames, serverCounts }) => {
       <StatsCard
         items={countNames.map((name) => ({
           label: t(`home.counts.${name}`),
-          value: name in counts ? formatNumber(counts[name], locale, 1) : '–',
+          value: formatCount(counts[name], { t, locale }),
         }))}
       />
     </HeaderBand>

@@ -5,6 +5,9 @@ import Send from 'lucide-react-native/icons/send';
 
 import { TYPE_ICONS } from '../../../components/icons/typeIcons';
 import { sumKilograms } from '../../../domain/quantities';
+import { formatNumber } from '../../../utils/numbers';
+
+const MILLION = 1_000_000;
 
 const createRecordLink = (kind) => ({
   name: kind,
@@ -77,6 +80,13 @@ export const countStock = ({ seedBatches, seedBalances, cycles, lots }) => {
     openLotCount: openLots.length,
     stockKg: sumKilograms(openLots.map((lot) => lot.availableKg)),
   };
+};
+
+/** Seed comes in millions, which would not fit a narrow screen in full. */
+export const formatCount = (count, { t, locale }) => {
+  if (count === undefined) return '–';
+  if (count < MILLION) return formatNumber(count, locale, 1);
+  return t('home.millions', { value: formatNumber(count / MILLION, locale, 2) });
 };
 
 export const getEventRoute = ({ subjectType, subjectId, recordId }) => {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Screen from '../../../components/layout/screen';
@@ -18,18 +20,18 @@ import Links from './Links';
 import Notices from './Notices';
 import { createStyles } from './styles';
 
-const BusinessHome = ({ navigation }) => {
+const LinkedEventRow = memo(({ event }) => {
+  const navigation = useNavigation();
+  const route = getEventRoute(event);
+  return <EventRow event={event} onPress={route && (() => navigation.navigate(...route))} />;
+});
+
+const BusinessHome = () => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { facility } = useSession();
   const home = useHome();
   const { countNames, actions, shortcuts } = getLayout(facility);
-
-  const renderEvent = (event) => {
-    const route = getEventRoute(event);
-    const openSubject = route && (() => navigation.navigate(...route));
-    return <EventRow key={event.id} event={event} onPress={openSubject} />;
-  };
 
   return (
     <Screen
@@ -54,7 +56,7 @@ const BusinessHome = ({ navigation }) => {
         isEmpty={home.data?.events.length === 0}
         empty={<EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')} />}
       >
-        {({ events }) => events.map(renderEvent)}
+        {({ events }) => events.map((event) => <LinkedEventRow key={event.id} event={event} />)}
       </QueryState>
     </Screen>
   );
