@@ -4,6 +4,7 @@ import CustomerTabs from './CustomerTabs';
 import formRoutes from './formRoutes';
 import handoverRoutes from './handoverRoutes';
 import MemberTabs from './MemberTabs';
+import oversightRoutes from './oversightRoutes';
 import profileRoutes from './profileRoutes';
 import recordRoutes from './recordRoutes';
 
@@ -14,6 +15,7 @@ const memberRoutes = [
   ...recordRoutes,
   ...formRoutes,
   ...handoverRoutes,
+  ...oversightRoutes,
   ...profileRoutes,
 ];
 

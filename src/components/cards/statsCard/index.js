@@ -6,6 +6,7 @@ import { createStyles } from './styles';
 
 const StatsCard = ({ items }) => {
   const styles = useStyles(createStyles);
+  if (items.length === 0) return null;
   return (
     <View style={styles.card}>
       {items.map(({ label, value }, index) => (

@@ -13,6 +13,7 @@ const ConfirmationSheet = ({
   onConfirm,
   onClose,
   isBusy = false,
+  isConfirmDisabled = false,
   error,
   ...sheetProps
 }) => {
@@ -24,6 +25,7 @@ const ConfirmationSheet = ({
         label={confirmLabel ?? t('common.actions.confirm')}
         icon={confirmIcon}
         isBusy={isBusy}
+        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
       <Button

@@ -1,0 +1,59 @@
+import { defineFields, WEIGHT } from './recordKinds';
+import { createError } from './validation';
+
+const LOT_KINDS = ['harvest_lot', 'buyer_lot'];
+
+export const NOTE_FIELDS = defineFields('InspectionRequest', {
+  note: { type: 'note', textKey: 'findings' },
+});
+
+export const APPROVAL_FIELDS = defineFields('InspectionRequest', {
+  note: { type: 'note', required: false },
+});
+
+export const SUSPENSION_FIELDS = defineFields('InspectionRequest', {
+  note: { type: 'note', textKey: 'reason' },
+});
+
+export const RECALL_FIELDS = defineFields('RecallRequest', {
+  reason: { type: 'note', textKey: 'publicReason' },
+});
+
+export const CERTIFICATE_FIELDS = defineFields('CertificateRequest', {
+  scheme: { type: 'text' },
+  number: { type: 'text', textKey: 'certificateNumber', isCode: true },
+  issuer: { type: 'text' },
+  validFrom: { type: 'date', allowsFuture: true },
+  validUntil: { type: 'date', allowsFuture: true },
+});
+
+export const DISPATCH_FIELDS = defineFields('DispatchRequest', {
+  buyerName: { type: 'text' },
+  weightKg: WEIGHT,
+  documentNumber: { type: 'text', isCode: true, required: false },
+  dispatchedOn: { type: 'date' },
+});
+
+export const PERIOD_FIELDS = [
+  { name: 'startDate', type: 'date', required: true },
+  { name: 'endDate', type: 'date', required: true },
+];
+
+/** Returns the ledger's `subjectType` for a record of `kind`. */
+export const getLedgerSubjectType = (kind) => (LOT_KINDS.includes(kind) ? 'lot' : kind);
+
+const checkDateOrder = (earliestDate, date, code) =>
+  Boolean(earliestDate && date) && date < earliestDate && createError(code, { date: earliestDate });
+
+export const checkCertificateRules = ({ validFrom, validUntil }) => ({
+  validUntil: checkDateOrder(validFrom, validUntil, 'before_start'),
+});
+
+export const checkPeriodRules = ({ startDate, endDate }) => ({
+  endDate: checkDateOrder(startDate, endDate, 'before_start'),
+});
+
+export const checkDispatchRules = ({ packedOn, availableQty }, { dispatchedOn, weightKg }) => ({
+  dispatchedOn: checkDateOrder(packedOn, dispatchedOn, 'before_packing'),
+  weightKg: weightKg > availableQty && createError('exceeds_available', { limit: availableQty }),
+});
