@@ -13,13 +13,14 @@ from sqlalchemy import (
     DateTime,
     Dialect,
     Integer,
-    SQLColumnExpression,
     Text,
     any_,
     bindparam,
     cast,
     func,
+    select,
 )
+from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.types import UserDefinedType
 
 _TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
@@ -49,6 +50,13 @@ class _ArrayLiteral(UserDefinedType[Iterable[str | int]]):
         return lambda values: "{" + ",".join(map(str, values)) + "}"
 
 
-def match_any(column: SQLColumnExpression[Any], parameter: str = "ids") -> ColumnElement[bool]:
-    """Return the condition that `column` is among the values bound to `parameter`."""
-    return column == any_(bindparam(parameter, type_=_ArrayLiteral()))
+def match_any(
+    column: ColumnElement[Any] | InstrumentedAttribute[Any], parameter: str = "ids"
+) -> ColumnElement[bool]:
+    """Return the condition that `column` is among the values bound to `parameter`.
+
+    The subquery hides the values from the planner, which would otherwise estimate each of them.
+    """
+    array_type = ARRAY(column.type)
+    values = select(cast(bindparam(parameter, type_=_ArrayLiteral()), array_type))
+    return column == any_(cast(values.scalar_subquery(), array_type))

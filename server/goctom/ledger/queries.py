@@ -1,6 +1,7 @@
 """Reads of the ledger table."""
 
 from collections.abc import Iterable
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Executable, select
@@ -16,30 +17,32 @@ EVENT_BATCH_SIZE = 2000
 
 _SELECT_EVENTS = select(
     *(format_column(LedgerEvent.__table__.c[name]) for name in StoredEvent._fields)
-).order_by(LedgerEvent.seq)
+)
 
 
 def select_events(*conditions: ColumnElement[bool]) -> Executable:
-    """Build a statement for `list_events`: the events that match `conditions`, in `seq` order."""
+    """Build a statement for `list_events`: the events that match `conditions`."""
     return _SELECT_EVENTS.where(*conditions)
 
 
 def list_events(session: Session, statement: Executable, **parameters: object) -> list[StoredEvent]:
+    """Return the events in `seq` order. PostgreSQL sorts these wide rows far more slowly."""
     rows = session.connection().execute(statement, parameters).all()
-    return list(map(StoredEvent._make, rows))
+    return sorted(map(StoredEvent._make, rows), key=attrgetter("seq"))
 
 
 def list_event_batch(session: Session, after_seq: int | None) -> list[StoredEvent]:
     """Return the next batch of a scan of the whole ledger. `after_seq` is None for the first."""
     conditions = () if after_seq is None else (LedgerEvent.seq > after_seq,)
-    return list_events(session, _SELECT_EVENTS.where(*conditions).limit(EVENT_BATCH_SIZE))
+    statement = _SELECT_EVENTS.where(*conditions).order_by(LedgerEvent.seq).limit(EVENT_BATCH_SIZE)
+    return list_events(session, statement)
 
 
 def fetch_intact_events(
     session: Session, subject_id: UUID, actions: Iterable[str], page: PageRequest
 ) -> tuple[list[IntactEvent], str | None]:
     """Return a page of a subject's events, newest first, without those that fail verification."""
-    statement = _SELECT_EVENTS.order_by(None).where(
+    statement = _SELECT_EVENTS.where(
         LedgerEvent.subject_id == subject_id, LedgerEvent.action.in_(list(actions))
     )
     rows, next_cursor = fetch_page(session, statement, page, order_by=(LedgerEvent.seq,))

@@ -4,7 +4,7 @@ from datetime import date
 
 from goctom.core.calendar import get_vietnam_today
 from goctom.models.ledger import EventAction, EventType
-from goctom.records.verification.subject import Subject
+from goctom.records.verification.subject import RECALLABLE_TYPES, Subject
 from goctom.trace.path_index import PathIndex
 from goctom.trace.schemas import TracePhoto, TraceProduct, TraceRecall
 
@@ -29,7 +29,8 @@ def find_recall(index: PathIndex) -> TraceRecall | None:
     """Return the latest recall of the product, or of any source, that has not been lifted."""
     active_recalls = {}
     actions = (EventAction.RECALL, EventAction.LIFT_RECALL)
-    for subject in index.subjects.values():
+    subjects = [subject for subject in index.subjects.values() if subject.type in RECALLABLE_TYPES]
+    for subject in subjects:
         for event in subject.list_events(*actions):
             if event.stored.action == EventAction.RECALL:
                 active_recalls[event.data["recallId"]] = event

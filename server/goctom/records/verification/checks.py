@@ -10,7 +10,12 @@ from goctom.models.ledger import EventAction, SubjectType
 from goctom.models.record import UNSEALED_STATUSES
 from goctom.records.verification.schemas import FailureReason, FieldDifference, VerificationFailure
 from goctom.records.verification.states import derive_state
-from goctom.records.verification.subject import Subject, Values, parse_subject_type
+from goctom.records.verification.subject import (
+    RECALLABLE_TYPES,
+    Subject,
+    Values,
+    parse_subject_type,
+)
 
 _REASON_ORDER = list(FailureReason)
 
@@ -27,7 +32,7 @@ def verify_subject(subject: Subject) -> list[VerificationFailure]:
         return [] if is_draft(subject) else [_build_failure(FailureReason.RECORD_UNSEALED, subject)]
 
     failures = _verify_row(subject)
-    if subject.attachments or len(subject.events) > 1:
+    if subject.type in RECALLABLE_TYPES:
         failures += _verify_attachments(subject, "recall", _list_expected_recalls(subject))
         failures += _verify_attachments(subject, "dispatch", _list_expected_dispatches(subject))
     return failures
@@ -100,6 +105,8 @@ def _compare_values(sealed: Values, stored: Values) -> list[FieldDifference]:
 
     A correction's `reason` has no column, and a column added by a later release has no sealed key.
     """
+    if sealed.items() <= stored.items():
+        return []
     return [
         FieldDifference(field=key, sealed=_format_value(value), stored=_format_value(stored[key]))
         for key, value in sealed.items()

@@ -16,18 +16,15 @@ from goctom.records.verification.rows import (
     SELECT_RECALLS,
     SELECT_ROWS_BY_ID,
 )
-from goctom.records.verification.subject import Subject, Values
+from goctom.records.verification.subject import RECALLABLE_TYPES, Subject, Values
 
 _SELECT_SUBJECT_EVENTS = select_events(match_any(LedgerEvent.subject_id))
 
-_LOT_TYPES = {SubjectType.LOT, SubjectType.PRODUCT_LOT}
-_STOCK_TYPES = {*_LOT_TYPES, SubjectType.SEED_BATCH, SubjectType.FARM_CYCLE}
-
 # The table name, its statement, and the subject types that can have rows in it.
 _ATTACHMENT_TABLES = (
-    ("photo", SELECT_PHOTOS, {*_STOCK_TYPES, SubjectType.POND_LOG, SubjectType.TRIP}),
-    ("lot_input", SELECT_INPUTS, _LOT_TYPES),
-    ("recall", SELECT_RECALLS, _STOCK_TYPES),
+    ("photo", SELECT_PHOTOS, {*RECALLABLE_TYPES, SubjectType.POND_LOG, SubjectType.TRIP}),
+    ("lot_input", SELECT_INPUTS, {SubjectType.LOT, SubjectType.PRODUCT_LOT}),
+    ("recall", SELECT_RECALLS, RECALLABLE_TYPES),
     ("dispatch", SELECT_DISPATCHES, {SubjectType.PRODUCT_LOT}),
 )
 

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, and_, any_, func, or_, select
 from sqlalchemy.orm import Session
 
 from goctom.ledger.columns import match_any
@@ -27,7 +27,10 @@ def _select_source_lot_ids() -> Select[str]:
     return select(sources.union(next_inputs).c.lot_id)
 
 
-_SELECT_LOTS = select_rows(SubjectType.LOT, LOT.c.id.in_(_select_source_lot_ids()))
+# The planner overestimates recursive queries; with an array it keeps to the primary key index.
+_SELECT_LOTS = select_rows(
+    SubjectType.LOT, LOT.c.id == any_(func.array(_select_source_lot_ids().scalar_subquery()))
+)
 _SELECT_CYCLES = select_rows(SubjectType.FARM_CYCLE, match_any(FARM_CYCLE.c.id))
 _SELECT_BATCHES = select_rows(SubjectType.SEED_BATCH, match_any(SEED_BATCH.c.id))
 _SELECT_POND_LOGS = select_rows(SubjectType.POND_LOG, match_any(POND_LOG.c.cycle_id))

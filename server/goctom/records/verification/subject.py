@@ -23,6 +23,10 @@ SNAPSHOT_ACTIONS = frozenset(
     }
 )
 
+RECALLABLE_TYPES = frozenset(
+    {SubjectType.SEED_BATCH, SubjectType.FARM_CYCLE, SubjectType.LOT, SubjectType.PRODUCT_LOT}
+)
+
 
 @dataclass(slots=True)
 class Subject:
