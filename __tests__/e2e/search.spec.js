@@ -19,13 +19,14 @@ test('acceptance 11: a district name finds only its facilities, in list and map'
   page,
   openApp,
 }) => {
-  const match = await createMember('farm', { district: 'Vĩnh Lợi', lat: 9.35, lng: 105.7 });
+  const district = `Vĩnh Lợi ${Date.now()}`;
+  const match = await createMember('farm', { district, lat: 9.35, lng: 105.7 });
   const other = await createMember('farm', { district: 'Giá Rai', lat: 9.24, lng: 105.46 });
 
-  await searchFacilities({ page, openApp }, 'Vĩnh Lợi');
+  await searchFacilities({ page, openApp }, district);
 
   await expect(getRows(page).filter({ hasText: match.facility.name })).toBeVisible();
-  await expect(getRows(page).filter({ hasNotText: 'Vĩnh Lợi' })).toHaveCount(0);
+  await expect(getRows(page).filter({ hasNotText: district })).toHaveCount(0);
   const map = await showMap(page);
   await expect(page.getByText('1 facility found')).toBeVisible();
   await expect(map.getByRole('button', { name: match.facility.name })).toBeVisible();
@@ -38,6 +39,7 @@ test('"dam doi" finds Đầm Dơi in list and map', async ({ page, openApp }) =>
   await expect(getRows(page).filter({ hasText: 'Trại giống Tân Thuận' })).toBeVisible();
   await expect(getRows(page).filter({ hasNotText: 'Đầm Dơi' })).toHaveCount(0);
   const map = await showMap(page);
+  await page.getByRole('radio', { name: 'Hatchery' }).click();
   await map.getByRole('button', { name: 'Trại giống Tân Thuận' }).click();
   await expect(page.getByText('Hatchery · Đầm Dơi')).toBeVisible();
 });

@@ -23,8 +23,8 @@ test('search-map', async ({ page, openApp, t, capture }) => {
   await page.getByRole('radio', { name: t('map.label') }).click();
   await page.getByRole('group', { name: t('map.label') }).waitFor();
   await capture();
-  await page.getByRole('searchbox').fill('dam doi');
-  await page.getByText(t('search.matchCount', { count: 6 })).waitFor();
+  await page.getByRole('searchbox').fill('dam');
+  await page.getByRole('radio', { name: t('common.roles.hatchery') }).click();
   await page.getByRole('button', { name: HATCHERY_NAME }).click();
   await capture('selected');
 });
