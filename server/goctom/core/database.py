@@ -16,14 +16,22 @@ BACKGROUND_CONNECTION_COUNT = 4
 
 POOL_TIMEOUT_SECONDS = 5
 
+_SESSION_SETTINGS = {
+    # PostgreSQL drops the connections of a host that loses power, which releases the ledger lock.
+    "tcp_user_timeout": "30s",
+    "tcp_keepalives_idle": "10s",
+    "tcp_keepalives_interval": "5s",
+    # Overestimated recursive queries would be compiled although they read few rows.
+    "jit": "off",
+}
+
 # libpq parameters that turn an unreachable server into an error within seconds.
 CONNECTION_PARAMETERS = {
     "connect_timeout": "3",
     "tcp_user_timeout": "10000",
     "keepalives_idle": "10",
     "keepalives_interval": "5",
-    # The same on the server's side, so that a host that loses power releases the ledger lock.
-    "options": "-c tcp_user_timeout=30000 -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5",
+    "options": " ".join(f"-c {name}={value}" for name, value in _SESSION_SETTINGS.items()),
 }
 
 ArgumentTypes = TypeVarTuple("ArgumentTypes")

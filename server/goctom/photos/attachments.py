@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from goctom.core.database import get_settings
@@ -17,6 +17,12 @@ from goctom.photos.errors import PhotoErrorCode
 from goctom.photos.schemas import PhotoReply, PhotoSize
 from goctom.photos.signatures import sign_photo_id
 from goctom.photos.storage import store_photo
+
+_SELECT_PHOTOS = (
+    select(Photo)
+    .where(Photo.subject_id == any_(bindparam("subject_ids", type_=ARRAY(Uuid))))
+    .order_by(Photo.created_at, Photo.id)
+)
 
 
 def add_photo(
@@ -45,7 +51,7 @@ def retain_photos(
     session: Session, facility_id: UUID, subject_id: UUID, photo_ids: Collection[UUID] | None
 ) -> None:
     """Delete a draft's photos except `photo_ids`. None retains all that its facility uploaded."""
-    photos = session.scalars(select(Photo).where(Photo.subject_id == subject_id)).all()
+    photos = session.scalars(_SELECT_PHOTOS, {"subject_ids": [subject_id]}).all()
     uploaded_ids = {photo.id for photo in photos if photo.facility_id == facility_id}
     retained_ids = uploaded_ids if photo_ids is None else set(photo_ids)
     if missing_ids := retained_ids - uploaded_ids:
@@ -61,11 +67,7 @@ def retain_photos(
 
 def list_photos(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, list[PhotoReply]]:
     """Return each subject's photos in upload order. A subject without photos maps to []."""
-    photos = session.scalars(
-        select(Photo)
-        .where(Photo.subject_id == any_(literal(list(subject_ids), ARRAY(Uuid))))
-        .order_by(Photo.created_at, Photo.id)
-    )
+    photos = session.scalars(_SELECT_PHOTOS, {"subject_ids": list(subject_ids)})
     photos_by_subject: dict[UUID, list[PhotoReply]] = defaultdict(list)
     for photo in photos:
         photos_by_subject[photo.subject_id].append(build_photo_reply(session, photo))

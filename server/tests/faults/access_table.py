@@ -183,7 +183,8 @@ ACCESS_TABLE = {
     "get_mass_balance": (READ_OWN, lambda c: Call(c.farm, c.farm.facility_id, params=PERIOD)),
     "export_mass_balance": (READ_OWN, lambda c: Call(c.farm, c.farm.facility_id, params=PERIOD)),
     "export_product_lot": (
-        READ_OWN,
+        # A pending plant with a sealed product contradicts the ledger, which blocks the export.
+        READ_OWN._replace(pending=409),
         lambda c: Call(c.plant, c.product_lot["id"], params={"format": "epcis"}),
     ),
     # Trace

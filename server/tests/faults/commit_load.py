@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-import httpx
+import httpx2
 
 from goctom.audit.service import run_audit
 from tests.factories.records import build_pond_log, create_draft
@@ -18,7 +18,7 @@ def commit_draft(server, account, draft):
         return replace(account, client=server.client).post(
             f"/records/{draft['id']}/commit", json={}, headers={"Idempotency-Key": draft["id"]}
         )
-    except httpx.TransportError:
+    except httpx2.TransportError:
         return None
 
 

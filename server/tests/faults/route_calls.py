@@ -33,7 +33,7 @@ class Statuses(NamedTuple):
 
 
 class Call:
-    """A request's intended caller, its path parameter and its httpx options."""
+    """A request's intended caller, its path parameter and its httpx2 options."""
 
     def __init__(self, caller, path_value="", **options):
         self.caller = caller

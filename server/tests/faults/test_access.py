@@ -11,6 +11,8 @@ def create_sender(kind, caller, accounts):
         case "other_facility":
             role = caller.get("/me").json()["facility"]["role"]
             return accounts.create_member("plant" if role == "agency" else role)
+        case "suspended":
+            accounts.suspend_facility(caller)
         case "removed_staff":
             staff = accounts.create_staff(caller)
             caller.delete(f"/members/{staff.user_id}")
@@ -38,10 +40,11 @@ def test_route_gives_each_caller_the_listed_status(operation_id, chain, owner_co
     for kind in Statuses._fields:
         call = prepare_call(chain)
         sender = create_sender(kind, call.caller, chain.accounts)
-        if kind in ("pending", "suspended"):
-            set_facility_status(owner_connection, call.caller, kind)
+        if kind == "pending":
+            set_facility_status(owner_connection, call.caller, "pending")
         response = send_request(sender, operation_id, call.path_value, call.options)
-        set_facility_status(owner_connection, call.caller, "approved")
+        if kind in ("pending", "suspended"):
+            chain.accounts.approve_facility(call.caller)
         statuses[kind] = OK if response.is_success else response.status_code
 
     assert statuses == expected._asdict()

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from functools import partialmethod
 from uuid import UUID
 
-import httpx
+import httpx2
 from pydantic import TypeAdapter
 
 from goctom.auth.tokens import authenticate_token, issue_token
@@ -39,7 +39,7 @@ def build_facility_body(role="farm", **overrides):
 class Account:
     """A signed-in user. Its HTTP methods send its bearer token."""
 
-    client: httpx.Client
+    client: httpx2.Client
     user_id: str
     email: str
     token: str

@@ -9,7 +9,7 @@ import sys
 import time
 from pathlib import Path
 
-import httpx
+import httpx2
 from typer.testing import CliRunner
 
 from goctom import cli
@@ -57,8 +57,8 @@ class LiveServer:
         self.port = find_free_port()
         self.url = f"http://127.0.0.1:{self.port}"
         # One connection per request, so that a restart leaves no stale connection behind.
-        limits = httpx.Limits(max_connections=None, max_keepalive_connections=0)
-        self.client = httpx.Client(
+        limits = httpx2.Limits(max_connections=None, max_keepalive_connections=0)
+        self.client = httpx2.Client(
             base_url=self.url, limits=limits, timeout=TIMEOUT_SECONDS, trust_env=False
         )
         self.process = None
@@ -84,7 +84,7 @@ class LiveServer:
         assert self.process.poll() is None, self.log_path.read_text()
         try:
             return self.client.get("/health").is_success
-        except httpx.TransportError:
+        except httpx2.TransportError:
             return False
 
 
