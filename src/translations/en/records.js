@@ -99,7 +99,7 @@ export default {
     merge: 'Merge or split',
     arrive: 'Record arrival',
     dispatch: 'Record a dispatch',
-    view_trace: 'View as a customer',
+    view_trace: 'View trace',
     correct: 'Correct',
     trace_forward: 'Trace forward',
     export: 'Export the chain',

@@ -103,7 +103,7 @@ export default {
     merge: 'Gộp hoặc tách lô',
     arrive: 'Ghi giờ đến',
     dispatch: 'Ghi xuất hàng',
-    view_trace: 'Xem như khách hàng',
+    view_trace: 'Truy xuất',
     correct: 'Đính chính',
     trace_forward: 'Truy xuôi',
     export: 'Xuất hồ sơ truy xuất',

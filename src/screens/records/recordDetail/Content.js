@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import HashCard from '../../../components/cards/hashCard';
 import useSession from '../../../hooks/useSession';
+import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -20,7 +21,6 @@ import Notices from './Notices';
 import Photos from './Photos';
 import SeedBalance from './SeedBalance';
 import TraceCodeCard from './TraceCodeCard';
-import useShareText from './useShareText';
 
 const LOT_KINDS = ['harvest_lot', 'buyer_lot'];
 
@@ -28,7 +28,7 @@ const Content = ({ record }) => {
   const translation = useTranslation();
   const { t, locale } = translation;
   const { facility } = useSession();
-  const shareText = useShareText();
+  const { shareText } = useSharing();
 
   const { id, kind, hash, sealedAt, traceCode, traceUrl } = record;
   const seedBalance = getSeedBalance(record, facility);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import useSession from '../../../hooks/useSession';
+import useSharing from '../../../hooks/useSharing';
 import useStock from '../../../hooks/useStock';
 import { useTranslation } from '../../../translations';
 import { ACTIONS, listActionNames } from './actions';
-import useShareText from './useShareText';
 
 /** Returns the actions of `record`. One that needs confirming calls `requestConfirmation(name)`. */
 const useRecordActions = (record, requestConfirmation) => {
@@ -12,7 +12,7 @@ const useRecordActions = (record, requestConfirmation) => {
   const navigation = useNavigation();
   const { facility } = useSession();
   const { data: stock } = useStock();
-  const shareText = useShareText();
+  const { shareText } = useSharing();
   if (!record) return [];
 
   const runAction = (name) => {
