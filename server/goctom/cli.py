@@ -32,7 +32,7 @@ SHUTDOWN_TIMEOUT_SECONDS = 15
 WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 120
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
-AgencyCode = Annotated[str, typer.Argument(help="The code shown on the agency's Home screen.")]
+AgencyCode = Annotated[str, typer.Argument(help="The code shown on the agency's Profile screen.")]
 
 app = typer.Typer(
     help="The Gốc Tôm server. It reads its settings from GOCTOM_* environment variables.",

@@ -2,8 +2,10 @@
 
 import os
 import secrets
+from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from typing import Any
 
 import psycopg
 from psycopg import sql
@@ -20,7 +22,7 @@ def connect_as_admin() -> psycopg.Connection:
     return psycopg.connect(ADMIN_URL, autocommit=True, connect_timeout=5)
 
 
-def replace_url_parts(url: str, **parts) -> str:
+def replace_url_parts(url: str, **parts: Any) -> str:
     return make_url(url).set(**parts).render_as_string(hide_password=False)
 
 
@@ -89,7 +91,7 @@ class Database:
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database() -> Iterator[Database]:
     database = Database(f"goctom_test_{secrets.token_hex(4)}")
     try:
         database.recreate()

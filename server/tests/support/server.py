@@ -7,30 +7,32 @@ import socket
 import subprocess
 import sys
 import time
+from collections.abc import Callable, Iterator, Mapping
 from pathlib import Path
 
 import httpx2
-from typer.testing import CliRunner
+from typer.testing import CliRunner, Result
 
 from goctom import cli
+from goctom.core.settings import Settings
 
 GOCTOM_EXECUTABLE = Path(sys.executable).with_name("goctom")
 TIMEOUT_SECONDS = 120
 
 
-def find_free_port():
+def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+        return int(listener.getsockname()[1])
 
 
-def wait_until(condition):
+def wait_until(condition: Callable[[], object]) -> None:
     deadline = time.monotonic() + TIMEOUT_SECONDS
     while not condition():
         assert time.monotonic() < deadline, f"condition is still false after {TIMEOUT_SECONDS} s"
         time.sleep(0.02)
 
 
-def build_environment(settings, smtp_port):
+def build_environment(settings: Settings, smtp_port: int) -> dict[str, str]:
     """Return the GOCTOM_* variables that reproduce `settings`."""
     return {
         "GOCTOM_DATABASE_URL": settings.database_url,
@@ -45,13 +47,15 @@ def build_environment(settings, smtp_port):
     }
 
 
-def run_command(environment, *arguments):
+def run_command(environment: Mapping[str, str | None], *arguments: str) -> Result:
     """Run `goctom` in this process. A variable set to None is removed from the environment."""
     return CliRunner().invoke(cli.app, arguments, env=environment, catch_exceptions=False)
 
 
 class LiveServer:
-    def __init__(self, environment, log_path):
+    process: subprocess.Popen[bytes]
+
+    def __init__(self, environment: dict[str, str], log_path: Path) -> None:
         self.environment = environment
         self.log_path = log_path
         self.port = find_free_port()
@@ -61,9 +65,8 @@ class LiveServer:
         self.client = httpx2.Client(
             base_url=self.url, limits=limits, timeout=TIMEOUT_SECONDS, trust_env=False
         )
-        self.process = None
 
-    def start(self, worker_count=1):
+    def start(self, worker_count: int = 1) -> None:
         with self.log_path.open("a") as log_file:
             self.process = subprocess.Popen(
                 [GOCTOM_EXECUTABLE, "serve", f"--port={self.port}", f"--workers={worker_count}"],
@@ -74,13 +77,13 @@ class LiveServer:
             )
         wait_until(self._is_ready)
 
-    def kill(self):
+    def kill(self) -> None:
         """Send SIGKILL to the server and its workers."""
         with contextlib.suppress(ProcessLookupError):
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
-    def _is_ready(self):
+    def _is_ready(self) -> bool:
         assert self.process.poll() is None, self.log_path.read_text()
         try:
             return self.client.get("/health").is_success
@@ -89,7 +92,9 @@ class LiveServer:
 
 
 @contextlib.contextmanager
-def run_live_server(environment, log_path, worker_count=1):
+def run_live_server(
+    environment: dict[str, str], log_path: Path, worker_count: int = 1
+) -> Iterator[LiveServer]:
     server = LiveServer(environment, log_path)
     try:
         server.start(worker_count)
