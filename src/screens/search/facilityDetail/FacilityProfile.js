@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import StatusBadge from '../../../components/badges/statusBadge';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import SiteMap from '../../../components/maps/siteMap';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatMonth } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import { createStyles } from './styles';
 
-const FacilityProfile = ({ facility }) => {
+const FacilityProfile = ({ facility, children }) => {
   const styles = useStyles(createStyles);
   const { t, locale } = useTranslation();
   const pins = useMemo(() => [facility], [facility]);
@@ -16,6 +18,15 @@ const FacilityProfile = ({ facility }) => {
 
   return (
     <>
+      <View style={[styles.inset, styles.band]}>
+        <AppText role='heading' variant='heading'>
+          {facility.name}
+        </AppText>
+        <View style={styles.summary}>
+          <StatusBadge status={facility.status} />
+          <AppText>{joinDetails(t(`common.roles.${facility.role}`), facility.district)}</AppText>
+        </View>
+      </View>
       {lat !== null && <SiteMap pins={pins} style={styles.map} />}
       <View style={[styles.inset, styles.facts]}>
         {role === 'farm' && !addressText && (
@@ -27,6 +38,7 @@ const FacilityProfile = ({ facility }) => {
         {Boolean(addressText) && (
           <KeyValueRow label={t('search.detail.address')} value={addressText} />
         )}
+        {children}
         <KeyValueRow label={t('search.detail.joined')} value={formatMonth(createdAt, locale)} />
       </View>
     </>
