@@ -51,11 +51,12 @@ def select_downstream_records(root_condition: ColumnElement[bool]) -> CTE:
     """Select the `id` of each sealed lot matching `root_condition` and of all made from them."""
     roots = select(LOT.c.id).where(root_condition, match_sealed(LOT))
     downstream = roots.cte(recursive=True)
-    return downstream.union(
-        select(LotInput.record_id)
-        .join(downstream, LotInput.lot_id == downstream.c.id)
-        .where(LotInput.used_by_facility_id.is_not(None))
+    output_ids = select(LotInput.record_id).where(
+        LotInput.lot_id == downstream.c.id, LotInput.used_by_facility_id.is_not(None)
     )
+    # A join would scan all of `lot_input` whenever the planner overestimates the roots.
+    output_array = func.array(output_ids.correlate(downstream).scalar_subquery())
+    return downstream.union(select(func.unnest(output_array)).select_from(downstream))
 
 
 def select_batch_cycle_ids(batch_id: UUID) -> SelectBase:

@@ -134,12 +134,13 @@ def _match_text(session: Session, member: Member, text: str) -> ColumnElement[bo
 
 
 def _match_sent_to(member: Member, facility_ids: SelectBase) -> ColumnElement[bool]:
-    return RECORD.c.id.in_(
+    return match_selected(
+        RECORD.c.id,
         select(Handover.subject_id).where(
             Handover.from_facility_id == member.facility_id,
             Handover.status.in_(EFFECTIVE_STATUSES),
             Handover.to_facility_id.in_(facility_ids),
-        )
+        ),
     )
 
 
@@ -156,4 +157,4 @@ def _match_ponds(pond_ids: Sequence[UUID]) -> ColumnElement[bool]:
     lot_ids = select(LOT.c.id).where(
         LOT.c.source_cycle_ids.overlap(func.array(cycle_ids.scalar_subquery()))
     )
-    return RECORD.c.id.in_(union_all(cycle_ids, log_ids, lot_ids))
+    return match_selected(RECORD.c.id, union_all(cycle_ids, log_ids, lot_ids))

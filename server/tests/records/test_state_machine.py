@@ -16,7 +16,9 @@ from hypothesis.stateful import (
 
 from tests.factories import handovers, records
 from tests.factories.chain import Chain
+from tests.factories.reports import get_material_balances
 from tests.factories.responses import get_body
+from tests.records.ledger_replay import replay_balances
 from tests.support.database import delete_all_rows
 
 QUANTITY_FIELDS = {
@@ -25,6 +27,12 @@ QUANTITY_FIELDS = {
     "harvest_lot": "weightKg",
     "buyer_lot": "weightKg",
     "product_lot": "netKg",
+}
+MATERIALS = {
+    "seed_batch": "seed",
+    "harvest_lot": "raw_shrimp",
+    "buyer_lot": "raw_shrimp",
+    "product_lot": "product",
 }
 LOT_KINDS = ["harvest_lot", "buyer_lot"]
 
@@ -36,39 +44,6 @@ PERCENTAGES = st.sampled_from([100, 40, 75, 101, 150])
 def scale_quantity(kind, quantity, percentage):
     scaled = quantity * percentage / 100
     return round(scaled) if kind in ("seed_batch", "farm_cycle") else round(scaled, 3)
-
-
-def replay_balances(payloads):
-    """Compute each (facility id, record id) balance from the ledger alone."""
-    balances = Counter()
-    # A later event of a record or a handover supersedes the values of the earlier ones.
-    latest = {}
-    for payload in payloads:
-        key, data = (payload["facilityId"], payload["subjectId"]), payload["data"]
-        if payload["action"] == "close":
-            balances[key] -= data["writtenOffQty"]
-        elif payload["action"] == "dispatch":
-            balances[key] -= Decimal(data["weightKg"])
-        elif payload["action"] != "release":
-            latest[payload["subjectId"]] = payload
-    for payload in latest.values():
-        for key, change in list_balance_changes(payload):
-            balances[key] += change
-    return balances
-
-
-def list_balance_changes(payload):
-    facility_id, subject_id, data = payload["facilityId"], payload["subjectId"], payload["data"]
-    for field in data.keys() & {"quantity", "weightKg", "netKg"}:
-        yield (facility_id, subject_id), Decimal(data[field])
-    for lot_input in data.get("inputs", []):
-        yield (facility_id, lot_input["lotId"]), -Decimal(lot_input["weightKg"])
-    if "stockedQty" in data:
-        yield (facility_id, data["seedBatchId"]), -data["stockedQty"]
-    if data.get("status") in ("sent", "accepted"):
-        yield (data["fromFacilityId"], data["subjectId"]), -Decimal(data["sentQty"])
-    if data.get("status") == "accepted":
-        yield (data["toFacilityId"], data["subjectId"]), Decimal(data["receivedQty"])
 
 
 class SupplyChainMachine(RuleBasedStateMachine):
@@ -207,14 +182,37 @@ class SupplyChainMachine(RuleBasedStateMachine):
     def teardown(self):
         payloads = self.load_payloads()
         self.sealed_actions.update(payload["action"] for payload in payloads)
-        self.check_reported_balances(replay_balances(payloads))
+        balances = replay_balances(payloads)
+        for member in self.members:
+            self.check_available_quantities(member, balances)
+            self.check_closing_stock(member, balances)
+            self.check_mass_balance_closes(member)
         self.check_everything_verifies()
 
-    def check_reported_balances(self, expected_balances):
-        for member in self.members:
-            for row in records.list_records(member, limit=200):
-                expected = expected_balances[member.facility_id, row["id"]]
-                assert (row["availableQty"] or 0) == float(expected)
+    def check_available_quantities(self, member, balances):
+        for row in records.list_records(member, limit=200):
+            assert (row["availableQty"] or 0) == float(balances[member.facility_id, row["id"]])
+
+    def check_closing_stock(self, member, balances):
+        expected_stock = Counter()
+        for row in records.list_records(member, kind=list(MATERIALS), limit=200):
+            expected_stock[MATERIALS[row["kind"]]] += balances[member.facility_id, row["id"]]
+        # An open handover stays in the sender's stock until it is accepted.
+        for handover, sender, _ in self.open_handovers:
+            if sender is member:
+                material = MATERIALS[handover["subject"]["kind"]]
+                expected_stock[material] += Decimal(str(handover["sentQty"]))
+        reported = get_material_balances(member)
+        for material in set(MATERIALS.values()):
+            assert reported.get(material, {}).get("closing", 0) == float(expected_stock[material])
+
+    def check_mass_balance_closes(self, member):
+        period = {"startDate": "2025-12-06", "endDate": "2025-12-08"}
+        for terms in map(Counter, get_material_balances(member, **period).values()):
+            inflow = terms["opening"] + terms["received"] + terms["produced"]
+            outflow = terms["used"] + terms["sent"] + terms["lost"]
+            assert min(terms["opening"], terms["closing"]) >= 0
+            assert round(inflow - outflow, 3) == terms["closing"]
 
     def check_everything_verifies(self):
         inspector = self.chain.inspector
