@@ -9,17 +9,9 @@ from sqlalchemy import insert, text
 from sqlalchemy.orm import Session
 
 from goctom.core.calendar import get_current_time
-from goctom.ledger.canonical import encode_canonical_json, format_timestamp
-from goctom.ledger.hashing import (
-    GENESIS_HASH,
-    compute_event_hash,
-    compute_payload_hash,
-    compute_signature,
-)
+from goctom.ledger.event_rows import EMPTY_HEAD, EventHeader, build_event_row, encode_payload
 from goctom.ledger.key import get_ledger_key
 from goctom.models.ledger import EventAction, EventType, LedgerEvent, SubjectType
-
-FORMAT_VERSION = 1
 
 _LOCK_HEAD = text("SELECT seq, hash FROM lock_ledger_head()")
 _INSERT_EVENT = insert(LedgerEvent)
@@ -51,48 +43,16 @@ def append_event(
     The chain lock serializes all writers and is held until the transaction ends, so call this
     after every other statement. `facility_id` is the facility that acts.
     """
-    event_id = uuid4()
-    payload = encode_canonical_json(
-        {
-            "version": FORMAT_VERSION,
-            "id": event_id,
-            "type": event_type,
-            "action": action,
-            "subjectType": subject_type,
-            "subjectId": subject_id,
-            "facilityId": facility_id,
-            "refEventId": ref_event_id,
-            "data": data,
-            "photos": sorted(photos),
-        }
+    header = EventHeader(
+        uuid4(), event_type, action, subject_type, subject_id, facility_id, ref_event_id
     )
-    payload_hash = compute_payload_hash(payload)
+    payload = encode_payload(header, data, photos)
+    ledger_key = get_ledger_key(session)
     session.flush()
     connection = session.connection()
 
-    head_seq, prev_hash = connection.execute(_LOCK_HEAD).first() or (0, GENESIS_HASH)
-    seq = head_seq + 1
-    timestamp = format_timestamp(get_current_time())
-    event_hash = compute_event_hash(prev_hash, payload_hash, timestamp, actor_user_id)
-    event = AppendedEvent(seq, event_id, event_hash, datetime.fromisoformat(timestamp))
-    connection.execute(
-        _INSERT_EVENT,
-        {
-            "seq": seq,
-            "id": event_id,
-            "facility_id": facility_id,
-            "actor_user_id": actor_user_id,
-            "subject_type": subject_type,
-            "subject_id": subject_id,
-            "type": event_type,
-            "action": action,
-            "payload": payload,
-            "payload_hash": payload_hash,
-            "prev_hash": prev_hash,
-            "hash": event_hash,
-            "signature": compute_signature(get_ledger_key(session), seq, event_hash),
-            "created_at": event.created_at,
-            "ref_event_id": ref_event_id,
-        },
-    )
-    return event
+    head = connection.execute(_LOCK_HEAD).first() or EMPTY_HEAD
+    created_at = get_current_time()
+    row = build_event_row(header, payload, actor_user_id, created_at, head, ledger_key)
+    connection.execute(_INSERT_EVENT, row)
+    return AppendedEvent(row["seq"], header.id, row["hash"], created_at)
