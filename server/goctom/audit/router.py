@@ -8,6 +8,7 @@ from goctom.audit.export import stream_ledger_lines
 from goctom.audit.schemas import Checkpoint, CheckpointCheck, LatestAudit
 from goctom.auth.dependencies import require_inspector
 from goctom.core.dependencies import DatabaseSession, SessionFactory
+from goctom.core.fields import SHA256_PATTERN
 
 # The largest integer that a JavaScript client holds exactly.
 MAX_SEQ = 2**53 - 1
@@ -32,7 +33,7 @@ def get_ledger_head(session: DatabaseSession) -> Checkpoint:
 @router.get("/ledger/checkpoint")
 def check_checkpoint(
     seq: Annotated[int, Query(ge=1, le=MAX_SEQ)],
-    event_hash: Annotated[str, Query(alias="hash", pattern=r"^[0-9a-fA-F]{64}$")],
+    event_hash: Annotated[str, Query(alias="hash", pattern=SHA256_PATTERN)],
     session: DatabaseSession,
 ) -> CheckpointCheck:
     return checkpoints.check_checkpoint(session, Checkpoint(seq=seq, hash=event_hash))

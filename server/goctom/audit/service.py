@@ -12,7 +12,7 @@ from goctom.audit.findings import Findings
 from goctom.audit.records import audit_records
 from goctom.audit.schemas import AuditReport, LatestAudit
 from goctom.core.calendar import get_current_time
-from goctom.facilities.registration import notify_inspectors
+from goctom.facilities.agencies import notify_inspectors
 from goctom.models.audit import AuditRun
 
 AUDIT_PASSES = (audit_chain, audit_records)

@@ -7,11 +7,17 @@ from goctom.models.facility import FacilityRole, FacilityStatus
 
 
 @dataclass(frozen=True)
-class Member:
-    """A user acting for a facility. `role` and `status` are the facility's."""
+class Actor:
+    """The user and the facility that a ledger event is attributed to."""
 
     user_id: str
     facility_id: UUID
+
+
+@dataclass(frozen=True)
+class Member(Actor):
+    """A user acting for a facility. `role` and `status` are the facility's."""
+
     role: FacilityRole
     status: FacilityStatus
     is_owner: bool

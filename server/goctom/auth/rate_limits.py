@@ -30,7 +30,7 @@ class RateLimit:
         return f"{self.action}:{hashlib.sha256(self.subject.encode()).hexdigest()}"
 
 
-def count_attempt(session: Session, limit: RateLimit) -> None:
+def increment_attempt_count(session: Session, limit: RateLimit) -> None:
     """Count one attempt, or raise RateLimitError.
 
     To count an attempt that may fail, commit before making it: a rollback would undo the count.
@@ -57,7 +57,7 @@ def count_attempt(session: Session, limit: RateLimit) -> None:
         )
 
 
-def uncount_attempt(session: Session, limit: RateLimit) -> None:
+def decrement_attempt_count(session: Session, limit: RateLimit) -> None:
     session.execute(
         update(RateLimitCounter)
         .where(RateLimitCounter.key == limit.key)

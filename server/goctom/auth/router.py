@@ -19,11 +19,11 @@ async def request_code(
     mailer: Mailer = request.app.state.mailer
     code: str = request.app.state.generate_code()
     # Separate transactions: a slow mail server must not hold a database connection.
-    await run_in_transaction(session_factory, sign_in.count_code_request, body.email, address)
+    await run_in_transaction(session_factory, sign_in.record_code_request, body.email, address)
     try:
         await mailer.send_code(body.email, code, body.locale)
     except UnavailableError:
-        await run_in_transaction(session_factory, sign_in.uncount_code_request, body.email)
+        await run_in_transaction(session_factory, sign_in.revert_code_request, body.email)
         raise
     await run_in_transaction(session_factory, sign_in.store_code, body, code)
     return CodeReply(expires_in_seconds=sign_in.CODE_LIFETIME.seconds)
@@ -32,7 +32,7 @@ async def request_code(
 @router.post("/auth/verify")
 def verify_code(body: SignInRequest, session: DatabaseSession) -> SignInReply:
     """Exchange a sign-in code for a bearer token."""
-    stored_code = sign_in.count_code_attempt(session, body.email)
+    stored_code = sign_in.record_code_attempt(session, body.email)
     session.commit()  # The attempt stays counted when the code is incorrect.
     return sign_in.redeem_code(session, stored_code, body.code)
 

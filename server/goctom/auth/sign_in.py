@@ -10,7 +10,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from goctom.auth.errors import AuthErrorCode
-from goctom.auth.rate_limits import RateLimit, count_attempt, get_seconds_until, uncount_attempt
+from goctom.auth.rate_limits import (
+    RateLimit,
+    decrement_attempt_count,
+    get_seconds_until,
+    increment_attempt_count,
+)
 from goctom.auth.schemas import CodeRequest, SignInReply
 from goctom.auth.tokens import issue_token
 from goctom.core.calendar import get_current_time
@@ -36,15 +41,15 @@ def generate_sign_in_code() -> str:
     return str(secrets.randbelow(10**SIGN_IN_CODE_LENGTH)).zfill(SIGN_IN_CODE_LENGTH)
 
 
-def count_code_request(session: Session, email: str, client_address: str) -> None:
+def record_code_request(session: Session, email: str, client_address: str) -> None:
     max_per_address = get_settings(session).hourly_codes_per_address
-    count_attempt(session, RateLimit("code_by_address", client_address, max_per_address))
-    count_attempt(session, _build_email_limit(session, email))
+    increment_attempt_count(session, RateLimit("code_by_address", client_address, max_per_address))
+    increment_attempt_count(session, _build_email_limit(session, email))
 
 
-def uncount_code_request(session: Session, email: str) -> None:
-    """Discount a code that was not delivered, so that a mail outage locks no account out."""
-    uncount_attempt(session, _build_email_limit(session, email))
+def revert_code_request(session: Session, email: str) -> None:
+    """Undo the count of an undelivered code, so that a mail outage locks no account out."""
+    decrement_attempt_count(session, _build_email_limit(session, email))
 
 
 def store_code(session: Session, request: CodeRequest, code: str) -> None:
@@ -62,7 +67,7 @@ def store_code(session: Session, request: CodeRequest, code: str) -> None:
     )
 
 
-def count_code_attempt(session: Session, email: str) -> SignInCode:
+def record_code_attempt(session: Session, email: str) -> SignInCode:
     """Count one attempt against the current code of `email`, and return that code's row."""
     stored_code = session.get(SignInCode, email, with_for_update=True)
     if stored_code is None:

@@ -26,6 +26,7 @@ MAX_YEAR = 2100
 MAX_COUNT = 2_000_000_000
 MAX_WEIGHT_KG = 10_000_000
 COORDINATE_PLACES = 6
+SHA256_PATTERN = r"^[0-9a-fA-F]{64}$"
 
 DateT = TypeVar("DateT", bound=date)
 
@@ -114,6 +115,7 @@ def _check_year(value: DateT) -> DateT:
 
 Name = Annotated[str, Text(min_length=1, max_length=MAX_NAME_LENGTH)]
 Note = Annotated[str, Text(max_length=MAX_NOTE_LENGTH)]
+OptionalNote = Annotated[Note | None, AfterValidator(lambda note: note or None)]
 RequiredNote = Annotated[str, Text(min_length=1, max_length=MAX_NOTE_LENGTH)]
 SearchText = Annotated[str, Text(max_length=MAX_NAME_LENGTH)]
 

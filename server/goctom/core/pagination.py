@@ -36,6 +36,13 @@ class PageRequest:
     limit: int = DEFAULT_PAGE_SIZE
 
 
+class InvalidCursorError(RuleError):
+    def __init__(self) -> None:
+        super().__init__(
+            FieldErrorCode.INVALID, "cursor is not a nextCursor of this list", field="cursor"
+        )
+
+
 def fetch_page(
     session: Session,
     statement: Select[*ColumnTypes],
@@ -56,15 +63,15 @@ def fetch_page(
         sort_key, last_key = tuple_(*order_by), tuple_(*_decode_cursor(page.cursor, key_columns))
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
 
-    replay_result = session.execute(
+    frozen_result = session.execute(
         statement.add_columns(*key_columns)
         .order_by(*(column.desc() if descending else column for column in key_columns))
         .limit(page.limit + 1)
     ).freeze()
-    rows = replay_result().columns(*range(column_count)).all()
+    rows = frozen_result().columns(*range(column_count)).all()
     if len(rows) <= page.limit:
         return rows, None
-    last_row = replay_result().all()[page.limit - 1]
+    last_row = frozen_result().all()[page.limit - 1]
     return rows[: page.limit], urlsafe_b64encode(to_json(last_row[column_count:])).decode()
 
 
@@ -76,6 +83,4 @@ def _decode_cursor(cursor: str, key_columns: Sequence[Label[Any]]) -> list[BindP
             for column, value in zip(key_columns, values, strict=True)
         ]
     except ValueError as error:
-        raise RuleError(
-            FieldErrorCode.INVALID, "cursor is not a nextCursor of this list", field="cursor"
-        ) from error
+        raise InvalidCursorError from error

@@ -9,8 +9,9 @@ from goctom.core.calendar import get_current_time
 from goctom.core.codes import generate_code
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.facilities.access import get_facility
+from goctom.facilities.agencies import notify_inspectors
 from goctom.facilities.members import delete_membership
-from goctom.facilities.registration import GENERATED_CODE_LENGTH, notify_inspectors
+from goctom.facilities.registration import GENERATED_CODE_LENGTH
 from goctom.facilities.schemas import AccountReply, AccountUpdate, FacilityReply, MembershipReply
 from goctom.models.account import IdempotencyKey, SignInCode, User
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus, Invite, Membership

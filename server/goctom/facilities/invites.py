@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Caller, Member
-from goctom.auth.rate_limits import RateLimit, count_attempt
+from goctom.auth.rate_limits import RateLimit, increment_attempt_count
 from goctom.core.calendar import get_current_time
 from goctom.core.codes import generate_code, normalize_code
 from goctom.core.errors import NotFoundError, RuleError
@@ -59,9 +59,13 @@ def revoke_invite(session: Session, owner: Member, code: str) -> None:
     session.delete(invite)
 
 
-def count_invite_attempt(session: Session, caller: Caller, address: str) -> None:
-    count_attempt(session, RateLimit("invite_by_address", address, HOURLY_ATTEMPTS_PER_ADDRESS))
-    count_attempt(session, RateLimit("invite_by_user", caller.user_id, HOURLY_ATTEMPTS_PER_USER))
+def record_invite_attempt(session: Session, caller: Caller, address: str) -> None:
+    increment_attempt_count(
+        session, RateLimit("invite_by_address", address, HOURLY_ATTEMPTS_PER_ADDRESS)
+    )
+    increment_attempt_count(
+        session, RateLimit("invite_by_user", caller.user_id, HOURLY_ATTEMPTS_PER_USER)
+    )
 
 
 def use_invite(session: Session, caller: Caller, code: str) -> MembershipReply:

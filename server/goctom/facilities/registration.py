@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -12,14 +11,14 @@ from goctom.core.errors import ConflictError, FieldErrorCode, RuleError
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.core.text import fold_text
 from goctom.facilities.access import FacilityNotFoundError, get_facility, refuse_suspended
+from goctom.facilities.agencies import notify_inspectors
 from goctom.facilities.errors import FacilityErrorCode
 from goctom.facilities.members import AlreadyMemberError, add_member
 from goctom.facilities.schemas import FacilityRegistration, FacilityReply, FacilityUpdate
-from goctom.ledger.append import append_event
-from goctom.ledger.profile import build_facility_profile
+from goctom.facilities.seals import append_facility_event, build_facility_profile
 from goctom.ledger.queries import find_latest_event_id
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus
-from goctom.models.ledger import EventAction, EventType, SubjectType
+from goctom.models.ledger import EventAction, EventType
 
 GENERATED_CODE_LENGTH = 10
 
@@ -68,14 +67,6 @@ def update_search_columns(facility: Facility) -> None:
     facility.search_text = fold_text(f"{facility.name} {facility.code} {facility.search_district}")
 
 
-def notify_inspectors(session: Session) -> None:
-    """Tell every approved agency that the list of pending facilities has changed."""
-    agency_ids = session.scalars(
-        select(Facility.id).filter_by(role=FacilityRole.AGENCY, status=FacilityStatus.APPROVED)
-    )
-    notify_facilities(session, agency_ids, Topic.INSPECTIONS)
-
-
 def _insert_facility(session: Session, facility: Facility) -> None:
     session.add(facility)
     try:
@@ -97,15 +88,13 @@ def _seal_profile_correction(
             "A reason is required to change an approved facility's name, district or public pin",
             field="reason",
         )
-    append_event(
+    append_facility_event(
         session,
+        owner,
+        facility,
+        EventAction.CORRECT,
+        {**build_facility_profile(facility), "reason": reason},
         event_type=EventType.CORRECTION,
-        action=EventAction.CORRECT,
-        subject_type=SubjectType.FACILITY,
-        subject_id=facility.id,
-        facility_id=facility.id,
-        actor_user_id=owner.user_id,
-        data={**build_facility_profile(facility), "reason": reason},
         ref_event_id=find_latest_event_id(
             session, facility.id, [EventAction.APPROVE, EventAction.CORRECT]
         ),

@@ -51,6 +51,6 @@ def revoke_invite(code: InviteCode, session: DatabaseSession, owner: CurrentOwne
 def use_invite(
     code: InviteCode, session: DatabaseSession, caller: CurrentCaller, address: ClientAddress
 ) -> MembershipReply:
-    invites.count_invite_attempt(session, caller, address)
+    invites.record_invite_attempt(session, caller, address)
     session.commit()  # The attempt stays counted when the code is refused.
     return invites.use_invite(session, caller, code)

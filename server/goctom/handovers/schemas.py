@@ -7,10 +7,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from goctom.core.fields import MAX_COUNT, DecimalRange, RequiredNote
+from goctom.core.fields import MAX_COUNT, DecimalRange, OptionalNote, RequiredNote
 from goctom.core.schemas import RequestModel
 from goctom.models.handover import HandoverSubjectType
-from goctom.records.draft_schemas import OptionalNote
 
 # Post-larvae for seed, kilograms for a lot.
 Quantity = Annotated[Decimal, DecimalRange(0, MAX_COUNT, places=3, exclusive_minimum=True)]

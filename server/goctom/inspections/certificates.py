@@ -5,17 +5,16 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.core.errors import RuleError
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.core.pagination import Page, PageRequest
 from goctom.facilities.access import lock_approved_facility
+from goctom.facilities.seals import append_facility_event
 from goctom.facilities.search import get_visible_facility
 from goctom.inspections.schemas import Certificate, CertificateRequest
 from goctom.inspections.service import lock_business
-from goctom.ledger.append import append_event
 from goctom.ledger.queries import fetch_intact_events
-from goctom.models.ledger import EventAction, EventType, SubjectType
-from goctom.records.errors import RecordErrorCode
+from goctom.models.ledger import EventAction
+from goctom.records.checks import require_date_from
 
 
 def seal_certificate(
@@ -24,24 +23,10 @@ def seal_certificate(
     lock_approved_facility(session, inspector.facility_id)
     facility = lock_business(session, facility_id)
     lock_approved_facility(session, facility.id)
-    if request.valid_until < request.valid_from:
-        raise RuleError(
-            RecordErrorCode.DATE_TOO_EARLY,
-            f"validUntil {request.valid_until} is before validFrom {request.valid_from}",
-            field="validUntil",
-            params={"earliest": request.valid_from},
-        )
+    require_date_from("validUntil", request.valid_until, request.valid_from)
     notify_facilities(session, [facility.id], Topic.FACILITY)
-    event = append_event(
-        session,
-        event_type=EventType.INSPECTION,
-        action=EventAction.CERTIFY,
-        subject_type=SubjectType.FACILITY,
-        subject_id=facility.id,
-        facility_id=inspector.facility_id,
-        actor_user_id=inspector.user_id,
-        data=request.model_dump(by_alias=True),
-    )
+    data = request.model_dump(by_alias=True)
+    event = append_facility_event(session, inspector, facility, EventAction.CERTIFY, data)
     return Certificate(
         **request.model_dump(), id=event.id, hash=event.hash, sealed_at=event.created_at
     )

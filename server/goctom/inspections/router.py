@@ -19,13 +19,13 @@ router = APIRouter(tags=["inspections"])
 
 @router.post("/inspections")
 def create_inspection(
-    request: InspectionRequest,
+    body: InspectionRequest,
     session: DatabaseSession,
     inspector: CurrentInspector,
     idempotency: Idempotency,
 ) -> InspectionReply:
     return idempotency.run_once(
-        InspectionReply, lambda: service.seal_inspection(session, inspector, request)
+        InspectionReply, lambda: service.seal_inspection(session, inspector, body)
     )
 
 
@@ -42,13 +42,13 @@ def list_inspections(
 @router.post("/facilities/{facility_id}/certificates")
 def create_certificate(
     facility_id: UUID,
-    request: CertificateRequest,
+    body: CertificateRequest,
     session: DatabaseSession,
     inspector: CurrentInspector,
     idempotency: Idempotency,
 ) -> Certificate:
     return idempotency.run_once(
-        Certificate, lambda: certificates.seal_certificate(session, inspector, facility_id, request)
+        Certificate, lambda: certificates.seal_certificate(session, inspector, facility_id, body)
     )
 
 

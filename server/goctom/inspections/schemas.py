@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from goctom.core.fields import CalendarDate, Name, Note
+from goctom.core.fields import CalendarDate, Name, OptionalNote
 from goctom.core.schemas import ApiModel, RequestModel
 from goctom.models.ledger import SubjectType
 
@@ -19,7 +19,7 @@ class InspectionRequest(RequestModel):
     action: InspectionAction
     subject_type: SubjectType
     subject_id: UUID
-    note: Note | None = None
+    note: OptionalNote = None
 
 
 class InspectionReply(ApiModel):

@@ -9,31 +9,38 @@ from goctom.core.errors import FieldErrorCode, ForbiddenError, RuleError
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.core.pagination import Page, PageRequest
 from goctom.facilities.access import FacilityNotFoundError, get_facility, lock_approved_facility
+from goctom.facilities.seals import append_facility_event
 from goctom.inspections.errors import InspectionErrorCode
 from goctom.inspections.facility_status import seal_approval, seal_suspension
 from goctom.inspections.schemas import InspectionAction, InspectionReply, InspectionRequest
-from goctom.ledger.append import AppendedEvent, append_event
+from goctom.ledger.append import AppendedEvent
 from goctom.ledger.queries import fetch_intact_events
 from goctom.models.facility import Facility, FacilityRole
 from goctom.models.ledger import EventAction, EventType, SubjectType
 from goctom.records.access import get_readable_record
 from goctom.records.repository import RecordNotFoundError
+from goctom.records.seals import append_record_event, get_subject_type
 
 
 def seal_inspection(
     session: Session, inspector: Member, request: InspectionRequest
 ) -> InspectionReply:
     lock_approved_facility(session, inspector.facility_id)
-    note = request.note or None
-    if note is None and request.action != InspectionAction.APPROVE:
+    if request.note is None and request.action != InspectionAction.APPROVE:
         raise RuleError(
             FieldErrorCode.REQUIRED, f"The action {request.action} requires a note", field="note"
         )
     if request.action == InspectionAction.NOTE:
         event = _seal_note(session, inspector, request)
     else:
-        event = _seal_decision(session, inspector, request, note)
-    return InspectionReply(**{**request.model_dump(), **vars(event), "note": note})
+        event = _seal_decision(session, inspector, request)
+    return InspectionReply(
+        **request.model_dump(),
+        id=event.id,
+        seq=event.seq,
+        hash=event.hash,
+        created_at=event.created_at,
+    )
 
 
 def list_inspections(
@@ -61,7 +68,7 @@ def lock_business(session: Session, facility_id: UUID) -> Facility:
 
 
 def _seal_decision(
-    session: Session, inspector: Member, request: InspectionRequest, note: str | None
+    session: Session, inspector: Member, request: InspectionRequest
 ) -> AppendedEvent:
     if request.subject_type != SubjectType.FACILITY:
         raise RuleError(
@@ -69,32 +76,23 @@ def _seal_decision(
             f"The action {request.action} requires a facility, not {request.subject_type}",
             field="subjectType",
         )
-    seal_status = seal_approval if request.action == InspectionAction.APPROVE else seal_suspension
-    return seal_status(
-        session,
-        lock_business(session, request.subject_id),
-        agency_id=inspector.facility_id,
-        actor_user_id=inspector.user_id,
-        note=note,
-    )
+    facility = lock_business(session, request.subject_id)
+    if request.action == InspectionAction.APPROVE:
+        return seal_approval(session, inspector, facility, request.note)
+    return seal_suspension(session, inspector, facility, request.note)
 
 
 def _seal_note(session: Session, inspector: Member, request: InspectionRequest) -> AppendedEvent:
+    data = {"note": request.note}
     if request.subject_type == SubjectType.FACILITY:
         facility = lock_business(session, request.subject_id)
         notify_facilities(session, [facility.id], Topic.INSPECTIONS)
-    else:
-        record = get_readable_record(session, inspector, request.subject_id)
-        if record.__table__.name != request.subject_type:
-            raise RecordNotFoundError(request.subject_id)
-        notify_facilities(session, [record.facility_id], Topic.RECORDS)
-    return append_event(
-        session,
-        event_type=EventType.INSPECTION,
-        action=EventAction.NOTE,
-        subject_type=request.subject_type,
-        subject_id=request.subject_id,
-        facility_id=inspector.facility_id,
-        actor_user_id=inspector.user_id,
-        data={"note": request.note},
+        return append_facility_event(session, inspector, facility, EventAction.NOTE, data)
+
+    record = get_readable_record(session, inspector, request.subject_id)
+    if get_subject_type(record) != request.subject_type:
+        raise RecordNotFoundError(request.subject_id)
+    notify_facilities(session, [record.facility_id], Topic.RECORDS)
+    return append_record_event(
+        session, inspector, record, EventAction.NOTE, data, event_type=EventType.INSPECTION
     )

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from goctom.core.database import get_settings
 from goctom.core.errors import RuleError
 from goctom.core.limits import MAX_PHOTOS_PER_RECORD
+from goctom.core.urls import build_photo_uri
 from goctom.models.photo import Photo
 from goctom.photos.encoding import EncodedPhoto
 from goctom.photos.errors import PhotoErrorCode
@@ -75,7 +76,7 @@ def list_photos(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, lis
 
 
 def build_photo_reply(session: Session, photo: Photo) -> PhotoReply:
-    uri = f"/photos/{photo.id}"
+    uri = build_photo_uri(photo.id)
     signed_uri = f"{uri}?signature={sign_photo_id(get_settings(session), photo.id)}"
     return PhotoReply(
         id=photo.id,

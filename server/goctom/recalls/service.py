@@ -17,8 +17,8 @@ from goctom.core.errors import (
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.core.pagination import Page, PageRequest, fetch_page
 from goctom.facilities.access import lock_approved_facility
+from goctom.facilities.agencies import SELECT_APPROVED_AGENCY_IDS
 from goctom.ledger.queries import find_latest_event_id
-from goctom.models.facility import Facility, FacilityRole, FacilityStatus
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.ledger import EventAction, EventType
 from goctom.models.recall import Recall, RecallScope
@@ -149,8 +149,6 @@ def _notify_affected_facilities(session: Session, recall: Recall) -> None:
         select(Handover.to_facility_id).where(
             Handover.subject_id.in_(record_ids), Handover.status == HandoverStatus.SENT
         ),
-        select(Facility.id).where(
-            Facility.role == FacilityRole.AGENCY, Facility.status == FacilityStatus.APPROVED
-        ),
+        SELECT_APPROVED_AGENCY_IDS,
     )
     notify_facilities(session, session.scalars(facility_ids), Topic.RECALLS)

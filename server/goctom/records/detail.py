@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.database import get_settings
+from goctom.core.urls import build_trace_url
 from goctom.facilities.access import get_facility
 from goctom.facilities.schemas import FacilitySummary
 from goctom.models.facility import Facility
@@ -79,7 +80,7 @@ def _find_holder(session: Session, record: Record) -> FacilitySummary | None:
 def _find_trace_url(session: Session, record: Record) -> str | None:
     if not isinstance(record, ProductLot) or not record.is_sealed:
         return None
-    return f"{get_settings(session).public_url}/t/{record.trace_code}"
+    return build_trace_url(get_settings(session), record.trace_code)
 
 
 def _list_handovers(session: Session, member: Member, record: Record) -> Sequence[Handover]:

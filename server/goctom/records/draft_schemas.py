@@ -11,7 +11,7 @@ from goctom.core.fields import (
     Count,
     DecimalRange,
     Name,
-    Note,
+    OptionalNote,
     Percentage,
     Text,
     Timestamp,
@@ -27,7 +27,6 @@ MAX_SOURCE_COUNT = 1000
 
 BatchCode = Annotated[str, Text(min_length=1, max_length=40), AfterValidator(str.upper)]
 VehiclePlate = Annotated[str, Text(min_length=1, max_length=20), AfterValidator(str.upper)]
-OptionalNote = Annotated[Note | None, AfterValidator(lambda note: note or None)]
 Temperature = Annotated[Decimal, DecimalRange(-30, 40, places=1)]
 
 

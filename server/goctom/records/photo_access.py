@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.auth.rate_limits import RateLimit, count_attempt
+from goctom.auth.rate_limits import RateLimit, increment_attempt_count
 from goctom.core.database import get_settings
 from goctom.core.errors import ConflictError, NotFoundError
 from goctom.facilities.access import require_writable
@@ -48,7 +48,9 @@ def attach_photo(
     )
     if photo is None:
         _mark_draft_changed(record)
-        count_attempt(session, RateLimit("photo", member.user_id, HOURLY_UPLOADS_PER_USER))
+        increment_attempt_count(
+            session, RateLimit("photo", member.user_id, HOURLY_UPLOADS_PER_USER)
+        )
         photo = add_photo(session, member.facility_id, record_id, encoded, taken_at)
     return build_photo_reply(session, photo)
 

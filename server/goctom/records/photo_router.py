@@ -6,12 +6,10 @@ from fastapi import APIRouter, Depends, Form, Query, Response, UploadFile
 
 from goctom.auth.dependencies import CurrentMember, OptionalMember
 from goctom.core.dependencies import DatabaseSession
-from goctom.core.fields import Timestamp
+from goctom.core.fields import SHA256_PATTERN, Timestamp
 from goctom.photos.encoding import encode_photo
 from goctom.photos.schemas import PhotoReply, PhotoSize
 from goctom.records import photo_access
-
-SHA256_PATTERN = r"^[0-9a-fA-F]{64}$"
 
 router = APIRouter(tags=["photos"])
 

@@ -18,7 +18,7 @@ from goctom.reports.workbook import Cell, Sheet, write_workbook
 from goctom.trace.events import get_event_label, iterate_public_events
 from goctom.trace.page.translator import DATE_FIELDS, FIELD_UNITS, TIMESTAMP_FIELDS, Translator
 from goctom.trace.path_index import PathIndex, get_kind
-from goctom.trace.privacy import PUBLIC_FIELDS, list_public_fields
+from goctom.trace.privacy import PUBLIC_FIELDS, get_public_values
 
 Cells = dict[str, Cell]
 
@@ -94,11 +94,7 @@ def _build_facility_cells(facility: Subject, translator: Translator) -> Cells:
 
 def _build_event_cells(index: PathIndex, event: IntactEvent, translator: Translator) -> Cells:
     stored = event.stored
-    values = {
-        field: event.data[field]
-        for field in list_public_fields(stored.subject_type, stored.action)
-        if event.data.get(field) is not None
-    }
+    values = get_public_values(event)
     cells: Cells = {
         "sealed_at": datetime.fromisoformat(stored.created_at),
         "action": translator.messages["event_actions"][stored.action],

@@ -11,10 +11,9 @@ from sqlalchemy import ColumnElement, RowMapping, func, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.core.errors import RuleError
 from goctom.facilities.access import FacilityNotFoundError, get_facility
 from goctom.models.facility import FacilityRole
-from goctom.records.errors import RecordErrorCode
+from goctom.records.checks import require_date_from
 from goctom.reports.movements import FLOWS, MOVEMENTS_BY_ROLE
 from goctom.reports.schemas import MassBalance, Material, MaterialBalance
 
@@ -36,13 +35,7 @@ class Period:
     end_date: date
 
     def __post_init__(self) -> None:
-        if self.end_date < self.start_date:
-            raise RuleError(
-                RecordErrorCode.DATE_TOO_EARLY,
-                f"endDate {self.end_date} is before startDate {self.start_date}",
-                field="endDate",
-                params={"earliest": self.start_date.isoformat()},
-            )
+        require_date_from("endDate", self.end_date, self.start_date)
 
 
 def compute_mass_balance(

@@ -3,14 +3,13 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from goctom.core.errors import FieldErrorCode, RuleError
-from goctom.core.pagination import Page, PageRequest
+from goctom.core.pagination import InvalidCursorError, Page, PageRequest
 from goctom.ledger.verifier import IntactEvent, StoredEvent
 from goctom.records.verification.checks import verify_subject
 from goctom.records.verification.schemas import get_badge
 from goctom.records.verification.subject import Subject
 from goctom.trace.path_index import PathIndex, get_kind, get_label, truncate_text
-from goctom.trace.privacy import PRIVATE_ACTIONS, list_public_fields
+from goctom.trace.privacy import PRIVATE_ACTIONS, get_public_values
 from goctom.trace.schemas import Stage, TraceEvent, TraceField
 
 # A subject, one of its events, that event's content unless it was altered, and its facility's id.
@@ -54,9 +53,7 @@ def _parse_cursor(cursor: str | None) -> float:
     try:
         return int(cursor) if cursor else float("-inf")
     except ValueError as error:
-        raise RuleError(
-            FieldErrorCode.INVALID, "cursor is not a nextCursor of this list", field="cursor"
-        ) from error
+        raise InvalidCursorError from error
 
 
 def _build_trace_event(index: PathIndex, path_event: PathEvent) -> TraceEvent:
@@ -80,8 +77,5 @@ def _build_trace_event(index: PathIndex, path_event: PathEvent) -> TraceEvent:
 
 
 def _list_fields(event: IntactEvent) -> list[TraceField]:
-    return [
-        TraceField(field=field, value=str(event.data[field]))
-        for field in list_public_fields(event.stored.subject_type, event.stored.action)
-        if event.data.get(field) is not None
-    ]
+    values = get_public_values(event)
+    return [TraceField(field=field, value=str(value)) for field, value in values.items()]

@@ -15,7 +15,9 @@ def list_harvests(index: PathIndex) -> list[Subject]:
 def list_certificate_schemes(index: PathIndex) -> list[str]:
     """Return the schemes that every source farm of a verified path held on each harvest date."""
     held_schemes = [_list_held_schemes(index, harvest) for harvest in list_harvests(index)]
-    common_keys = set().union(*held_schemes).intersection(*held_schemes)
+    if not held_schemes:
+        return []
+    common_keys = set(held_schemes[0]).intersection(*held_schemes)
     # Of several spellings, min() always picks the same one, and prefers capitals.
     return sorted(min(schemes[key] for schemes in held_schemes) for key in common_keys)
 

@@ -1,7 +1,8 @@
 """The sealed fields that the public may read. Whatever is not listed here is private."""
 
+from goctom.ledger.verifier import IntactEvent
 from goctom.models.ledger import EventAction, SubjectType
-from goctom.records.verification.subject import SNAPSHOT_ACTIONS
+from goctom.records.verification.subject import SNAPSHOT_ACTIONS, Values
 
 PUBLIC_FIELDS: dict[str, tuple[str, ...]] = {
     # No position: a stored one is exact once the row no longer says that it is a farm's.
@@ -40,7 +41,10 @@ _PUBLIC_ACTION_FIELDS: dict[str, tuple[str, ...]] = {
 }
 
 
-def list_public_fields(subject_type: str, action: str) -> tuple[str, ...]:
-    if action in SNAPSHOT_ACTIONS:
-        return PUBLIC_FIELDS[subject_type]
-    return _PUBLIC_ACTION_FIELDS.get(action, ())
+def get_public_values(event: IntactEvent) -> Values:
+    """Return the public, non-null values in the `data` of `event`."""
+    if event.stored.action in SNAPSHOT_ACTIONS:
+        fields = PUBLIC_FIELDS[event.stored.subject_type]
+    else:
+        fields = _PUBLIC_ACTION_FIELDS.get(event.stored.action, ())
+    return {field: event.data[field] for field in fields if event.data.get(field) is not None}

@@ -3,6 +3,7 @@
 from datetime import date
 
 from goctom.core.calendar import get_vietnam_today
+from goctom.core.urls import build_photo_uri
 from goctom.models.ledger import EventAction, EventType
 from goctom.records.verification.subject import RECALLABLE_TYPES, Subject
 from goctom.trace.path_index import PathIndex
@@ -51,4 +52,4 @@ def _list_sealed_photos(product: Subject) -> list[TracePhoto]:
     sealed_hashes = product.latest_snapshot.photos if product.latest_snapshot else []
     photos = [row for row in product.attachments.get("photo", ()) if row["sha256"] in sealed_hashes]
     photos.sort(key=lambda photo: (photo["createdAt"] or "", photo["id"]))
-    return [TracePhoto(id=photo["id"], uri=f"/photos/{photo['id']}") for photo in photos]
+    return [TracePhoto(id=photo["id"], uri=build_photo_uri(photo["id"])) for photo in photos]

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from goctom.core.database import get_settings
 from goctom.core.pagination import Page, PageRequest
+from goctom.core.urls import build_trace_url
 from goctom.records.verification.schemas import get_badge
 from goctom.records.verification.service import verify_path
 from goctom.trace.codes import parse_trace_code
@@ -36,7 +37,7 @@ def trace_product(session: Session, code: str) -> Trace:
         failure_count=len(failures),
         failures=failures[:MAX_LISTED_FAILURES],
         event_count=sum(stage.event_count for stage in stages),
-        share_url=f"{get_settings(session).public_url}/t/{trace_code}",
+        share_url=build_trace_url(get_settings(session), trace_code),
         product=build_product(index, trace_code),
         recall=find_recall(index),
         # These are claims about every source, and a mismatch may hide one.

@@ -8,6 +8,7 @@ from uuid import UUID
 import httpx2
 from pydantic import TypeAdapter
 
+from goctom.auth.caller import Actor
 from goctom.auth.tokens import authenticate_token, issue_token
 from goctom.facilities.access import get_facility
 from goctom.facilities.members import add_member
@@ -105,6 +106,4 @@ class AccountFactory:
     def _seal_status(self, seal_event, member, note):
         with self.session_factory.begin() as session:
             facility = get_facility(session, UUID(member.facility_id), for_update=True)
-            seal_event(
-                session, facility, agency_id=facility.id, actor_user_id=OPERATOR_USER_ID, note=note
-            )
+            seal_event(session, Actor(OPERATOR_USER_ID, facility.id), facility, note)

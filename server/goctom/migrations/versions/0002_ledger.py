@@ -43,8 +43,3 @@ def upgrade() -> None:
     op.create_index("ix_ledger_event_subject_id_seq", "ledger_event", ["subject_id", "seq"])
     op.create_index("ix_ledger_event_facility_id_seq", "ledger_event", ["facility_id", "seq"])
     op.execute(CREATE_LOCK_FUNCTION)
-
-
-def downgrade() -> None:
-    op.execute("DROP FUNCTION lock_ledger_head")
-    op.drop_table("ledger_event")

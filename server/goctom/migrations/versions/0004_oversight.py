@@ -21,8 +21,3 @@ def upgrade() -> None:
         [sa.text("""substring(payload, '"traceCode":"([0-9A-Z]{10})"')""")],
         postgresql_where=sa.text("subject_type = 'product_lot'"),
     )
-
-
-def downgrade() -> None:
-    op.drop_index("ix_ledger_event_trace_code")
-    op.drop_table("audit_run")

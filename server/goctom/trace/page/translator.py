@@ -100,5 +100,9 @@ class Translator:
 
 @cache
 def load_translator(locale: Locale) -> Translator:
-    path = files(__package__) / "messages" / f"{locale}.toml"
-    return Translator(tomllib.loads(path.read_text(encoding="utf-8")))
+    return Translator(read_messages(__package__, locale))
+
+
+def read_messages(package: str, locale: Locale) -> dict[str, Any]:
+    path = files(package) / "messages" / f"{locale}.toml"
+    return tomllib.loads(path.read_text(encoding="utf-8"))
