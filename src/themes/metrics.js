@@ -6,6 +6,8 @@ export const radius = 6;
 
 export const sizes = { control: 55, touchTarget: 48, avatar: 46 };
 
+export const MAX_FONT_SCALE = 2;
+
 // Each weight is its own family: Android resolves a font by file name and iOS by PostScript name.
 // Combining one of them with fontWeight makes Android fall back to the system font.
 export const fonts = {

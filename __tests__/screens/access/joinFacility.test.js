@@ -42,3 +42,9 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test('the code is typed on a keyboard without Vietnamese composition', async () => {
+  await renderJoin();
+
+  expect(screen.getByLabelText('Invite code')).toHaveProp('keyboardType', 'ascii-capable');
+});

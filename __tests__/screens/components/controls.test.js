@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 
 import Button from '../../../src/components/buttons/button';
+import SubmitButton from '../../../src/components/buttons/submitButton';
+import CodeField from '../../../src/components/inputs/codeField';
 import SelectField from '../../../src/components/inputs/selectField';
 import TextField from '../../../src/components/inputs/textField';
 import PagedList from '../../../src/components/lists/pagedList';
@@ -28,6 +30,30 @@ test('the error of a text field replaces its hint', () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Too high');
   expect(screen.queryByText('0 to 45')).toBeNull();
+});
+
+test.each([
+  ['next', 'Tiếp tục'],
+  ['done', 'Xong'],
+  [undefined, 'Xong'],
+])('with enterKeyHint %s, an iOS number pad gets the button %s', (enterKeyHint, expectedLabel) => {
+  renderComponent(<TextField label='Độ mặn' inputMode='decimal' enterKeyHint={enterKeyHint} />, {
+    locale: 'vi',
+  });
+
+  expect(screen.getByLabelText('Độ mặn')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    expectedLabel,
+  );
+});
+
+test.each([
+  ['Wrong code', <CodeField length={8} value='' error='Wrong code' />],
+  ['No connection', <SubmitButton label='Commit' error='No connection' />],
+])('the screen reader speaks the error %j', (error, element) => {
+  renderComponent(element);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(error);
 });
 
 test('a select field reports the picked option', async () => {

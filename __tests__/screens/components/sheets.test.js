@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { ScreenFocusContext } from '../../../src/components/layout/screenFocus';
 import ActionMenuSheet from '../../../src/components/modals/actionMenuSheet';
@@ -45,4 +45,13 @@ test('a sheet is hidden while another screen covers its own', () => {
   );
 
   expect(screen.queryByText('Release?')).toBeNull();
+});
+
+test('opening a sheet dismisses the keyboard', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderComponent(<ConfirmationSheet isVisible={false} title='Release?' />);
+
+  screen.rerender(<ConfirmationSheet isVisible title='Release?' />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

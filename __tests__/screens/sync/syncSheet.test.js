@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import SyncIndicator from '../../../src/screens/sync/SyncIndicator';
@@ -78,6 +78,18 @@ test('a refused handover can be discarded', async () => {
   await pressButton('Discard');
 
   expect(await screen.findByText('Nothing is waiting on this phone.')).toBeOnTheScreen();
+});
+
+test('a failed discard is reported inside the sheet', async () => {
+  backend.refuse('POST /handovers', 422, 'receiver_not_approved');
+  const { device } = await renderIndicator([buildOperation('send', buildHandover())]);
+  await pressButton('1 to fix');
+  jest.spyOn(device.storage, 'removeMany').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await pressButton('Discard');
+
+  const sheet = within(screen.getByLabelText('Unsent work'));
+  expect(await sheet.findByRole('alert')).toHaveTextContent(/^Could not save on this phone/);
 });
 
 test('storage that cannot be read is reported, not shown as an empty queue', async () => {

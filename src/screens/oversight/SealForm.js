@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import SubmitButton from '../../components/buttons/submitButton';
 import Card from '../../components/cards/card';
@@ -76,7 +75,6 @@ const SealForm = ({
   });
 
   const openReview = form.handleSubmit((values) => {
-    Keyboard.dismiss();
     setReviewedValues(values);
     setIsReviewOpen(true);
   });

@@ -7,8 +7,8 @@ import { isConnectionError } from '../../api/errors';
 import LinkButton from '../../components/buttons/linkButton';
 import EventRow from '../../components/lists/eventRow';
 import { getEventSubtitle, getEventTitle } from '../../components/lists/eventRow/eventText';
-import { showToast } from '../../components/modals/toast';
 import AppText from '../../components/text/appText';
+import useAsyncAction from '../../hooks/useAsyncAction';
 import useErrorText from '../../hooks/useErrorText';
 import useOutbox from '../../hooks/useOutbox';
 import { useStyles } from '../../themes';
@@ -18,9 +18,8 @@ import { createStyles } from './styles';
 
 const RefusalActions = ({ operation, onOpenDraft }) => {
   const { t } = useTranslation();
-  const { getErrorText } = useErrorText();
   const { retryOperation, discardOperation } = useOutbox();
-  const showError = (error) => showToast(getErrorText(error), 'error');
+  const { runAction, errorText } = useAsyncAction((updateQueue) => updateQueue(operation));
 
   if (operation.kind === 'commit') {
     return (
@@ -36,14 +35,19 @@ const RefusalActions = ({ operation, onOpenDraft }) => {
       <LinkButton
         icon={RefreshCw}
         label={t('common.actions.retry')}
-        onPress={() => retryOperation(operation).catch(showError)}
+        onPress={() => runAction(retryOperation)}
       />
       <LinkButton
         icon={Trash}
         color='error'
         label={t('sync.discard')}
-        onPress={() => discardOperation(operation).catch(showError)}
+        onPress={() => runAction(discardOperation)}
       />
+      {errorText && (
+        <AppText role='alert' color='error'>
+          {errorText}
+        </AppText>
+      )}
     </>
   );
 };

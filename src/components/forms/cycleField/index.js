@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getDefaultCycleValue, listPondCycles, listStockedPonds } from '../../../domain/sources';
 import { useStyles } from '../../../themes';
@@ -28,11 +28,6 @@ const CycleField = ({ field, sources: cycles }) => {
     setValue(getDefaultCycleValue(field, cycles, id));
   };
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  };
-
   return (
     <View ref={containerRef} collapsable={false}>
       <PondChips
@@ -53,7 +48,7 @@ const CycleField = ({ field, sources: cycles }) => {
           {(pondCycles.length > 1 || Boolean(errorText)) && (
             <LinkButton
               label={t('forms.cycles.change')}
-              onPress={openSheet}
+              onPress={() => setIsSheetOpen(true)}
               style={styles.change}
             />
           )}

@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { toMinuteInstant } from '../../../domain/instants';
 import { useStyles, useTheme } from '../../../themes';
@@ -39,7 +39,6 @@ const DateInput = ({ field, label, binding, hint, DatePicker }) => {
   const { mode, icon, format, toValue } = MODES[field.type];
 
   const openSheet = () => {
-    Keyboard.dismiss();
     setPickedDate(new Date(binding.value || Date.now()));
     setIsOpen(true);
   };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from '../../../translations';
 import PickerField from '../../inputs/pickerField';
@@ -29,11 +29,6 @@ const LotsField = ({ field, label, sources: lots }) => {
     setValue(ids);
   };
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  };
-
   // Closing also drops the selected lots that the facility no longer holds.
   const closeSheet = () => {
     setIsSheetOpen(false);
@@ -57,7 +52,7 @@ const LotsField = ({ field, label, sources: lots }) => {
           placeholder={t('forms.lots.choose')}
           hint={t('forms.lots.heldCount', { count: lots.length })}
           error={errorText}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
         />
         <LotSheet
           isVisible={isSheetOpen}

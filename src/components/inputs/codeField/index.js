@@ -3,12 +3,14 @@ import { TextInput, View } from 'react-native';
 
 import { useStyles } from '../../../themes';
 import AppText from '../../text/appText';
+import useAnnouncement from '../../text/useAnnouncement';
 import { createStyles } from './styles';
 
 /** Shows a code one character per cell. One invisible input covers the cells, so paste works. */
 const CodeField = ({ label, length, value, error, ...inputProps }) => {
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View>
@@ -41,7 +43,7 @@ const CodeField = ({ label, length, value, error, ...inputProps }) => {
         />
       </View>
       {Boolean(error) && (
-        <AppText role='alert' aria-live='polite' color='error'>
+        <AppText role='alert' color='error'>
           {error}
         </AppText>
       )}

@@ -1,6 +1,7 @@
 import { FACILITY_CODE_LENGTH, FACILITY_FIELDS } from '../../../domain/facilityForm';
 import { useTranslation } from '../../../translations';
 import FormField from '../../forms/formField';
+import { ASCII_KEYBOARD } from '../asciiKeyboard';
 import DistrictField from './DistrictField';
 import PositionField from './PositionField';
 
@@ -24,6 +25,7 @@ const FacilityFields = ({ facilityRole, hasCodeField = false, gps }) => {
           field={FACILITY_FIELDS.code}
           label={t('access.facility.code')}
           hint={t('access.facility.codeHint', FACILITY_CODE_LENGTH)}
+          keyboardType={ASCII_KEYBOARD}
         />
       )}
       <DistrictField />

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../../themes';
+import { MAX_FONT_SCALE } from '../../../themes/metrics';
 import { useTranslation } from '../../../translations';
 import IconButton from '../../buttons/iconButton';
 import Icon from '../../icons/icon';
@@ -35,6 +36,7 @@ const SearchField = ({
         autoCapitalize='none'
         autoCorrect={false}
         enterKeyHint='search'
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         style={styles.input}
         {...inputProps}

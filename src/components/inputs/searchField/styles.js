@@ -11,7 +11,9 @@ export const createStyles = ({ colors, radius, sizes, spacing, typography }) =>
     },
     outlined: { borderWidth: 1, borderColor: colors.inputBorder },
     input: {
-      ...typography.body,
+      // With a lineHeight, iOS draws the text of a single-line input off centre.
+      fontFamily: typography.body.fontFamily,
+      fontSize: typography.body.fontSize,
       flex: 1,
       minWidth: 0,
       minHeight: sizes.touchTarget,

@@ -53,7 +53,7 @@ const SelectField = ({
             darkTheme={isDark}
             doneText={t('common.actions.done')}
             fixAndroidTouchableBug
-            pickerProps={{ 'aria-label': label, prompt: label }}
+            pickerProps={{ accessibilityLabel: label, prompt: label }}
             touchableWrapperProps={{
               accessibilityRole: 'combobox',
               'aria-label': label,

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../../themes';
+import { MAX_FONT_SCALE } from '../../../themes/metrics';
+import { useTranslation } from '../../../translations';
 import AppText from '../../text/appText';
 import FieldMessage from '../fieldMessage';
 import FieldOutline from '../fieldOutline';
@@ -21,9 +23,13 @@ const TextField = ({
   style,
   ...inputProps
 }) => {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  // An iOS number pad has no return key, so React Native adds a button with this label above it.
+  const returnKeyLabel =
+    inputProps.enterKeyHint === 'next' ? t('common.actions.continue') : t('common.actions.done');
 
   const handleFocus = (event) => {
     setIsFocused(true);
@@ -48,6 +54,10 @@ const TextField = ({
           aria-label={label}
           accessibilityHint={error || hint}
           multiline={multiline}
+          // iOS keeps a multiline input above the keyboard only if the input does not scroll itself.
+          scrollEnabled={false}
+          inputAccessoryViewButtonLabel={returnKeyLabel}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.link}
           onFocus={handleFocus}

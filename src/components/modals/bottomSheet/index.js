@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -46,6 +46,13 @@ const BottomSheet = ({
   const handleHidden = isVisible ? undefined : onHidden;
   const wasShown = useRef(false);
 
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (!isShown) return undefined;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isShown]);
+
   useEffect(() => {
     if (wasShown.current === isShown) return;
     wasShown.current = isShown;
@@ -53,10 +60,8 @@ const BottomSheet = ({
       ...SLIDE_ANIMATION,
       toValue: isShown ? 0 : SLIDE_DISTANCE,
     }).start();
-    if (isShown) return;
-    Keyboard.dismiss();
     // Modal does not call onDismiss on Android.
-    if (Platform.OS === 'android') handleHidden?.();
+    if (!isShown && Platform.OS === 'android') handleHidden?.();
   }, [isShown, handleHidden, translateY]);
 
   const contentStyle = isPadded && styles.padded;

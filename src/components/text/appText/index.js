@@ -1,8 +1,7 @@
 import { Text } from 'react-native';
 
 import { useTheme } from '../../../themes';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE } from '../../../themes/metrics';
 
 /** `variant` is a key of theme.typography, `color` of theme.colors and `weight` of theme.fonts. */
 const AppText = ({ variant = 'body', color = 'text', weight, align, style, ...textProps }) => {

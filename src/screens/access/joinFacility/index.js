@@ -4,6 +4,7 @@ import { isTransientError } from '../../../api/errors';
 import { useRedeemInviteMutation } from '../../../api/invites';
 import SubmitButton from '../../../components/buttons/submitButton';
 import HeaderBand from '../../../components/headers/headerBand';
+import { ASCII_KEYBOARD } from '../../../components/inputs/asciiKeyboard';
 import CodeField from '../../../components/inputs/codeField';
 import Screen from '../../../components/layout/screen';
 import useAsyncAction from '../../../hooks/useAsyncAction';
@@ -53,6 +54,7 @@ const JoinFacility = ({ navigation }) => {
         autoComplete='off'
         autoFocus
         enterKeyHint='done'
+        keyboardType={ASCII_KEYBOARD}
         onChangeText={handleChangeText}
         onSubmitEditing={isComplete ? runAction : undefined}
       />

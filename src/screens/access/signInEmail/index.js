@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import SubmitButton from '../../../components/buttons/submitButton';
 import NoticeBanner from '../../../components/cards/noticeBanner';
@@ -28,6 +29,8 @@ const SignInEmail = ({ navigation }) => {
 
   const { submitForm, isBusy, errorText } = useFormSubmit(form, async (values) => {
     const email = normalizeEmail(values.email);
+    // The next screen lifts its footer only for a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     await requestCode({ email });
     navigation.navigate('SignInCode', { email });
   });

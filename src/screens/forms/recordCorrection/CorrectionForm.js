@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useCorrectRecordMutation } from '../../../api/records';
 import SubmitButton from '../../../components/buttons/submitButton';
@@ -51,7 +50,6 @@ const CorrectionForm = ({ record }) => {
 
   const openReview = (values) => {
     const nextChanges = getChanges(record, values);
-    Keyboard.dismiss();
     setChanges(nextChanges);
     setIsReviewOpen(Object.keys(nextChanges).length > 0);
   };

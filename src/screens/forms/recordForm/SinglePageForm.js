@@ -1,6 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
@@ -21,7 +20,6 @@ const SinglePageForm = ({ header, draft, stock, editor }) => {
   const { form, commit } = editor;
 
   const openReview = () => {
-    Keyboard.dismiss();
     commit.clearError();
     setIsReviewOpen(true);
   };

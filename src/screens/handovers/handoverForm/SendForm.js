@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import Button from '../../../components/buttons/button';
@@ -38,7 +37,6 @@ const SendForm = ({ subjectType, subjectId, subjects, stock, header }) => {
 
   const openConfirmation = form.handleSubmit((values) => {
     const newHandovers = buildHandovers(subjectType, values, subjects, facility);
-    Keyboard.dismiss();
     setHandovers(newHandovers.map((handover) => ({ ...handover, id: createUuid() })));
     setIsConfirming(true);
   });

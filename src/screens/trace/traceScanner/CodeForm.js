@@ -1,14 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { useController, useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
+
 import Button from '../../../components/buttons/button';
+import { ASCII_KEYBOARD } from '../../../components/inputs/asciiKeyboard';
 import TextField from '../../../components/inputs/textField';
 import { parseTraceCode } from '../../../domain/traceCode';
 import { useTranslation } from '../../../translations';
 import { describeCodeError } from './controller';
-
-// A Vietnamese Telex keyboard would compose AW into Ă and DD into Đ.
-const ASCII_KEYBOARD = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
 
 const CodeForm = ({ onSubmit }) => {
   const { t } = useTranslation();

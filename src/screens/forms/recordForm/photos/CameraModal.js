@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from '../../../../components/buttons/iconButton';
@@ -34,6 +34,7 @@ const CameraModal = ({ onClose }) => {
       navigationBarTranslucent
       onRequestClose={() => onClose()}
     >
+      <StatusBar barStyle='light-content' />
       <View style={[styles.camera, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <IconButton
           icon={X}

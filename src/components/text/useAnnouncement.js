@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak each new `message`. iOS ignores `aria-live` and the alert role. */
+const useAnnouncement = (message) => {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+};
+
+export default useAnnouncement;
