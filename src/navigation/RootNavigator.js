@@ -3,19 +3,14 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 
 import useSession from '../hooks/useSession';
 import { useTheme } from '../themes';
 import { getRoutes } from './routes';
-import { renderScreenContainer } from './ScreenContainer';
+import StackNavigator from './StackNavigator';
 import useTraceLinks from './useTraceLinks';
-
-const Stack = createStackNavigator();
-
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 const createNavigationTheme = ({ isDark, colors }) => ({
   ...DefaultTheme,
@@ -48,11 +43,7 @@ const RootNavigator = () => {
       onReady={() => setIsReady(true)}
     >
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenContainer}>
-        {getRoutes(session).map((route) => (
-          <Stack.Screen key={route.name} {...route} />
-        ))}
-      </Stack.Navigator>
+      <StackNavigator routes={getRoutes(session)} />
     </NavigationContainer>
   );
 };

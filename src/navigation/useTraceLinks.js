@@ -3,14 +3,24 @@ import { Linking } from 'react-native';
 
 import { parseTraceCode } from '../domain/traceCode';
 
-/** Opens Trace result for a `/t/{code}` link, on top of the current screen. Ignores other links. */
+const openTrace = (navigation, code) => {
+  if (navigation.getRootState().routeNames.includes('CustomerTabs')) {
+    // `initial: false` keeps the scanner below the result.
+    const params = { screen: 'TraceResult', params: { code }, initial: false };
+    navigation.navigate('CustomerTabs', { screen: 'Trace', params });
+  } else {
+    navigation.navigate('TraceResult', { code });
+  }
+};
+
+/** Opens Trace result for a `/t/{code}` link. Ignores other links. */
 const useTraceLinks = (navigation, isReady) => {
   useEffect(() => {
     if (!isReady) return undefined;
 
     const openLink = (url) => {
       const code = url && parseTraceCode(url);
-      if (code) navigation.navigate('TraceResult', { code });
+      if (code) openTrace(navigation, code);
     };
 
     Linking.getInitialURL().then(openLink);

@@ -21,9 +21,29 @@ test('a link that launches the app opens its trace', async () => {
   expect(await screen.findByRole('heading', { name: 'K7M2Q 9XW4A' })).toBeOnTheScreen();
 });
 
+test('a customer keeps the tab bar on a trace', async () => {
+  await renderApp();
+
+  await receiveLink(TRACE_URL);
+
+  await screen.findByRole('heading', { name: 'K7M2Q 9XW4A' });
+  expect(screen.getByRole('tab', { name: 'Trace' })).toBeSelected();
+});
+
+test('a link with an unknown code leads a member to the scanner', async () => {
+  await renderApp({ account: {} });
+  await screen.findByRole('tab', { name: 'Home' });
+  await receiveLink(TRACE_URL);
+
+  await pressButton('Try another code');
+
+  expect(await screen.findByLabelText('Trace code')).toBeOnTheScreen();
+});
+
 test('the launch link is not opened again after sign-in', async () => {
   Linking.getInitialURL.mockResolvedValue(TRACE_URL);
   const { backend } = await renderApp();
+  await pressButton('Back');
   await pressButton('Back');
 
   await pressButton('Sign in');

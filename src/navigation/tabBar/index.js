@@ -28,7 +28,7 @@ const Tab = ({ route, isSelected, navigation }) => {
 
   const handlePress = () => {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
   };
 
   return (

@@ -57,7 +57,7 @@ const TraceResult = ({ navigation, route }) => {
           message={t('trace.result.notFoundMessage')}
           actionLabel={t('trace.result.tryAnother')}
           actionIcon={ScanLine}
-          onAction={navigation.goBack}
+          onAction={() => navigation.popTo('TraceScanner')}
         />
       ) : (
         <QueryState query={query} skeleton='detail'>
