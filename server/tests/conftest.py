@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import event
 
 from goctom.app import create_app
+from goctom.core.notifications import CHANNEL
 from goctom.core.settings import Settings
 from tests.factories.chain import Chain
 from tests.support.accounts import AccountFactory
@@ -97,7 +98,7 @@ def chain(accounts):
 @pytest.fixture
 def packed_chain(chain):
     """A chain with every record up to a sealed, unreleased product lot."""
-    assert chain.product_lot["status"] == "sealed"
+    chain.create_up_to("product_lot")
     return chain
 
 
@@ -117,6 +118,23 @@ def count_queries(app):
     event.listen(app.state.engine, "before_cursor_execute", record_statement)
     yield count_statements
     event.remove(app.state.engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def collect_notifications(database):
+    """Return a function that calls `request` and returns the NOTIFY payloads that it caused."""
+
+    def send_and_collect(request):
+        payloads = set()
+        with psycopg.connect(database.owner_url, autocommit=True) as connection:
+            connection.add_notify_handler(lambda notification: payloads.add(notification.payload))
+            connection.execute(f"LISTEN {CHANNEL}")
+            request()
+            # A round trip delivers every notification that was committed before it.
+            connection.execute("SELECT")
+        return payloads
+
+    return send_and_collect
 
 
 @pytest.fixture

@@ -1,7 +1,5 @@
 import pytest
-from typer.testing import CliRunner
 
-from goctom import cli
 from goctom.audit.service import run_audit, run_scheduled_audit
 from goctom.jobs import run_job
 from goctom.photos.storage import get_photo_path
@@ -11,6 +9,7 @@ from tests.factories.responses import get_body
 from tests.factories.tampering import execute_unchecked, get_event
 from tests.factories.traces import release_product_with_photo
 from tests.support.photos import build_image
+from tests.support.server import run_command
 
 
 @pytest.fixture(autouse=True)
@@ -38,13 +37,18 @@ def list_failures(session_factory):
     return [(failure.reason, failure.event_seq) for failure in get_report(session_factory).failures]
 
 
-def test_unaltered_ledger_passes_and_drafts_are_not_counted(session_factory, chain, product):
+def test_unaltered_ledger_passes(session_factory, product):
+    report = get_report(session_factory)
+
+    assert (report.head.seq, report.failures) == (19, [])
+
+
+def test_drafts_are_not_counted(session_factory, chain, product):
     records.create_draft(chain.hatchery, records.build_seed_batch())
 
     report = get_report(session_factory)
 
     assert (report.event_count, report.record_count, report.photo_count) == (19, 14, 1)
-    assert (report.head.seq, report.failures) == (19, [])
 
 
 def test_deleted_event_leaves_a_gap_and_an_unsealed_row(
@@ -156,7 +160,7 @@ def test_inspector_sees_the_latest_scheduled_audit(session_factory, chain, produ
 
 
 def test_command_exits_with_0_for_an_unaltered_ledger(product, environment):
-    result = CliRunner().invoke(cli.app, ["audit"], env=environment)
+    result = run_command(environment, "audit")
 
     assert result.exit_code == 0
     assert "Events: 19, records: 14, photos: 1, failures: 0" in result.stdout
@@ -165,7 +169,7 @@ def test_command_exits_with_0_for_an_unaltered_ledger(product, environment):
 def test_command_exits_with_1_and_prints_the_failure(photo_path, environment):
     photo_path.unlink()
 
-    result = CliRunner().invoke(cli.app, ["audit"], env=environment)
+    result = run_command(environment, "audit")
 
     assert result.exit_code == 1
     assert result.stdout.startswith("photo_missing event_seq=18 ")

@@ -56,5 +56,5 @@ def test_folding_ignores_case_diacritics_and_spacing(text):
     assert fold_text(text) == "dam doi"
 
 
-def test_early_morning_in_vietnam_is_the_next_utc_day():
+def test_late_evening_in_utc_is_the_next_day_in_vietnam():
     assert to_vietnam_date(datetime(2027, 1, 7, 22, 30, tzinfo=UTC)) == date(2027, 1, 8)

@@ -1,9 +1,8 @@
 from decimal import Decimal
-from uuid import uuid4
 
-from tests.factories.responses import get_refusal
+from tests.factories.records import create_pond
+from tests.factories.responses import get_item_values, get_refusal
 from tests.support.accounts import build_facility_body
-from tests.support.pages import get_item_values
 
 
 def test_update_keeps_omitted_fields(accounts):
@@ -52,7 +51,7 @@ def test_facility_without_members_leaves_search_but_keeps_its_detail(client, acc
 
 def test_deleting_last_member_erases_exact_farm_location(accounts, owner_connection):
     owner = accounts.create_member("farm", lat=8.654321)
-    owner.put(f"/ponds/{uuid4()}", json={"name": "A", "areaM2": 1, "lat": 8.6512, "lng": 105})
+    create_pond(owner, lat=8.6512)
 
     owner.delete("/me")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.pages import get_item_values
+from tests.factories.responses import get_item_values
 
 LIST_AND_MAP = pytest.mark.parametrize("path", ["/facilities", "/facilities/pins"])
 

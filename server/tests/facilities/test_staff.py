@@ -2,8 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.factories.responses import get_refusal, send_concurrently
-from tests.support.pages import get_item_values
+from tests.factories.responses import get_item_values, get_refusal, send_concurrently
 
 
 @pytest.fixture

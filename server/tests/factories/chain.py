@@ -19,6 +19,10 @@ class Chain:
         self.accounts = accounts
         vars(self).update(existing)
 
+    def create_up_to(self, name):
+        """Create the attribute `name` for a test that needs its rows but not its value."""
+        getattr(self, name)
+
     @cached_property
     def hatchery(self):
         return self.accounts.create_member("hatchery", name="Trại giống Năm Căn")

@@ -83,9 +83,22 @@ def build_product_lot(*lots, **overrides):
     } | overrides
 
 
+def build_pond(**overrides):
+    return {
+        "name": "Vuông Đông",
+        "areaM2": 50_000,
+        "lat": 8.65,
+        "lng": 104.98,
+        "mangroveCoverPct": 55,
+    } | overrides
+
+
+def put_pond(farm, pond_id, **overrides):
+    return farm.put(f"/ponds/{pond_id}", json=build_pond(**overrides))
+
+
 def create_pond(farm, **overrides):
-    body = {"name": "Vuông Đông", "areaM2": 50_000, "lat": 8.65, "lng": 104.98}
-    return get_body(farm.put(f"/ponds/{uuid4()}", json=body | {"mangroveCoverPct": 55} | overrides))
+    return get_body(put_pond(farm, uuid4(), **overrides))
 
 
 def put_draft(account, body, record_id=None):

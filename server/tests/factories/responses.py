@@ -18,6 +18,11 @@ def get_refusal(response):
     return response.status_code, error["code"], error.get("field")
 
 
+def get_item_values(response, field):
+    """Return one field of each item in a list reply."""
+    return [item[field] for item in response.json()["items"]]
+
+
 def list_ids(items):
     return [item["id"] for item in items]
 

@@ -7,6 +7,7 @@ from uuid import uuid4
 
 from tests.factories import records
 from tests.factories.handovers import send_handover
+from tests.factories.inspections import build_certificate
 from tests.faults.route_calls import OK, Call, Statuses
 from tests.support.accounts import build_facility_body
 from tests.support.photos import build_upload_options, upload_photo
@@ -23,17 +24,9 @@ INSPECTOR = Statuses(401, 403, 403, 403, 403, 403)
 UNCONFIGURED = Statuses(404, 404, 404, 404, 404, 404, intended=404)
 
 REASON = {"reason": "Nhập nhầm"}
-POND = {"name": "Vuông 1", "areaM2": 50_000, "lat": 8.65, "lng": 104.98}
 PERIOD = {"startDate": "2025-01-01", "endDate": "2025-12-31"}
 ARRIVAL = {"arriveAt": "2025-12-06T09:20:00+07:00", "tempC": 2}
 DISPATCH = {"buyerName": "Siêu thị", "dispatchedOn": "2025-12-10", "weightKg": 1}
-CERTIFICATE = {
-    "scheme": "Naturland",
-    "number": "VN-1",
-    "issuer": "Naturland",
-    "validFrom": "2025-01-01",
-    "validUntil": "2026-01-01",
-}
 
 
 def create_draft(chain):
@@ -107,7 +100,7 @@ ACCESS_TABLE = {
     "list_ponds": (MEMBER, lambda c: Call(c.farm)),
     "save_pond": (
         WRITE_OWN._replace(pending_agency=403),
-        lambda c: Call(c.farm, c.pond["id"], json=POND),
+        lambda c: Call(c.farm, c.pond["id"], json=records.build_pond()),
     ),
     # Photos
     "upload_photo": (
@@ -168,7 +161,7 @@ ACCESS_TABLE = {
     ),
     "create_certificate": (
         INSPECTOR,
-        lambda c: Call(c.inspector, c.farm.facility_id, json=CERTIFICATE),
+        lambda c: Call(c.inspector, c.farm.facility_id, json=build_certificate()),
     ),
     "list_certificates": (PUBLIC, lambda c: Call(c.plant, c.farm.facility_id)),
     "get_latest_audit": (INSPECTOR, lambda c: Call(c.inspector)),

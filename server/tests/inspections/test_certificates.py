@@ -7,12 +7,17 @@ def list_certificates(client, member):
     return get_body(client.get(f"/facilities/{member.facility_id}/certificates"))["items"]
 
 
-def test_certificates_are_public_and_newest_first(client, chain):
+def test_customer_lists_certificates_newest_first(client, chain):
     first = get_body(post_certificate(chain.inspector, chain.farm))
     second = get_body(post_certificate(chain.inspector, chain.farm, scheme="ASC"))
 
     assert list_certificates(client, chain.farm) == [second, first]
-    assert (first["scheme"], first["validUntil"]) == ("Naturland", "2025-12-31")
+
+
+def test_certificate_has_the_submitted_values(chain):
+    certificate = get_body(post_certificate(chain.inspector, chain.farm))
+
+    assert (certificate["scheme"], certificate["validUntil"]) == ("Naturland", "2025-12-31")
 
 
 def test_validity_cannot_end_before_it_starts(chain):

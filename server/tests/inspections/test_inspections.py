@@ -1,10 +1,8 @@
 import json
 from uuid import uuid4
 
-import psycopg
 import pytest
 
-from goctom.core.notifications import CHANNEL
 from goctom.inspections.facility_status import approve_agency
 from tests.factories import records
 from tests.factories.inspections import post_decision, post_inspection
@@ -82,11 +80,8 @@ def test_replayed_approval_returns_the_first_event(inspector, pending_farm):
     assert get_body(inspector.post("/inspections", **request)) == first_reply
 
 
-def test_approval_notifies_the_facility(inspector, pending_farm, database):
-    with psycopg.connect(database.owner_url, autocommit=True) as listener:
-        listener.execute(f"LISTEN {CHANNEL}")
-        get_body(post_decision(inspector, "approve", pending_farm))
-        payloads = [message.payload for message in listener.notifies(timeout=10, stop_after=1)]
+def test_approval_notifies_the_facility(inspector, pending_farm, collect_notifications):
+    payloads = collect_notifications(lambda: post_decision(inspector, "approve", pending_farm))
 
     assert f"facility:{pending_farm.facility_id}" in payloads
 

@@ -47,8 +47,16 @@ def test_first_event_follows_the_genesis_hash(session_factory):
     assert (event.seq, event.prev_hash) == (1, "0" * 64)
 
 
-def test_payload_repeats_the_columns_and_sorts_photos(session_factory):
-    appended = seal_event(session_factory, photos=["b" * 64, "a" * 64])
+def test_photo_hashes_are_sealed_in_sorted_order(session_factory):
+    seal_event(session_factory, photos=["b" * 64, "a" * 64])
+
+    [event] = list_stored_events(session_factory)
+
+    assert json.loads(event.payload)["photos"] == ["a" * 64, "b" * 64]
+
+
+def test_payload_repeats_the_columns(session_factory):
+    appended = seal_event(session_factory)
 
     [event] = list_stored_events(session_factory)
     assert json.loads(event.payload) == {
@@ -61,7 +69,7 @@ def test_payload_repeats_the_columns_and_sorts_photos(session_factory):
         "facilityId": "00000000-0000-0000-0000-000000000002",
         "refEventId": None,
         "data": {"weightKg": "500.000"},
-        "photos": ["a" * 64, "b" * 64],
+        "photos": [],
     }
 
 

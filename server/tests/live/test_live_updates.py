@@ -1,12 +1,12 @@
 import json
 from contextlib import ExitStack
-from uuid import uuid4
 
 import pytest
 from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
 from goctom.core.notifications import Topic, notify_facilities
+from tests.factories.records import create_pond
 from tests.support.accounts import build_facility_body
 from tests.support.server import (
     TIMEOUT_SECONDS,
@@ -60,14 +60,10 @@ def receive_close_code(socket):
     return closure.value.rcvd.code
 
 
-def save_pond(farm):
-    farm.put(f"/ponds/{uuid4()}", json={"name": "Vuông 1", "areaM2": 1, "lat": 8.6, "lng": 105})
-
-
 def test_member_receives_changes_of_own_facility(subscribe_member, accounts, farm):
     socket = subscribe_member(accounts.create_staff(farm))
 
-    save_pond(farm)
+    create_pond(farm)
 
     assert receive_message(socket) == {"type": "change", "topic": "ponds"}
 
@@ -75,7 +71,7 @@ def test_member_receives_changes_of_own_facility(subscribe_member, accounts, far
 def test_changes_of_another_facility_are_not_sent(subscribe_member, accounts, farm):
     plant = accounts.create_member("plant")
     plant_socket, farm_socket = subscribe_member(plant), subscribe_member(farm)
-    save_pond(farm)
+    create_pond(farm)
     receive_message(farm_socket)
 
     accounts.suspend_facility(plant)
@@ -88,7 +84,7 @@ def test_rolled_back_change_is_not_sent(subscribe_member, session_factory, farm)
     with session_factory() as session:
         notify_facilities(session, [farm.facility_id], Topic.HANDOVERS)
 
-    save_pond(farm)
+    create_pond(farm)
 
     assert receive_message(socket) == {"type": "change", "topic": "ponds"}
 
@@ -135,7 +131,7 @@ def test_socket_resyncs_and_continues_after_database_reconnect(subscribe_member,
     database.terminate_application_connections()
 
     assert receive_message(socket) == {"type": "resync"}
-    save_pond(farm)
+    create_pond(farm)
     assert receive_message(socket) == {"type": "change", "topic": "ponds"}
 
 

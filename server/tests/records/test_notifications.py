@@ -1,9 +1,5 @@
 from functools import partial
 
-import psycopg
-import pytest
-
-from goctom.core.notifications import CHANNEL
 from tests.factories.handovers import (
     post_handover,
 )
@@ -14,21 +10,6 @@ from tests.factories.records import (
     post_correction,
     post_recall,
 )
-
-
-@pytest.fixture
-def collect_notifications(database):
-    def send_and_collect(request):
-        payloads = set()
-        with psycopg.connect(database.owner_url, autocommit=True) as connection:
-            connection.add_notify_handler(lambda notification: payloads.add(notification.payload))
-            connection.execute(f"LISTEN {CHANNEL}")
-            request()
-            # A round trip delivers every notification that was committed before it.
-            connection.execute("SELECT")
-        return payloads
-
-    return send_and_collect
 
 
 def test_commit_notifies_the_author(chain, collect_notifications):

@@ -54,6 +54,7 @@ def test_repeated_arrival_adds_no_event(chain):
     first_reply = get_body(post_arrival(chain.collector, chain.trip))
 
     assert get_body(post_arrival(chain.collector, chain.trip)) == first_reply
+    assert list_event_actions(chain.collector, chain.trip) == ["commit", "arrive"]
 
 
 def test_trip_cannot_arrive_again_at_another_time(chain):

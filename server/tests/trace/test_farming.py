@@ -71,7 +71,6 @@ def test_mangrove_cover_is_hidden_when_one_pond_declared_none(client, chain, oth
 
 
 def test_mangrove_cover_ignores_a_later_edit_of_the_pond(client, chain, product):
-    pond = {"name": "Vuông mới", "areaM2": 100, "lat": 8.6, "lng": 105, "mangroveCoverPct": 90}
-    get_body(chain.farm.put(f"/ponds/{chain.pond['id']}", json=pond))
+    get_body(records.put_pond(chain.farm, chain.pond["id"], mangroveCoverPct=90))
 
     assert get_trace(client, product)["mangroveCover"]["averagePct"] == 55

@@ -71,37 +71,37 @@ def build_update(column):
 
 
 @pytest.mark.parametrize("table_name", TABLE_NAMES)
-def test_malformed_value_in_any_column(list_undetected, table_name):
+def test_malformed_value_in_any_column_is_detected(list_undetected, table_name):
     table = Base.metadata.tables[table_name]
     columns = [table.c[name] for name in PARTLY_SEALED_TABLES.get(table_name, table.c.keys())]
 
     assert list_undetected(*map(build_update, columns)) == []
 
 
-def test_emptied_table(list_undetected):
+def test_emptied_table_is_detected(list_undetected):
     assert list_undetected(*(f"DELETE FROM {name}" for name in TABLE_NAMES)) == []
 
 
-def test_deletion_of_any_one_event(list_undetected):
+def test_deletion_of_any_one_event_is_detected(list_undetected):
     assert list_undetected(*(f"DELETE FROM ledger_event WHERE seq = {seq}" for seq in SEQS)) == []
 
 
 @pytest.mark.parametrize(
     "assignment", ["payload = '{'", "subject_type = 'boat', subject_id = gen_random_uuid()"]
 )
-def test_corruption_of_any_one_event(list_undetected, assignment):
+def test_corruption_of_any_one_event_is_detected(list_undetected, assignment):
     statements = (f"UPDATE ledger_event SET {assignment} WHERE seq = {seq}" for seq in SEQS)
 
     assert list_undetected(*statements) == []
 
 
-def test_payload_that_is_not_a_json_object(list_undetected):
+def test_payload_that_is_not_a_json_object_is_detected(list_undetected):
     payloads = ("''", "'null'", "'[]'", "repeat('[', 100000)")
 
     assert list_undetected(*(f"UPDATE ledger_event SET payload = {sql}" for sql in payloads)) == []
 
 
-def test_cyclic_inputs(list_undetected):
+def test_cyclic_inputs_is_detected(list_undetected):
     every_lot_from_every_lot = (
         "INSERT INTO lot_input (record_id, lot_id, weight_kg) "
         "SELECT made.id, used.id, 1 FROM lot AS made, lot AS used ON CONFLICT DO NOTHING"
@@ -110,7 +110,7 @@ def test_cyclic_inputs(list_undetected):
     assert list_undetected(every_lot_from_every_lot) == []
 
 
-def test_row_with_the_id_of_a_row_in_another_table(list_undetected):
+def test_row_with_the_id_of_a_row_in_another_table_is_detected(list_undetected):
     statements = [
         f"UPDATE {name} SET id = (SELECT id FROM {other_name} LIMIT 1)"
         for name in ("trip", "farm_cycle", "product_lot")

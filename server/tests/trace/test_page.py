@@ -84,14 +84,17 @@ def test_failed_seed_test_has_a_notice(client, chain, product):
     assert "A seed batch failed its test" in get_visible_text(get_trace_page(client, product))
 
 
-def test_several_farms_are_summarized_with_their_certificate(client, accounts, chain):
-    chains = [chain, Chain(accounts)]
-    for source in chains:
-        get_body(post_certificate(chain.inspector, source.farm))
+def test_several_farms_are_summarized_by_district(client, accounts, chain):
+    product = release_harvests(chain.plant, chain, Chain(accounts))
 
-    page_text = get_visible_text(get_trace_page(client, release_harvests(chain.plant, *chains)))
+    assert "2 farms in Ngọc Hiển" in get_visible_text(get_trace_page(client, product))
 
-    assert "2 farms in Ngọc Hiển" in page_text
+
+def test_page_shows_the_certificate_scheme(client, chain, product):
+    get_body(post_certificate(chain.inspector, chain.farm))
+
+    page_text = get_visible_text(get_trace_page(client, product))
+
     assert "Naturland Every source farm held this certificate" in page_text
 
 

@@ -52,4 +52,5 @@ def test_sites_of_different_roles_at_one_position_do_not_overlap():
 def test_any_valid_position_is_in_the_viewport(positions):
     layout = build_map_layout([build_site("farm", *position) for position in positions], [])
 
-    assert all(0 < m.center.x < 400 and 0 < m.center.y < 300 for m in layout.markers)
+    centers = [marker.center for marker in layout.markers]
+    assert all(0 < x < 400 and 0 < y < 300 for x, y in centers)

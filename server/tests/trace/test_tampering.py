@@ -63,7 +63,7 @@ def test_only_the_altered_stage_is_a_mismatch(client, chain, product, run_sql):
 
 def test_restored_row_is_verified_on_the_next_request(client, product, run_sql):
     run_sql("UPDATE trip SET temp_c = 1")
-    list_failures(client, product)
+    assert get_trace(client, product)["badge"] == "mismatch"
 
     run_sql("UPDATE trip SET temp_c = 2")
 
@@ -80,7 +80,9 @@ def test_tampering_off_the_path_leaves_the_trace_verified(
     assert get_trace(client, product)["badge"] == "verified"
 
 
-def test_payload_altered_together_with_its_row(client, chain, product, run_sql, harvest_event):
+def test_payload_altered_together_with_its_row_is_an_altered_event(
+    client, chain, product, run_sql, harvest_event
+):
     run_sql(ALTER_STORED_WEIGHT, chain.harvest_lot["id"])
     run_sql(ALTER_SEALED_WEIGHT, harvest_event["id"])
 
@@ -138,7 +140,7 @@ def test_deleted_correction_is_noticed_by_the_next_one(client, chain, product, r
     assert list_failures(client, product) == [("event_missing", "seed_batch")]
 
 
-def test_swapped_source_lot(client, accounts, chain, product, run_sql):
+def test_swapped_source_lot_is_an_altered_record(client, accounts, chain, product, run_sql):
     other_lot = Chain(accounts).harvest_lot
 
     run_sql(
@@ -161,7 +163,7 @@ def test_swapped_source_lot(client, accounts, chain, product, run_sql):
         ("UPDATE product_lot SET trace_code = 'K7M2Q9XW4A'", "product_lot"),
     ],
 )
-def test_altered_row(client, product, run_sql, statement, kind):
+def test_altered_row_is_an_altered_record(client, product, run_sql, statement, kind):
     run_sql(statement)
 
     assert list_failures(client, product) == [("record_altered", kind)]
@@ -196,19 +198,19 @@ def test_altered_photo_row_is_a_mismatch_and_not_shown(client, chain, run_sql, s
         ("UPDATE product_lot SET status = 'sealed'", "product_lot"),
     ],
 )
-def test_altered_status_or_holder(client, product, run_sql, statement, kind):
+def test_altered_status_or_holder_is_an_altered_state(client, product, run_sql, statement, kind):
     run_sql(statement)
 
     assert list_failures(client, product) == [("state_altered", kind)]
 
 
-def test_forged_release(client, chain, run_sql):
+def test_forged_release_is_an_altered_state(client, chain, run_sql):
     run_sql("UPDATE product_lot SET status = 'released' WHERE id = %s", chain.product_lot["id"])
 
     assert list_failures(client, chain.product_lot) == [("state_altered", "product_lot")]
 
 
-def test_draft_marked_as_sealed(client, chain, product, run_sql):
+def test_draft_marked_as_sealed_is_an_unsealed_record(client, chain, product, run_sql):
     draft = records.create_draft(chain.farm, records.build_pond_log(chain.cycle))
 
     run_sql("UPDATE pond_log SET status = 'sealed' WHERE id = %s", draft["id"])
@@ -217,13 +219,15 @@ def test_draft_marked_as_sealed(client, chain, product, run_sql):
 
 
 @pytest.mark.parametrize("table", ["seed_batch", "farm_cycle", "pond_log", "trip", "product_lot"])
-def test_deleted_row(client, product, run_sql, table):
+def test_deleted_row_is_a_missing_record(client, product, run_sql, table):
     run_sql(f"DELETE FROM {table}")
 
     assert list_failures(client, product) == [("record_missing", table)]
 
 
-def test_record_deleted_together_with_its_event(client, chain, product, run_sql, owner_connection):
+def test_record_deleted_together_with_its_event_is_a_missing_event(
+    client, chain, product, run_sql, owner_connection
+):
     event = get_event(owner_connection, chain.pond_log["id"])
     run_sql("DELETE FROM pond_log")
     run_sql("DELETE FROM ledger_event WHERE id = %s", event["id"])
@@ -241,7 +245,7 @@ def test_record_deleted_together_with_its_event(client, chain, product, run_sql,
         ("DELETE FROM ledger_event WHERE action = 'recall'", "event_missing"),
     ],
 )
-def test_suppressed_recall(client, chain, product, run_sql, statement, reason):
+def test_suppressed_recall_is_a_mismatch(client, chain, product, run_sql, statement, reason):
     get_body(records.post_recall(chain.inspector, chain.seed_batch))
 
     run_sql(statement)

@@ -1,7 +1,6 @@
 from datetime import date
 
 import pytest
-from sqlalchemy import event
 
 from goctom.records.verification.loading import load_evidence
 from tests.factories import records
@@ -21,19 +20,6 @@ def list_site_names(trace):
     return [site["name"] for site in trace["sites"]]
 
 
-def count_trace_queries(client, product):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    engine = client.app.state.snapshot_engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    get_trace(client, product)
-    event.remove(engine, "before_cursor_execute", record_statement)
-    return len(statements)
-
-
 def test_acceptance_8_full_chain_is_verified_with_all_stages_and_sites(client, product):
     trace = get_trace(client, product)
 
@@ -47,16 +33,22 @@ def test_acceptance_8_full_chain_is_verified_with_all_stages_and_sites(client, p
     assert [site["role"] for site in trace["sites"]] == ["hatchery", "farm", "transport", "plant"]
 
 
-def test_stages_have_their_periods_and_event_counts(client, product):
+def test_each_stage_has_its_period(client, product):
+    stages = get_trace(client, product)["stages"]
+
+    assert [(stage["startedOn"], stage["endedOn"]) for stage in stages] == [
+        ("2025-08-02", "2025-08-02"),
+        ("2025-08-10", "2025-12-05"),
+        ("2025-12-06", "2025-12-06"),
+        ("2025-12-08", "2025-12-08"),
+    ]
+
+
+def test_event_count_is_the_sum_over_the_stages(client, product):
     trace = get_trace(client, product)
 
+    assert [stage["eventCount"] for stage in trace["stages"]] == [3, 6, 6, 4]
     assert trace["eventCount"] == 19
-    assert [(s["startedOn"], s["endedOn"], s["eventCount"]) for s in trace["stages"]] == [
-        ("2025-08-02", "2025-08-02", 3),
-        ("2025-08-10", "2025-12-05", 6),
-        ("2025-12-06", "2025-12-06", 6),
-        ("2025-12-08", "2025-12-08", 4),
-    ]
 
 
 def test_transport_stage_has_temperature_and_duration(client, product):
@@ -206,7 +198,8 @@ def test_lifted_recall_is_not_shown(client, chain, product):
     assert (trace["recall"], trace["badge"]) == (None, "verified")
 
 
-def test_query_count_does_not_depend_on_path_size(client, accounts, chain, product):
+def test_query_count_does_not_depend_on_path_size(client, accounts, chain, product, count_queries):
     large_product = release_harvests(chain.plant, *(Chain(accounts) for _ in range(4)))
 
-    assert count_trace_queries(client, product) == count_trace_queries(client, large_product) == 15
+    assert count_queries(lambda: get_trace(client, product)) == 15
+    assert count_queries(lambda: get_trace(client, large_product)) == 15
