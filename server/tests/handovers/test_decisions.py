@@ -7,12 +7,7 @@ from tests.factories.handovers import (
     send_handover,
     transfer_record,
 )
-from tests.factories.records import (
-    get_record,
-    get_stock,
-    list_event_actions,
-    post_correction,
-)
+from tests.factories.records import get_record, get_stock, list_event_actions, post_correction
 from tests.factories.responses import get_body, get_refusal
 
 
@@ -108,11 +103,9 @@ def test_received_seed_must_be_a_whole_number(chain, seed_handover):
 def test_seed_that_failed_its_test_after_sending_cannot_be_accepted(chain, seed_handover):
     get_body(post_correction(chain.hatchery, chain.seed_batch, testResult="fail"))
 
-    assert get_refusal(post_acceptance(chain.farm, seed_handover)) == (
-        422,
-        "seed_test_failed",
-        None,
-    )
+    response = post_acceptance(chain.farm, seed_handover)
+
+    assert get_refusal(response) == (422, "seed_test_failed", None)
 
 
 def test_handover_from_a_suspended_sender_cannot_be_accepted(chain, accounts, handover):

@@ -1,12 +1,6 @@
 from tests.factories.chain import Chain
-from tests.factories.handovers import (
-    send_handover,
-)
-from tests.factories.records import (
-    build_buyer_lot,
-    build_trip,
-    seal_record,
-)
+from tests.factories.handovers import send_handover
+from tests.factories.records import build_buyer_lot, build_trip, seal_record
 from tests.factories.responses import get_body, get_refusal
 
 

@@ -1,9 +1,6 @@
 import pytest
 
-from tests.factories.handovers import (
-    post_handover,
-    send_handover,
-)
+from tests.factories.handovers import post_handover, send_handover
 from tests.factories.records import (
     build_seed_batch,
     create_draft,

@@ -1,12 +1,5 @@
-from tests.factories.handovers import (
-    send_handover,
-)
-from tests.factories.records import (
-    build_farm_cycle,
-    build_seed_batch,
-    create_draft,
-    seal_record,
-)
+from tests.factories.handovers import send_handover
+from tests.factories.records import build_farm_cycle, build_seed_batch, create_draft, seal_record
 from tests.factories.responses import get_body, list_ids
 
 

@@ -1,7 +1,4 @@
-from tests.factories.handovers import (
-    send_handover,
-    transfer_record,
-)
+from tests.factories.handovers import send_handover, transfer_record
 from tests.factories.records import (
     build_harvest_lot,
     build_pond_log,

@@ -2,10 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.handovers import (
-    send_handover,
-    transfer_record,
-)
+from tests.factories.handovers import send_handover, transfer_record
 from tests.factories.records import (
     build_buyer_lot,
     build_harvest_lot,

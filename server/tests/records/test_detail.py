@@ -1,16 +1,7 @@
 import pytest
 
-from tests.factories.handovers import (
-    post_cancellation,
-    send_handover,
-    transfer_record,
-)
-from tests.factories.records import (
-    build_seed_batch,
-    create_draft,
-    get_record,
-    seal_record,
-)
+from tests.factories.handovers import post_cancellation, send_handover, transfer_record
+from tests.factories.records import build_seed_batch, create_draft, get_record, seal_record
 from tests.factories.responses import get_body
 
 

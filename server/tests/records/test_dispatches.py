@@ -1,11 +1,6 @@
 from uuid import uuid4
 
-from tests.factories.records import (
-    get_record,
-    get_stock,
-    post_correction,
-    post_dispatch,
-)
+from tests.factories.records import get_record, get_stock, post_correction, post_dispatch
 from tests.factories.responses import get_body, get_refusal, list_ids
 
 

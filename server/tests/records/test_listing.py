@@ -1,8 +1,6 @@
 import pytest
 
-from tests.factories.handovers import (
-    transfer_record,
-)
+from tests.factories.handovers import transfer_record
 from tests.factories.records import (
     build_harvest_lot,
     build_seed_batch,

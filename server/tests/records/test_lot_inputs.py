@@ -1,8 +1,5 @@
 from tests.factories.chain import Chain
-from tests.factories.handovers import (
-    send_handover,
-    transfer_record,
-)
+from tests.factories.handovers import send_handover, transfer_record
 from tests.factories.records import (
     build_buyer_lot,
     build_input,

@@ -3,9 +3,7 @@ from urllib.parse import quote
 import pytest
 
 from goctom.trace.codes import parse_trace_code
-from tests.factories.traces import (
-    get_trace,
-)
+from tests.factories.traces import get_trace
 
 
 @pytest.mark.parametrize(
