@@ -100,7 +100,7 @@ test('a lifted recall leaves the trace', async ({ page, openApp }) => {
 
   await clickButton(page, 'Recalls');
   await clickButton(page.getByRole('group', { name: seedBatch.batchCode }), 'Lift recall');
-  await fillField(page, 'Public reason', 'The retest passed');
+  await fillField(page, 'Reason', 'The retest passed');
   await clickButton(page, 'Lift and seal');
   await findText(page, 'The recall is lifted').waitFor();
 

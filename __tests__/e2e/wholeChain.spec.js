@@ -1,7 +1,9 @@
 import { clickButton } from './support/accessSteps';
+import { signInAsDemo } from './support/api';
 import { createMember, getDateFromToday } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { continueToReview, fillField, findText, reviewSeedBatch } from './support/formSteps';
+import { approveFacility } from './support/oversightSteps';
 import { openRow } from './support/recordSteps';
 import { openScanner, submitTraceCode } from './support/traceSteps';
 
@@ -41,10 +43,16 @@ const acceptHandover = async (page, sender) => {
 
 test("shrimp passes through five roles' screens to a Verified trace", async ({ page, openApp }) => {
   test.slow();
-  const hatchery = await createMember('hatchery');
+  const hatchery = await createMember('hatchery', { status: 'pending' });
   const farm = await createMember('farm');
   const collector = await createMember('transport');
   const plant = await createMember('plant');
+
+  await test.step('the inspector approves the hatchery', async () => {
+    await openApp(await signInAsDemo('inspector'));
+    await openRow(page, hatchery.facility.name);
+    await approveFacility(page);
+  });
 
   await test.step('the hatchery seals a batch and hands part of it over', async () => {
     await openApp(hatchery);

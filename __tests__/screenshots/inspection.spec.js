@@ -142,3 +142,33 @@ test('audit-offline', async ({ page, openApp, t, capture }) => {
   await waitForText(page, t('reports.checkpoint.notCompared'));
   await capture();
 });
+
+test('inspector-pending-list', async ({ page, openApp, t, capture }) => {
+  await page.route('**/home', async (route) => {
+    const response = await route.fetch();
+    const home = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...home, counts: { ...home.counts, pendingFacilityCount: 6 } },
+    });
+  });
+  await openAsInspector(openApp);
+  await clickButton(page, t('common.actions.viewAll'));
+  await page.unrouteAll({ behavior: 'wait' });
+  await capture();
+});
+
+test('flags-loading', async ({ page, openApp, t, capture }) => {
+  await page.route('**/flags', () => {});
+  await openAsInspector(openApp);
+  await clickButton(page, t('home.links.flags'));
+  await capture();
+});
+
+test('flags-offline', async ({ page, openApp, t, capture }) => {
+  await page.route('**/flags', (route) => route.abort());
+  await openAsInspector(openApp);
+  await clickButton(page, t('home.links.flags'));
+  await waitForText(page, t('common.states.offlineTitle'));
+  await capture();
+});

@@ -46,7 +46,7 @@ test('recall', async ({ page, openApp, t, capture }) => {
     page.getByRole('group', { name: seedBatch.batchCode }),
     t('reports.lift.label'),
   );
-  await fillField(page, t('fields.labels.publicReason'), 'Xét nghiệm lại cho kết quả âm tính');
+  await fillField(page, t('fields.labels.reason'), 'Xét nghiệm lại cho kết quả âm tính');
   await clickButton(page, t('reports.lift.confirm'));
   await page.getByRole('radio', { name: t('reports.recalls.lifted.name') }).click();
   await page.getByRole('group', { name: seedBatch.batchCode }).waitFor();

@@ -19,6 +19,8 @@ export const RECALL_FIELDS = defineFields('RecallRequest', {
   reason: { type: 'note', textKey: 'publicReason' },
 });
 
+export const LIFT_FIELDS = defineFields('RecallLiftRequest', { reason: { type: 'note' } });
+
 export const CERTIFICATE_FIELDS = defineFields('CertificateRequest', {
   scheme: { type: 'text' },
   number: { type: 'text', textKey: 'certificateNumber', isCode: true },

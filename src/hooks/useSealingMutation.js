@@ -3,11 +3,10 @@ import { useRef } from 'react';
 import useIdempotencyKey from './useIdempotencyKey';
 
 /**
- * Returns `sendBody(body)` for the mutation hook `useMutation`. A retry after a failure repeats its
+ * Returns `sendBody(body)` for the result of a mutation hook. A retry after a failure repeats its
  * idempotency key; the same body after a success is a new request.
  */
-const useSealingMutation = (useMutation) => {
-  const [mutate] = useMutation();
+const useSealingMutation = ([mutate]) => {
   const getIdempotencyKey = useIdempotencyKey();
   const successCount = useRef(0);
 

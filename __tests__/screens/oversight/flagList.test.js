@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../support/interactions';
 import { buildFlag } from '../../support/oversightFactories';
@@ -54,4 +54,16 @@ test('a failed request can be retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Carried at 11 °C')).toBeOnTheScreen();
+});
+
+test('a failed next page marks the list as incomplete', async () => {
+  const { backend } = await renderOversightRoute('FlagList', {
+    replies: { 'GET /flags': { items: [buildFlag()], nextCursor: 'cursor-1' } },
+  });
+  const row = await screen.findByText('Carried at 11 °C');
+  backend.setOnline(false);
+
+  await act(async () => fireEvent(row, 'endReached'));
+
+  expect(await screen.findByText('The rest of the list did not load.')).toBeOnTheScreen();
 });

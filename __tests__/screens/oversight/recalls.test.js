@@ -51,7 +51,7 @@ describe('forward trace', () => {
       },
     });
 
-  test.each(['Đất Mũi Seafood Plant', '420 kg', '300 kg in stock', 'Test Importer'])(
+  test.each(['At Đất Mũi Seafood Plant', '420 kg', /300 kg in stock/, 'Test Importer'])(
     'a product shows "%s"',
     async (text) => {
       await renderTrace();
@@ -120,7 +120,7 @@ describe('recall list', () => {
     const { backend } = await renderRecalls([buildRecall()]);
 
     await pressButton('Lift recall');
-    await fillField('Public reason', 'The retest passed');
+    await fillField('Reason', 'The retest passed');
     await pressButton('Lift and seal');
 
     expect(backend.getRequests('POST /recalls/:id/lift')).toMatchObject([

@@ -1,5 +1,6 @@
 export default {
   notRefreshed: 'Could not update.',
+  listIncomplete: 'The rest of the list did not load.',
   seal: {
     title: 'Check before sealing',
     message: 'Once sealed, this cannot be changed or removed.',

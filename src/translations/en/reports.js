@@ -41,6 +41,7 @@ export default {
       harvest_lot: 'Harvests',
       farm_cycle: 'Stockings',
     },
+    holder: 'At %{name}',
     inStock: '%{weight} in stock',
     dispatchedTo: 'Dispatched to',
     memberScope: 'This shows your facility’s own records and released products.',

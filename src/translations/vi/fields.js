@@ -64,7 +64,7 @@ export default {
     pondName: 'VD: Vuông Đông',
     correctionReason: 'Ghi nhầm chỗ nào, hay có gì mới?',
     scheme: 'VD: Naturland',
-    documentNumber: 'Hóa đơn hoặc phiếu xuất kho',
+    documentNumber: 'Hóa đơn, phiếu xuất',
     findings: 'Đã kiểm tra gì, kết quả ra sao?',
   },
   range: 'Từ %{min} đến %{max}',

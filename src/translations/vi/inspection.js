@@ -1,5 +1,6 @@
 export default {
   notRefreshed: 'Chưa cập nhật được.',
+  listIncomplete: 'Chưa tải được phần còn lại của danh sách.',
   seal: {
     title: 'Xem lại trước khi niêm phong',
     message: 'Đã niêm phong thì không thể sửa hay xóa.',

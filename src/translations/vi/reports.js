@@ -41,6 +41,7 @@ export default {
       harvest_lot: 'Lô thu hoạch',
       farm_cycle: 'Đợt thả giống',
     },
+    holder: 'Tại %{name}',
     inStock: 'Còn tồn %{weight}',
     dispatchedTo: 'Đã xuất cho',
     memberScope: 'Chỉ hiện ghi chép của cơ sở bạn và các sản phẩm đã phát hành.',

@@ -13,7 +13,7 @@ const CertificateForm = ({ route }) => {
   const { facilityId } = route.params;
   const { t } = useTranslation();
   const query = useGetFacilityQuery(facilityId);
-  const createCertificate = useSealingMutation(useCreateCertificateMutation);
+  const createCertificate = useSealingMutation(useCreateCertificateMutation());
   const facility = query.data;
 
   if (!facility) {

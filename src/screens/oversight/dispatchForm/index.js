@@ -15,7 +15,7 @@ import SealForm from '../SealForm';
 const DispatchForm = ({ route }) => {
   const { recordId } = route.params;
   const { t, locale } = useTranslation();
-  const dispatchProduct = useSealingMutation(useDispatchProductMutation);
+  const dispatchProduct = useSealingMutation(useDispatchProductMutation());
   // The id is saved with the input, so a retry after a restart cannot seal a second dispatch.
   const [dispatchId] = useState(() => createUuid());
 

@@ -24,7 +24,7 @@ const DECISION_NAMES_BY_STATUS = {
 
 const Decisions = ({ facility }) => {
   const { t } = useTranslation();
-  const createInspection = useSealingMutation(useCreateInspectionMutation);
+  const createInspection = useSealingMutation(useCreateInspectionMutation());
   const [visibleName, setVisibleName] = useState(null);
   const subject = { subjectType: 'facility', subjectId: facility.id };
 

@@ -9,10 +9,19 @@ import FormSheet from '../FormSheet';
 import RetryNotice from '../RetryNotice';
 import TotalRows from './TotalRows';
 
+const TOTAL_NAMES = [
+  'productCount',
+  'lotCount',
+  'cycleCount',
+  'facilityCount',
+  'stockKg',
+  'dispatchedKg',
+];
+
 const RecallSheet = ({ recordId, isVisible, onClose }) => {
   const { t } = useTranslation();
   const preview = usePreviewRecallQuery(recordId, { skip: !isVisible });
-  const recallRecord = useSealingMutation(useRecallRecordMutation);
+  const recallRecord = useSealingMutation(useRecallRecordMutation());
 
   return (
     <FormSheet
@@ -33,7 +42,7 @@ const RecallSheet = ({ recordId, isVisible, onClose }) => {
           <AppText variant='label' color='error'>
             {t('reports.recall.preview')}
           </AppText>
-          <TotalRows totals={preview.data} />
+          <TotalRows totals={preview.data} names={TOTAL_NAMES} />
         </Card>
       )}
     </FormSheet>

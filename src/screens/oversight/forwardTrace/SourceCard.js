@@ -6,6 +6,8 @@ import { formatKg } from '../../../utils/numbers';
 import RecordCard from '../RecordCard';
 import TotalRows from './TotalRows';
 
+const TOTAL_NAMES = ['productCount', 'lotCount', 'stockKg', 'dispatchedKg'];
+
 /** The record at which the trace starts. `totals` is undefined when it has no descendants. */
 const SourceCard = ({ record, totals }) => {
   const { t, locale } = useTranslation();
@@ -21,7 +23,7 @@ const SourceCard = ({ record, totals }) => {
             value={formatKg(record.availableQty, locale)}
           />
         )}
-        {totals && <TotalRows totals={totals} />}
+        {totals && <TotalRows totals={totals} names={TOTAL_NAMES} />}
       </RecordCard>
       {!isInspector && !isProduct && (
         <AppText variant='caption' color='textSecondary'>

@@ -10,7 +10,7 @@ import SealForm from '../SealForm';
 const InspectionNote = ({ route }) => {
   const { recordId } = route.params;
   const { t } = useTranslation();
-  const createInspection = useSealingMutation(useCreateInspectionMutation);
+  const createInspection = useSealingMutation(useCreateInspectionMutation());
   return (
     <RecordLoader recordId={recordId} title={t('inspection.note.title')}>
       {(record) => (

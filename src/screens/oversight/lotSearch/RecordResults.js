@@ -2,32 +2,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 
 import { useListRecordsInfiniteQuery } from '../../../api/records';
 import LinkButton from '../../../components/buttons/linkButton';
-import RecordRow from '../../../components/lists/recordRow';
 import EmptyState from '../../../components/states/emptyState';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDay } from '../../../utils/dates';
-import { formatTraceCode, joinDetails } from '../../../utils/text';
-import useOpenRecord from '../../records/useOpenRecord';
+import FacilityRecordRow from '../FacilityRecordRow';
 import QueryList from '../QueryList';
 
 const RecordResults = ({ filters, onClearFilters }) => {
   const { t, locale } = useTranslation();
-  const openRecord = useOpenRecord();
   const query = useListRecordsInfiniteQuery(filters);
-
-  const renderRecord = (record) =>
-    filters.facilityId ? (
-      <RecordRow record={record} onPress={openRecord} />
-    ) : (
-      <RecordRow
-        record={record}
-        subtitle={joinDetails(
-          record.traceCode && formatTraceCode(record.traceCode),
-          record.facility.name,
-        )}
-        onPress={openRecord}
-      />
-    );
 
   const emptyState =
     filters.q || filters.kind ? (
@@ -45,7 +28,7 @@ const RecordResults = ({ filters, onClearFilters }) => {
   return (
     <QueryList
       query={query}
-      renderItem={renderRecord}
+      renderItem={(record) => <FacilityRecordRow record={record} subtitle={record.facility.name} />}
       getSectionTitle={({ recordDate }) => formatRelativeDay(recordDate, locale)}
       empty={emptyState}
     />

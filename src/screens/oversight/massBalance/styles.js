@@ -5,8 +5,13 @@ const BAR_HEIGHT = 22;
 export const createStyles = ({ colors, spacing, tones }) =>
   StyleSheet.create({
     material: { gap: spacing.md },
-    step: { flexDirection: 'row', columnGap: spacing.sm },
-    term: { width: '42%', paddingVertical: 2 },
+    step: {
+      flexDirection: 'row',
+      columnGap: spacing.sm,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.divider,
+    },
+    term: { width: '40%', paddingVertical: spacing.xs },
     plot: { flex: 1, justifyContent: 'center' },
     bar: { height: BAR_HEIGHT, minWidth: 2, borderRadius: 2 },
     connector: {

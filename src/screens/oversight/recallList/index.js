@@ -7,7 +7,7 @@ import FilterChips from '../../../components/inputs/filterChips';
 import Screen from '../../../components/layout/screen';
 import EmptyState from '../../../components/states/emptyState';
 import contract from '../../../domain/apiContract.json';
-import { RECALL_FIELDS } from '../../../domain/oversight';
+import { LIFT_FIELDS } from '../../../domain/oversight';
 import useSealingMutation from '../../../hooks/useSealingMutation';
 import useSession from '../../../hooks/useSession';
 import { useStyles } from '../../../themes';
@@ -25,7 +25,7 @@ const RecallList = ({ navigation }) => {
   const [recallId, setRecallId] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const query = useListRecallsInfiniteQuery(status);
-  const liftRecall = useSealingMutation(useLiftRecallMutation);
+  const liftRecall = useSealingMutation(useLiftRecallMutation());
   const canLift = isInspector && status === 'active';
 
   const openSheet = ({ id }) => {
@@ -72,7 +72,7 @@ const RecallList = ({ navigation }) => {
         message={t('reports.lift.message')}
         confirmLabel={t('reports.lift.confirm')}
         doneMessage={t('reports.lift.done')}
-        fields={RECALL_FIELDS}
+        fields={LIFT_FIELDS}
         sendValues={({ reason }) => liftRecall({ recallId, reason })}
         onClose={() => setIsSheetVisible(false)}
       />
