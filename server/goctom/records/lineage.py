@@ -2,7 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, SelectBase, and_, func, literal, select, union_all
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Select,
+    SelectBase,
+    and_,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import array
 
 from goctom.models.lot import LotInput
@@ -49,8 +59,12 @@ def select_dependency_ids(record_id: ColumnElement[UUID]) -> SelectBase:
 
 def select_downstream_records(root_condition: ColumnElement[bool]) -> CTE:
     """Select the `id` of each sealed lot matching `root_condition` and of all made from them."""
-    roots = select(LOT.c.id).where(root_condition, match_sealed(LOT))
-    downstream = roots.cte(recursive=True)
+    return extend_downstream(select(LOT.c.id).where(root_condition, match_sealed(LOT)))
+
+
+def extend_downstream(roots: Select[UUID], *, is_correlated: bool = False) -> CTE:
+    """Select each `id` in `roots`, and those of all sealed records made from them."""
+    downstream = roots.cte(recursive=True, nesting=is_correlated)
     output_ids = select(LotInput.record_id).where(
         LotInput.lot_id == downstream.c.id, LotInput.used_by_facility_id.is_not(None)
     )

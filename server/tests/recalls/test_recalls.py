@@ -13,6 +13,7 @@ from tests.factories.records import (
     build_buyer_lot,
     build_farm_cycle,
     build_harvest_lot,
+    build_input,
     build_pond_log,
     get_record,
     list_event_actions,
@@ -96,6 +97,19 @@ def test_stocking_of_recalled_seed_cannot_be_corrected_upward(chain):
     response = post_correction(chain.farm, cycle, stockedQty=60_001)
 
     assert get_refusal(response) == (422, "record_recalled", "stockedQty")
+
+
+@pytest.mark.parametrize(("input_kg", "expected_status"), [(399, 200), (401, 422)])
+def test_recalled_input_can_be_corrected_only_downward(chain, input_kg, expected_status):
+    lot = chain.collected_lot
+    part = seal_record(
+        chain.collector, build_buyer_lot(inputs=[build_input(lot, 400)], weightKg=390)
+    )
+    recall_seed_batch(chain)
+
+    response = post_correction(chain.collector, part, inputs=[build_input(lot, input_kg)])
+
+    assert response.status_code == expected_status
 
 
 def test_descendant_cycle_cannot_be_harvested(chain):

@@ -14,7 +14,7 @@ from goctom.records.draft_schemas import HarvestLotDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
 from goctom.records.kinds.lot import assign_lot_code, check_weight_correction
-from goctom.records.lot_dates import find_first_downstream_date
+from goctom.records.lot_dates import find_latest_harvest_date
 from goctom.records.recall_guard import require_not_recalled
 from goctom.records.status_updates import update_cycle_statuses, update_lot_statuses
 from goctom.records.tables import SEED_BATCH
@@ -50,7 +50,7 @@ class HarvestLotRules(KindRules[HarvestLot, FarmCycle, HarvestLotDraft]):
         lot = self.record
         latest = None
         if lot.is_sealed:
-            latest = find_first_downstream_date(self.session, lot.id, includes_own_trips=True)
+            latest = find_latest_harvest_date(self.session, lot.id)
         earliest = max(cycle.stocked_on for cycle in self.sources)
         require_date_between(
             "harvestedOn", self.get_record_date(), earliest=earliest, latest=latest

@@ -31,6 +31,7 @@ class InputRules(KindRules[OutputT, Lot, OutputDraftT]):
     def check_draft(self) -> None:
         record = self.record
         remaining_kg = self._get_usable_weights(self.sources)
+        require_not_recalled(self.session, record.source_ids, "inputs")
         for index, lot_input in enumerate(record.inputs):
             available = remaining_kg[lot_input.lot_id]
             require_available(f"inputs.{index}.weightKg", lot_input.weight_kg, available)
@@ -51,8 +52,14 @@ class InputRules(KindRules[OutputT, Lot, OutputDraftT]):
         }
         changed_lots = [lot for lot in self.sources if lot.id in changed_ids]
         remaining_kg = self._get_usable_weights(changed_lots)
+        increased_ids = {
+            lot_input.lot_id
+            for lot_input in corrected.inputs
+            if lot_input.weight_kg > sealed_kg[lot_input.lot_id]
+        }
+        require_not_recalled(self.session, increased_ids, "inputs")
         for index, lot_input in enumerate(corrected.inputs):
-            if lot_input.lot_id in changed_ids:
+            if lot_input.lot_id in increased_ids:
                 available = remaining_kg[lot_input.lot_id] + sealed_kg[lot_input.lot_id]
                 require_available(f"inputs.{index}.weightKg", lot_input.weight_kg, available)
 
@@ -74,10 +81,9 @@ class InputRules(KindRules[OutputT, Lot, OutputDraftT]):
             )
 
     def _get_usable_weights(self, lots: Collection[Lot]) -> dict[UUID, Decimal]:
-        """Return the remaining weight of each of `lots`, refusing any that cannot be used."""
+        """Return the remaining weight of each of `lots`, refusing any that is not in stock."""
         lot_ids = [lot.id for lot in lots]
         for lot in lots:
             require_lot_in_stock(lot, self.record.facility_id, "inputs")
-        require_not_recalled(self.session, lot_ids, "inputs")
         rows = self.session.execute(select(LOT.c.id, LOT_REMAINING_KG).where(LOT.c.id.in_(lot_ids)))
         return dict(rows.all())

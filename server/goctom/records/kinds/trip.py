@@ -12,7 +12,7 @@ from goctom.records.draft_schemas import TripDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
 from goctom.records.listings import is_listed
-from goctom.records.lot_dates import find_first_downstream_date, list_upstream_dates
+from goctom.records.lot_dates import find_latest_trip_date, list_upstream_dates
 from goctom.records.status import derive_trip_status
 from goctom.records.tables import LOT
 
@@ -32,7 +32,7 @@ class TripRules(KindRules[Trip, Lot, TripDraft]):
     def check_values(self) -> None:
         trip = self.record
         upstream_dates = list_upstream_dates(self.session, LOT.c.id == trip.lot_id)[trip.lot_id]
-        latest = find_first_downstream_date(self.session, trip.lot_id, includes_own_trips=False)
+        latest = find_latest_trip_date(self.session, trip)
         require_date_between(
             "departAt",
             to_vietnam_date(trip.depart_at),

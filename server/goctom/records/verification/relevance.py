@@ -4,7 +4,9 @@ Only sealed values decide, so altering a row cannot take it off the path.
 """
 
 from dataclasses import dataclass
+from datetime import datetime
 
+from goctom.core.calendar import to_vietnam_date
 from goctom.models.handover import HandoverSubjectType
 from goctom.models.ledger import EventAction, SubjectType
 from goctom.records.verification.checks import is_draft
@@ -16,6 +18,7 @@ class _Merge:
     """The last use, on this path, of a lot that reached the plant only inside a buyer lot."""
 
     collector_id: str
+    seq: int
     sealed_at: str
 
 
@@ -44,10 +47,20 @@ def select_relevant_subjects(product: Subject, subjects: list[Subject]) -> list[
             case SubjectType.HANDOVER if merge := merges.get(sealed["subjectId"]):
                 return bool(sealed["fromFacilityId"] != merge.collector_id)
             case SubjectType.TRIP if merge := merges.get(sealed["lotId"]):
-                return bool(sealed["departAt"] <= merge.sealed_at)
+                return _is_trip_before_merge(subject, merge, product)
         return True
 
     return list(filter(is_relevant, subjects))
+
+
+def _is_trip_before_merge(trip: Subject, merge: _Merge, product: Subject) -> bool:
+    """A trip sealed after `merge` was entered late, or else it carried the lot's remainder."""
+    if trip.events[0].stored.seq < merge.seq:
+        return True
+    depart_at = trip.sealed["departAt"]
+    departed_on = to_vietnam_date(datetime.fromisoformat(depart_at)).isoformat()
+    packed_on = product.sealed.get("packedOn", departed_on)
+    return bool(depart_at <= merge.sealed_at and departed_on <= packed_on)
 
 
 def _list_merges(product: Subject, subjects: list[Subject]) -> dict[str, _Merge]:
@@ -58,5 +71,7 @@ def _list_merges(product: Subject, subjects: list[Subject]) -> dict[str, _Merge]
         commit = consumer.events[0].stored
         for lot_input in consumer.sealed["inputs"]:
             if lot_input["lotId"] not in delivered_lot_ids:
-                merges[lot_input["lotId"]] = _Merge(commit.facility_id, commit.created_at)
+                merges[lot_input["lotId"]] = _Merge(
+                    commit.facility_id, commit.seq, commit.created_at
+                )
     return merges
