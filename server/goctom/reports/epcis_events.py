@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 
 from goctom.ledger.verifier import IntactEvent
@@ -33,7 +34,7 @@ class EventMapper:
             case SubjectType.SEED_BATCH:
                 yield self._map_seed_batch(latest)
             case SubjectType.FARM_CYCLE:
-                yield self._map_stocking(latest)
+                yield self._map_stocking(latest, first.stored.created_at)
             case SubjectType.LOT if latest.data["harvestedOn"]:
                 yield self._map_harvest(latest)
             case SubjectType.LOT:
@@ -41,7 +42,7 @@ class EventMapper:
             case SubjectType.TRIP:
                 yield self._map_trip(latest)
             case SubjectType.PRODUCT_LOT:
-                yield self._map_product_lot(latest)
+                yield self._map_product_lot(latest, first.stored.created_at)
             case SubjectType.HANDOVER if latest.data["status"] == HandoverStatus.ACCEPTED:
                 yield self._map_shipping(first)
                 yield self._map_receiving(latest)
@@ -77,9 +78,10 @@ class EventMapper:
             "quantityList": [self._build_count(event.stored.subject_id, event.data["quantity"])],
         }
 
-    def _map_stocking(self, event: IntactEvent) -> Json:
+    def _map_stocking(self, event: IntactEvent, committed_at: str) -> Json:
+        event_time = _format_latest_time(event.data["stockedOn"], committed_at)
         count = event.data["stockedQty"]
-        return self._build_commissioning(event, _format_day(event.data["stockedOn"])) | {
+        return self._build_commissioning(event, event_time) | {
             "type": "TransformationEvent",
             "inputQuantityList": [self._build_count(event.data["seedBatchId"], count)],
             "outputQuantityList": [self._build_count(event.stored.subject_id, count)],
@@ -107,9 +109,10 @@ class EventMapper:
             "outputQuantityList": [self._build_weight(event.stored.subject_id, output_kg)],
         }
 
-    def _map_product_lot(self, event: IntactEvent) -> Json:
+    def _map_product_lot(self, event: IntactEvent, committed_at: str) -> Json:
         data = event.data
-        return self._map_inputs(event, _format_day(data["packedOn"]), data["netKg"]) | {
+        event_time = _format_latest_time(data["packedOn"], committed_at)
+        return self._map_inputs(event, event_time, data["netKg"]) | {
             "ilmd": {
                 "cbvmda:lotNumber": data["traceCode"],
                 "cbvmda:itemExpirationDate": data["expiresOn"],
@@ -161,3 +164,8 @@ class EventMapper:
 def _format_day(day: str) -> str:
     """EPCIS needs an instant, so a calendar date stands for its midnight in Vietnam."""
     return f"{day}T00:00:00.000{VIETNAM_OFFSET}"
+
+
+def _format_latest_time(day: str, committed_at: str) -> str:
+    """Return the last possible instant of a use on `day`, which follows its receipts."""
+    return min(f"{day}T23:59:59.999{VIETNAM_OFFSET}", committed_at, key=datetime.fromisoformat)

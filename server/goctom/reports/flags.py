@@ -17,7 +17,7 @@ from sqlalchemy import (
     union_all,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from goctom.core.calendar import get_vietnam_today
 from goctom.core.database import get_settings
@@ -132,16 +132,32 @@ def _select_processing_yields(settings: Settings) -> AnySelect:
     ).where(match_sealed(PRODUCT_LOT), yield_pct > threshold)
 
 
+def _select_departure_temperature() -> SQLColumnExpression[Any]:
+    """Return the `tempC` that the arrival of a `trip` row replaced. Only the ledger holds it."""
+    arrival = aliased(LedgerEvent)
+    departure_value, arrival_value = (
+        func.substring(event.payload, r'"tempC":"(-?[0-9]+\.[0-9])"')
+        for event in (LedgerEvent, arrival)
+    )
+    return (
+        select(func.max(cast(func.nullif(departure_value, arrival_value), Numeric)))
+        .join_from(LedgerEvent, arrival, arrival.ref_event_id == LedgerEvent.id)
+        .where(arrival.subject_id == TRIP.c.id, arrival.action == EventAction.ARRIVE)
+        .scalar_subquery()
+    )
+
+
 def _select_trip_temperatures(settings: Settings) -> AnySelect:
+    max_temp_c = func.greatest(TRIP.c.temp_c, _select_departure_temperature())
     return _select_flag(
         subject_id=TRIP.c.id,
         record_id=TRIP.c.id,
         facility_id=TRIP.c.transporter_facility_id,
         label=select(LOT.c.code).where(LOT.c.id == TRIP.c.lot_id).scalar_subquery(),
         flagged_on=select_vietnam_date(TRIP.c.depart_at),
-        value=TRIP.c.temp_c,
+        value=max_temp_c,
         threshold=settings.flag_trip_temp_c,
-    ).where(match_sealed(TRIP), TRIP.c.temp_c > settings.flag_trip_temp_c)
+    ).where(match_sealed(TRIP), max_temp_c > settings.flag_trip_temp_c)
 
 
 def _select_shortfalls(settings: Settings) -> AnySelect:

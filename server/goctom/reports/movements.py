@@ -6,6 +6,7 @@ A movement has its record's date and current values. An open handover moves noth
 from typing import Any
 
 from sqlalchemy import (
+    ColumnElement,
     SQLColumnExpression,
     Text,
     bindparam,
@@ -24,7 +25,15 @@ from goctom.models.ledger import EventAction, LedgerEvent
 from goctom.models.lot import LotInput
 from goctom.models.product_lot import Dispatch
 from goctom.records.balances import SEED_BATCH_UNSENT_QTY
-from goctom.records.tables import FARM_CYCLE, LOT, PRODUCT_LOT, RECORD, SEED_BATCH, match_sealed
+from goctom.records.lineage import extend_downstream
+from goctom.records.tables import (
+    FARM_CYCLE,
+    LOT,
+    PRODUCT_LOT,
+    SEED_BATCH,
+    match_sealed,
+    match_selected,
+)
 from goctom.reports.expressions import (
     HANDOVER_SUBJECT_CODE,
     AnySelect,
@@ -38,6 +47,15 @@ FLOWS = ("received", "produced", "used", "sent", "lost")
 _FACILITY_ID = bindparam("facility_id", type_=Facility.id.type)
 _IS_SEED_HANDOVER = Handover.subject_type == HandoverSubjectType.SEED
 
+
+def _select_first_packing_date(*input_conditions: ColumnElement[bool]) -> ColumnElement[Any]:
+    """Return the first day on which weight from the matching `lot_input` rows was packed."""
+    output_ids = select(LotInput.record_id.label("id")).where(*input_conditions)
+    downstream = extend_downstream(output_ids.correlate_except(LotInput), is_correlated=True)
+    first_date = select(func.min(PRODUCT_LOT.c.packed_on))
+    return first_date.where(match_selected(PRODUCT_LOT.c.id, select(downstream))).scalar_subquery()
+
+
 _FIRST_STOCKING_DATE = select(func.min(FARM_CYCLE.c.stocked_on)).where(
     FARM_CYCLE.c.seed_batch_id == Handover.subject_id,
     FARM_CYCLE.c.facility_id == Handover.to_facility_id,
@@ -46,18 +64,23 @@ _FIRST_STOCKING_DATE = select(func.min(FARM_CYCLE.c.stocked_on)).where(
     .where(LedgerEvent.subject_id == FARM_CYCLE.c.id, LedgerEvent.created_at >= Handover.decided_at)
     .correlate_except(LedgerEvent),
 )
-_FIRST_INPUT_DATE = select(func.min(RECORD.c.record_date)).where(
-    RECORD.c.id == LotInput.record_id,
-    LotInput.lot_id == Handover.subject_id,
-    LotInput.used_by_facility_id != Handover.from_facility_id,
-)
 _FIRST_USE_DATE = case(
     (_IS_SEED_HANDOVER, _FIRST_STOCKING_DATE.scalar_subquery()),
-    else_=_FIRST_INPUT_DATE.scalar_subquery(),
+    else_=_select_first_packing_date(
+        LotInput.lot_id == Handover.subject_id,
+        LotInput.used_by_facility_id != Handover.from_facility_id,
+    ),
 )
-# A handover that was entered late counts on the day of the stock's first use. Otherwise the
-# receiver's balance would be negative until the day of the acceptance.
+# A handover or merge that was entered late counts on the day its stock was first stocked or packed.
+# Otherwise a balance would be negative until the day of the entry.
 _HANDOVER_DATE = func.least(select_vietnam_date(Handover.decided_at), _FIRST_USE_DATE)
+_MERGE_TIME = select(func.min(LedgerEvent.created_at)).where(LedgerEvent.subject_id == LOT.c.id)
+_MERGE_DATE = func.least(
+    select_vietnam_date(_MERGE_TIME.scalar_subquery()),
+    _select_first_packing_date(
+        LotInput.lot_id == LOT.c.id, LotInput.used_by_facility_id.is_not(None)
+    ),
+)
 
 
 def _select_movement(
@@ -131,12 +154,12 @@ _HARVESTS = _select_movement(
 
 _MERGES = _select_movement(
     Material.RAW_SHRIMP,
-    RECORD.c.record_date,
+    _MERGE_DATE,
     LOT.c.code,
     produced=LOT.c.weight_kg,
     used=LOT.c.weight_kg,
     lost=select_input_kg(LOT) - LOT.c.weight_kg,
-).where(LOT.c.facility_id == _FACILITY_ID, match_sealed(LOT), RECORD.c.id == LOT.c.id)
+).where(LOT.c.facility_id == _FACILITY_ID, match_sealed(LOT))
 
 _PROCESSING_RUNS = _select_movement(
     Material.RAW_SHRIMP,

@@ -1,5 +1,8 @@
+from datetime import datetime
+
 import pytest
 
+from goctom.core.calendar import get_vietnam_today
 from tests.factories import records
 from tests.factories.handovers import post_rejection, send_handover
 from tests.factories.reports import request_export
@@ -76,10 +79,26 @@ def test_packing_transforms_kilograms(chain, build_quantity):
     )
 
 
-def test_calendar_date_is_midnight_in_vietnam(chain):
+def test_production_date_is_midnight_in_vietnam(chain):
     hatching = list_events(chain, "commissioning")[0]
 
     assert hatching["eventTime"] == "2025-08-02T00:00:00.000+07:00"
+
+
+def test_packing_sealed_on_a_later_day_is_at_the_end_of_its_date(chain):
+    packing = list_events(chain, "commissioning")[-1]
+
+    assert packing["eventTime"] == "2025-12-08T23:59:59.999+07:00"
+
+
+def test_packing_sealed_on_its_date_is_at_the_time_of_its_commit(chain):
+    body = records.build_product_lot(chain.delivered_lot, packedOn=get_vietnam_today().isoformat())
+    chain.product_lot = records.seal_record(chain.plant, body)
+
+    packing = list_events(chain, "commissioning")[-1]
+
+    event_time = datetime.fromisoformat(packing["eventTime"])
+    assert event_time == datetime.fromisoformat(chain.product_lot["sealedAt"])
 
 
 def test_correction_replaces_the_values_and_the_hash(chain):

@@ -96,6 +96,28 @@ def test_trip_is_flagged_above_four_degrees(chain, temp_c, expected):
     assert list_flag_values(chain) == expected
 
 
+def test_cold_arrival_keeps_the_flag_of_a_warm_departure(chain):
+    get_body(records.post_arrival(chain.collector, seal_trip(chain, 9), tempC=2))
+
+    assert list_flag_values(chain) == [("trip_temperature", 9, 4)]
+
+
+def test_corrected_temperature_is_not_flagged(chain):
+    trip = seal_trip(chain, 20)
+    get_body(post_correction(chain.collector, trip, tempC=2))
+    get_body(records.post_arrival(chain.collector, trip))
+
+    assert list_flag_values(chain) == []
+
+
+def test_temperature_corrected_after_an_arrival_without_a_reading_is_not_flagged(chain):
+    trip = seal_trip(chain, 20)
+    get_body(records.post_arrival(chain.collector, trip))
+    get_body(post_correction(chain.collector, trip, tempC=2))
+
+    assert list_flag_values(chain) == []
+
+
 def test_draft_is_not_flagged(chain):
     records.create_draft(chain.collector, records.build_trip(chain.buyer_lot, tempC=20))
 

@@ -103,6 +103,29 @@ def test_handover_entered_late_counts_on_the_day_of_first_use(chain):
     assert balances["seed"] == {"received": 100_000, "used": 60_000, "closing": 40_000}
 
 
+def test_merge_does_not_move_a_handover_to_the_harvest_date(chain):
+    assert chain.buyer_lot["status"] == "sealed"
+
+    balances = get_material_balances(chain.farm, endDate="2025-12-31")
+
+    assert balances["raw_shrimp"] == {"produced": 500, "closing": 500}
+
+
+def test_merge_entered_late_counts_on_the_packing_date(packed_chain):
+    period = {"startDate": "2025-12-08", "endDate": "2025-12-08"}
+
+    assert get_material_balances(packed_chain.collector, **period) == {
+        "raw_shrimp": {"received": 500, "produced": 500, "used": 500, "sent": 500}
+    }
+
+
+def test_merged_harvest_corrected_to_a_later_date_leaves_no_negative_balance(packed_chain):
+    farm = packed_chain.farm
+    get_body(records.post_correction(farm, packed_chain.harvest_lot, harvestedOn="2025-12-06"))
+
+    assert get_material_balances(farm, endDate="2025-12-05")["raw_shrimp"] == {}
+
+
 def test_second_delivery_of_a_stocked_batch_counts_on_its_acceptance(chain):
     assert chain.cycle["stockedQty"] == 60_000
     transfer_record(chain.hatchery, chain.farm, chain.seed_batch, 5000)
