@@ -13,6 +13,7 @@ from dev.server.demo.processing import (
     pack_product,
     release_product,
 )
+from goctom.audit.service import run_audit
 from goctom.inspections.facility_status import approve_agency
 
 PRODUCT_TYPES = {
@@ -164,3 +165,5 @@ def seed_demo_data(app: FastAPI) -> None:
         scenario.add_open_plant_work()
         scenario.add_open_harvest_work()
         scenario.add_pending_farm()
+        with app.state.session_factory.begin() as session:
+            run_audit(session)
