@@ -15,7 +15,7 @@ from goctom.ledger.verifier import IntactEvent
 from goctom.models.ledger import LedgerEvent
 from goctom.photos.storage import get_photo_path
 from goctom.records.verification.checks import is_draft, verify_subject
-from goctom.records.verification.loading import load_evidence, load_subjects_by_id
+from goctom.records.verification.loading import load_events_and_attachments, load_subjects_by_id
 from goctom.records.verification.rows import SUBJECT_TABLES
 from goctom.records.verification.subject import Subject
 
@@ -29,7 +29,7 @@ def audit_records(
     for subject_type in SUBJECT_TABLES:
         for ids in _stream_subject_ids(session, subject_type):
             subjects = load_subjects_by_id(session, subject_type, ids)
-            load_evidence(session, subjects)
+            load_events_and_attachments(session, subjects)
             for subject in subjects:
                 _audit_subject(subject, photo_directory, findings)
             report_progress(sum(len(item.events) + len(item.altered_events) for item in subjects))

@@ -18,13 +18,13 @@ from goctom.handovers.sealing import seal_handover
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.lot import HarvestLot, Lot
 from goctom.models.record import Record
-from goctom.records.handover_replies import load_handover_replies
-from goctom.records.listings import add_listing
-from goctom.records.repository import get_record, lock_records
 from goctom.records.sealed_data import build_row_data
 from goctom.records.seals import get_latest_seal, merge_changed_data
-from goctom.records.status_updates import update_cycle_statuses
-from goctom.records.view_schemas import HandoverReply
+from goctom.records.storage.listings import add_listing
+from goctom.records.storage.repository import get_record, lock_records
+from goctom.records.storage.status_updates import update_cycle_statuses
+from goctom.records.views.handover_replies import load_handover_replies
+from goctom.records.views.schemas import HandoverReply
 
 
 @dataclass(frozen=True)

@@ -12,8 +12,8 @@ from goctom.core.pagination import Page, PageRequest, fetch_page
 from goctom.handovers.errors import HandoverErrorCode
 from goctom.handovers.schemas import HandoverDirection
 from goctom.models.handover import Handover, HandoverStatus
-from goctom.records.handover_replies import load_handover_replies, match_readable_handovers
-from goctom.records.view_schemas import HandoverReply
+from goctom.records.views.handover_replies import load_handover_replies, match_readable_handovers
+from goctom.records.views.schemas import HandoverReply
 
 
 def get_readable_handover(session: Session, member: Member, handover_id: UUID) -> Handover:

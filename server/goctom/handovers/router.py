@@ -16,7 +16,7 @@ from goctom.handovers.schemas import (
     RejectionRequest,
 )
 from goctom.models.handover import HandoverStatus
-from goctom.records.view_schemas import HandoverReply
+from goctom.records.views.schemas import HandoverReply
 
 router = APIRouter(prefix="/handovers", tags=["handovers"])
 

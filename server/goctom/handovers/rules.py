@@ -15,7 +15,7 @@ from goctom.models.handover import Handover, HandoverSubjectType
 from goctom.models.record import Record
 from goctom.models.seed_batch import SeedBatch, SeedTestResult
 from goctom.records.errors import RecordErrorCode
-from goctom.records.recall_guard import require_not_recalled
+from goctom.records.storage.recall_guard import require_not_recalled
 
 
 def lock_approved_party(session: Session, facility_id: UUID) -> Facility | None:

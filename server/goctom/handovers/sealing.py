@@ -12,9 +12,9 @@ from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.ledger import EventAction, EventType, SubjectType
 from goctom.models.record import Record
 from goctom.models.seed_batch import SeedBatch
-from goctom.records.handover_replies import load_handover_replies
-from goctom.records.status_updates import update_lot_statuses, update_seed_batch_status
-from goctom.records.view_schemas import HandoverReply
+from goctom.records.storage.status_updates import update_lot_statuses, update_seed_batch_status
+from goctom.records.views.handover_replies import load_handover_replies
+from goctom.records.views.schemas import HandoverReply
 
 _EVENTS_BY_STATUS = {
     HandoverStatus.SENT: (EventType.HANDOVER, EventAction.SEND),

@@ -19,15 +19,19 @@ from goctom.models.lot import Lot
 from goctom.models.record import Record
 from goctom.models.seed_batch import SeedBatch
 from goctom.records.access import get_readable_record, require_sealed
-from goctom.records.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY, get_balance
 from goctom.records.checks import require_available
-from goctom.records.client_ids import find_replayed_row, lock_client_id, require_unused_subject_id
-from goctom.records.handover_replies import load_handover_replies
 from goctom.records.kinds.lot import require_lot_in_stock
 from goctom.records.kinds.seed_batch import require_open_batch
-from goctom.records.repository import lock_records
 from goctom.records.sealed_data import build_row_data
-from goctom.records.view_schemas import HandoverReply
+from goctom.records.storage.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY, get_balance
+from goctom.records.storage.client_ids import (
+    find_replayed_row,
+    lock_client_id,
+    require_unused_subject_id,
+)
+from goctom.records.storage.repository import lock_records
+from goctom.records.views.handover_replies import load_handover_replies
+from goctom.records.views.schemas import HandoverReply
 
 _SENDER_ROLES = {
     HandoverSubjectType.SEED: (FacilityRole.HATCHERY,),

@@ -9,21 +9,17 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.schemas import ApiModel
+from goctom.core.sql import AnySelect
 from goctom.facilities.schemas import FacilitySummary
 from goctom.home.schemas import BalancesReply, HeldLot, OpenSeedBatch, SeedBalance, StockedCycle
-from goctom.home.stock import (
-    AnySelect,
-    match_held_lots,
-    select_open_seed_batches,
-    select_seed_balances,
-)
+from goctom.home.stock import match_held_lots, select_open_seed_batches, select_seed_balances
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus
 from goctom.models.handover import Handover
 from goctom.models.pond import Pond
-from goctom.records.lot_dates import list_upstream_dates
-from goctom.records.recall_guard import match_recalled
-from goctom.records.summary import SUMMARY
-from goctom.records.tables import FARM_CYCLE, SEED_BATCH, match_sealed
+from goctom.records.storage.lot_dates import load_upstream_dates
+from goctom.records.storage.recall_guard import match_recalled
+from goctom.records.storage.tables import FARM_CYCLE, SEED_BATCH, match_sealed
+from goctom.records.views.summary import SUMMARY
 
 MAX_PARTNER_COUNT = 20
 RECENT_HANDOVER_COUNT = 200
@@ -65,7 +61,7 @@ def _select_cycles(farm_id: UUID) -> AnySelect:
 
 
 def _list_held_lots(session: Session, facility_id: UUID) -> list[HeldLot]:
-    dates = list_upstream_dates(session, match_held_lots(facility_id))
+    dates = load_upstream_dates(session, match_held_lots(facility_id))
     rows = session.execute(
         select(
             *SUMMARY.c["id", "kind", "code", "status", "species", "pond_name", "is_recalled"],

@@ -7,20 +7,16 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.core.sql import AnySelect
 from goctom.home.schemas import HomeCounts
-from goctom.home.stock import (
-    AnySelect,
-    match_held_lots,
-    select_open_seed_batches,
-    select_seed_balances,
-)
+from goctom.home.stock import match_held_lots, select_open_seed_batches, select_seed_balances
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.recall import Recall
 from goctom.models.record import RecordStatus
-from goctom.records.balances import LOT_REMAINING_KG
-from goctom.records.recall_replies import match_readable_recalls
-from goctom.records.tables import FARM_CYCLE, LOT, PRODUCT_LOT, RECORD, TRIP, match_sealed
+from goctom.records.storage.balances import LOT_REMAINING_KG
+from goctom.records.storage.tables import FARM_CYCLE, LOT, PRODUCT_LOT, RECORD, TRIP, match_sealed
+from goctom.records.views.recall_replies import match_readable_recalls
 
 
 def compute_counts(session: Session, member: Member) -> HomeCounts:

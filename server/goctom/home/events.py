@@ -10,7 +10,7 @@ from goctom.ledger.payload import parse_data
 from goctom.models.facility import Facility
 from goctom.models.handover import Handover
 from goctom.models.ledger import LedgerEvent, SubjectType
-from goctom.records.summary import SUMMARY
+from goctom.records.views.summary import SUMMARY
 
 EVENT_COUNT = 10
 

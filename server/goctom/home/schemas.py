@@ -9,7 +9,7 @@ from goctom.core.schemas import ApiModel
 from goctom.facilities.schemas import FacilitySummary
 from goctom.models.record import RecordKind, RecordStatus, Species
 from goctom.models.seed_batch import SeedTestResult
-from goctom.records.view_schemas import HandoverReply, RecallReply
+from goctom.records.views.schemas import HandoverReply, RecallReply
 
 
 class HomeCounts(ApiModel):

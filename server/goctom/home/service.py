@@ -14,7 +14,7 @@ from goctom.home.schemas import HomeReply
 from goctom.models.facility import Facility, FacilityStatus
 from goctom.models.handover import HandoverStatus
 from goctom.recalls.service import list_recalls
-from goctom.records.view_schemas import RecallStatus
+from goctom.records.views.schemas import RecallStatus
 
 PREVIEW_PAGE = PageRequest(limit=5)
 PENDING_FACILITY_COUNT = 20

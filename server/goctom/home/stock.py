@@ -1,18 +1,16 @@
 """Queries for what a facility holds, shared by the balances and the Home counts."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, and_, select
 
+from goctom.core.sql import AnySelect
 from goctom.models.facility import Facility
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.record import RecordStatus
-from goctom.records.balances import SEED_BATCH_UNSENT_QTY, select_seed_balance
-from goctom.records.recall_guard import match_recalled
-from goctom.records.tables import LOT, SEED_BATCH
-
-AnySelect = Select[*tuple[Any, ...]]
+from goctom.records.storage.balances import SEED_BATCH_UNSENT_QTY, select_seed_balance
+from goctom.records.storage.recall_guard import match_recalled
+from goctom.records.storage.tables import LOT, SEED_BATCH
 
 _HELD_STATUSES = (RecordStatus.SEALED, RecordStatus.RECEIVED, RecordStatus.IN_TRANSIT)
 _SELECT_SEED = select(

@@ -18,8 +18,8 @@ from goctom.ledger.queries import fetch_intact_events
 from goctom.models.facility import Facility, FacilityRole
 from goctom.models.ledger import EventAction, EventType, SubjectType
 from goctom.records.access import get_readable_record
-from goctom.records.repository import RecordNotFoundError
 from goctom.records.seals import append_record_event, get_subject_type
+from goctom.records.storage.repository import RecordNotFoundError
 
 
 def seal_inspection(

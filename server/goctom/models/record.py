@@ -2,7 +2,7 @@
 
 from datetime import date
 from enum import StrEnum, auto
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Column, ForeignKey, Index, Numeric, Table
@@ -89,6 +89,9 @@ class Record(Base):
     def source_ids(self) -> list[UUID]:
         """The ids of the records that this one links to directly."""
         return []
+
+
+RecordT = TypeVar("RecordT", bound=Record)
 
 
 class RecordListing(Base):

@@ -66,7 +66,9 @@ def retain_photos(
             session.delete(photo)
 
 
-def list_photos(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, list[PhotoReply]]:
+def load_photo_replies(
+    session: Session, subject_ids: Iterable[UUID]
+) -> dict[UUID, list[PhotoReply]]:
     """Return each subject's photos in upload order. A subject without photos maps to []."""
     photos = session.scalars(_SELECT_PHOTOS, {"subject_ids": list(subject_ids)})
     photos_by_subject: dict[UUID, list[PhotoReply]] = defaultdict(list)

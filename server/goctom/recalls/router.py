@@ -9,7 +9,7 @@ from goctom.core.dependencies import DatabaseSession, PageQuery
 from goctom.core.pagination import Page
 from goctom.recalls import service
 from goctom.recalls.schemas import RecallLiftRequest, RecallRequest
-from goctom.records.view_schemas import DescendantTotals, RecallReply, RecallStatus
+from goctom.records.views.schemas import DescendantTotals, RecallReply, RecallStatus
 
 router = APIRouter(tags=["recalls"])
 

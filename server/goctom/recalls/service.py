@@ -26,15 +26,15 @@ from goctom.models.record import STOCK_KINDS, Record, RecordKind, RecordListing
 from goctom.recalls.errors import RecallErrorCode
 from goctom.recalls.schemas import RecallLiftRequest, RecallRequest
 from goctom.records.access import get_readable_record, require_sealed
-from goctom.records.client_ids import find_replayed_row
-from goctom.records.descendants import compute_subtree_totals
 from goctom.records.errors import RecordErrorCode
-from goctom.records.lineage import select_subtree_ids
-from goctom.records.recall_guard import lock_lineage
-from goctom.records.recall_replies import load_recall_replies, match_readable_recalls
-from goctom.records.repository import get_record
 from goctom.records.seals import append_record_event
-from goctom.records.view_schemas import DescendantTotals, RecallReply, RecallStatus
+from goctom.records.storage.client_ids import find_replayed_row
+from goctom.records.storage.lineage import select_subtree_ids
+from goctom.records.storage.recall_guard import lock_lineage
+from goctom.records.storage.repository import get_record
+from goctom.records.views.descendants import compute_subtree_totals
+from goctom.records.views.recall_replies import load_recall_replies, match_readable_recalls
+from goctom.records.views.schemas import DescendantTotals, RecallReply, RecallStatus
 
 
 def preview_recall(session: Session, member: Member, record_id: UUID) -> DescendantTotals:

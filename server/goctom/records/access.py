@@ -9,11 +9,11 @@ from goctom.auth.caller import Member
 from goctom.core.errors import CommonErrorCode, ForbiddenError, RuleError
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover
 from goctom.models.pond_log import PondLog
-from goctom.models.record import Record
+from goctom.models.record import Record, RecordT
 from goctom.models.trip import Trip
 from goctom.records.errors import RecordErrorCode
-from goctom.records.lineage import select_subtree_ids
-from goctom.records.repository import RecordNotFoundError, get_record, load_records
+from goctom.records.storage.lineage import select_subtree_ids
+from goctom.records.storage.repository import RecordNotFoundError, get_record, load_records
 
 
 def is_record_readable(session: Session, member: Member, record_id: UUID) -> bool:
@@ -49,6 +49,15 @@ def require_sealed(record: Record) -> None:
             RecordErrorCode.RECORD_NOT_SEALED,
             f"Record {record.id} must be sealed first, but its status is {record.status}",
         )
+
+
+def require_model(record: Record, model: type[RecordT]) -> RecordT:
+    if not isinstance(record, model):
+        raise RuleError(
+            RecordErrorCode.ACTION_NOT_AVAILABLE,
+            f"This action applies to a {model.__tablename__}, not to a {record.kind}",
+        )
+    return record
 
 
 def is_handed_to(session: Session, facility_id: UUID, record: Record) -> bool:

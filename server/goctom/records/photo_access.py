@@ -20,9 +20,9 @@ from goctom.photos.schemas import PhotoReply, PhotoSize
 from goctom.photos.signatures import is_signature_valid
 from goctom.photos.storage import read_photo
 from goctom.records.access import is_record_readable
-from goctom.records.client_ids import lock_client_id
 from goctom.records.errors import RecordErrorCode
-from goctom.records.repository import RecordNotFoundError, lock_records
+from goctom.records.storage.client_ids import lock_client_id
+from goctom.records.storage.repository import RecordNotFoundError, lock_records
 
 # Bounds the disk space that one account can take. A full offline queue stays below it.
 HOURLY_UPLOADS_PER_USER = 1200

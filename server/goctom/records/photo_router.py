@@ -14,13 +14,13 @@ from goctom.records import photo_access
 router = APIRouter(tags=["photos"])
 
 
-async def hold_upload_slot() -> AsyncIterator[None]:
+async def acquire_upload_slot() -> AsyncIterator[None]:
     yield
 
 
 # A worker decodes one upload at a time, because the largest takes hundreds of megabytes. The other
 # uploads wait here, before they take a database connection from other requests.
-UPLOAD_SLOT = Depends(hold_upload_slot, scope="function", max_concurrency=1)
+UPLOAD_SLOT = Depends(acquire_upload_slot, scope="function", max_concurrency=1)
 
 
 @router.post("/photos", dependencies=[UPLOAD_SLOT])

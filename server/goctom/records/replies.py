@@ -10,10 +10,10 @@ from goctom.ledger.append import AppendedEvent
 from goctom.models.lot import BuyerLot
 from goctom.models.product_lot import ProductLot
 from goctom.models.record import Record
-from goctom.photos.attachments import list_photos
+from goctom.photos.attachments import load_photo_replies
 from goctom.photos.schemas import PhotoReply
 from goctom.records.schemas import RecordReply
-from goctom.records.seals import Seal, list_latest_seals
+from goctom.records.seals import Seal, load_latest_seals
 
 
 def build_reply_fields(
@@ -40,9 +40,9 @@ def build_reply_fields(
 
 
 def list_record_photos(session: Session, record: Record) -> list[PhotoReply]:
-    return list_photos(session, [record.id])[record.id]
+    return load_photo_replies(session, [record.id])[record.id]
 
 
 def load_record_reply(session: Session, record: Record) -> RecordReply:
-    seal = list_latest_seals(session, [record.id]).get(record.id) if record.is_sealed else None
+    seal = load_latest_seals(session, [record.id]).get(record.id) if record.is_sealed else None
     return RecordReply(**build_reply_fields(record, list_record_photos(session, record), seal))

@@ -10,7 +10,7 @@ from goctom.core.dependencies import DatabaseSession, PageQuery
 from goctom.core.fields import SearchText
 from goctom.core.pagination import Page
 from goctom.models.record import RecordKind, RecordStatus
-from goctom.records import amendments, descendants, detail, dispatches, drafts, search, transitions
+from goctom.records.commands import amendments, dispatches, drafts, transitions
 from goctom.records.draft_schemas import AnyDraft
 from goctom.records.schemas import (
     ArrivalRequest,
@@ -20,8 +20,9 @@ from goctom.records.schemas import (
     DispatchRequest,
     RecordReply,
 )
-from goctom.records.search import RecordFilter
-from goctom.records.view_schemas import DescendantPage, RecordDetail, RecordRow, RecordSort
+from goctom.records.views import descendants, detail, search
+from goctom.records.views.schemas import DescendantPage, RecordDetail, RecordRow, RecordSort
+from goctom.records.views.search import RecordFilter
 
 # response_model_exclude_unset leaves the fields of the other kinds out of a record.
 router = APIRouter(tags=["records"])

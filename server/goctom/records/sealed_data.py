@@ -31,7 +31,7 @@ _UNSEALED_COLUMN_NAMES = {
 
 
 @cache
-def list_sealed_columns(table: FromClause) -> dict[str, KeyedColumnElement[Any]]:
+def get_sealed_columns(table: FromClause) -> dict[str, KeyedColumnElement[Any]]:
     """Return the columns of `table` that its events seal, by their key in `data`."""
     excluded_names = {"id"} if table is Handover.__table__ else _UNSEALED_COLUMN_NAMES
     return {to_camel(column.key): column for column in table.c if column.key not in excluded_names}
@@ -39,7 +39,7 @@ def list_sealed_columns(table: FromClause) -> dict[str, KeyedColumnElement[Any]]
 
 def build_row_data(row: Base) -> dict[str, object]:
     data: dict[str, object] = {}
-    for key, column in list_sealed_columns(row.__table__).items():
+    for key, column in get_sealed_columns(row.__table__).items():
         value = getattr(row, column.key)
         if isinstance(value, Decimal) and isinstance(column.type, Numeric):
             value = format_decimal(value, column.type.scale or 0)

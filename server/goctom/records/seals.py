@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.errors import ConflictError
+from goctom.core.sql import match_any
 from goctom.ledger.append import AppendedEvent, append_event
-from goctom.ledger.columns import match_any
 from goctom.ledger.payload import parse_data
 from goctom.models.ledger import EventAction, EventType, LedgerEvent, SubjectType
 from goctom.models.record import Record
@@ -38,14 +38,14 @@ def get_subject_type(record: Record) -> SubjectType:
     return SubjectType(record.__tablename__)
 
 
-def list_latest_seals(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, Seal]:
+def load_latest_seals(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, Seal]:
     """Return the latest event that sealed the values of each of `subject_ids`."""
     rows = session.connection().execute(_SELECT_SEALS, {"ids": subject_ids})
     return {row.subject_id: Seal(row.id, row.hash, row.created_at, row.payload) for row in rows}
 
 
 def get_latest_seal(session: Session, subject_id: UUID) -> Seal:
-    seal = list_latest_seals(session, [subject_id]).get(subject_id)
+    seal = load_latest_seals(session, [subject_id]).get(subject_id)
     if seal is None:
         raise ConflictError(
             RecordErrorCode.RECORD_NOT_SEALED,

@@ -4,14 +4,12 @@ from datetime import date
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, Select, SQLColumnExpression, Table, cast, func, select
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, Table, cast, func, select
 
 from goctom.core.calendar import VIETNAM_TIME_ZONE
 from goctom.models.handover import Handover
 from goctom.models.lot import LotInput
-from goctom.records.tables import LOT, SEED_BATCH
-
-AnySelect = Select[*tuple[Any, ...]]
+from goctom.records.storage.tables import LOT, SEED_BATCH
 
 HANDOVER_SUBJECT_CODE = func.coalesce(
     select(LOT.c.code).where(LOT.c.id == Handover.subject_id).scalar_subquery(),

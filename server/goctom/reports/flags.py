@@ -23,18 +23,21 @@ from goctom.core.calendar import get_vietnam_today
 from goctom.core.database import get_settings
 from goctom.core.pagination import Page, PageRequest, fetch_page
 from goctom.core.settings import Settings
+from goctom.core.sql import AnySelect
 from goctom.models.facility import Facility
 from goctom.models.handover import Handover
 from goctom.models.ledger import EventAction, LedgerEvent
 from goctom.models.product_lot import ProductForm
 from goctom.models.seed_batch import SeedTestResult
-from goctom.records.tables import FARM_CYCLE, LOT, PRODUCT_LOT, SEED_BATCH, TRIP, match_sealed
-from goctom.reports.expressions import (
-    HANDOVER_SUBJECT_CODE,
-    AnySelect,
-    select_input_kg,
-    select_vietnam_date,
+from goctom.records.storage.tables import (
+    FARM_CYCLE,
+    LOT,
+    PRODUCT_LOT,
+    SEED_BATCH,
+    TRIP,
+    match_sealed,
 )
+from goctom.reports.expressions import HANDOVER_SUBJECT_CODE, select_input_kg, select_vietnam_date
 from goctom.reports.schemas import Flag, FlagKind
 
 POND_YIELD_PERIOD = timedelta(days=365)

@@ -19,27 +19,16 @@ from sqlalchemy import (
     union_all,
 )
 
+from goctom.core.sql import AnySelect, match_selected
 from goctom.models.facility import Facility, FacilityRole
 from goctom.models.handover import Handover, HandoverStatus, HandoverSubjectType
 from goctom.models.ledger import EventAction, LedgerEvent
 from goctom.models.lot import LotInput
 from goctom.models.product_lot import Dispatch
-from goctom.records.balances import SEED_BATCH_UNSENT_QTY
-from goctom.records.lineage import extend_downstream
-from goctom.records.tables import (
-    FARM_CYCLE,
-    LOT,
-    PRODUCT_LOT,
-    SEED_BATCH,
-    match_sealed,
-    match_selected,
-)
-from goctom.reports.expressions import (
-    HANDOVER_SUBJECT_CODE,
-    AnySelect,
-    select_input_kg,
-    select_vietnam_date,
-)
+from goctom.records.storage.balances import SEED_BATCH_UNSENT_QTY
+from goctom.records.storage.lineage import extend_downstream
+from goctom.records.storage.tables import FARM_CYCLE, LOT, PRODUCT_LOT, SEED_BATCH, match_sealed
+from goctom.reports.expressions import HANDOVER_SUBJECT_CODE, select_input_kg, select_vietnam_date
 from goctom.reports.schemas import Material
 
 FLOWS = ("received", "produced", "used", "sent", "lost")

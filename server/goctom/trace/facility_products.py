@@ -11,9 +11,9 @@ from goctom.facilities.search import get_visible_facility
 from goctom.models.facility import FacilityRole
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.record import RecordStatus
-from goctom.records.lineage import select_downstream_records
-from goctom.records.recall_guard import match_recalled
-from goctom.records.tables import FARM_CYCLE, LOT, PRODUCT_LOT, SEED_BATCH
+from goctom.records.storage.lineage import select_downstream_records
+from goctom.records.storage.recall_guard import match_recalled
+from goctom.records.storage.tables import FARM_CYCLE, LOT, PRODUCT_LOT, SEED_BATCH
 from goctom.trace.schemas import FacilityProduct
 
 MAX_PRODUCT_COUNT = 10

@@ -10,7 +10,7 @@ from goctom.models.ledger import (
     LedgerEvent,
 )
 from goctom.models.record import RecordStatus
-from goctom.records.tables import PRODUCT_LOT
+from goctom.records.storage.tables import PRODUCT_LOT
 from goctom.records.verification.path import ProductPath, load_product_path
 from goctom.trace.errors import ProductNotFoundError
 

@@ -59,7 +59,7 @@ class MangroveCover(ApiModel):
     average_pct: DecimalNumber
 
 
-class StageFacts(ApiModel):
+class StageSummary(ApiModel):
     """Besides its dates, each stage sets only its own fields."""
 
     started_on: date | None = None
@@ -74,7 +74,7 @@ class StageFacts(ApiModel):
     lots_without_trip_count: int = 0
 
 
-class TraceStage(StageFacts):
+class TraceStage(StageSummary):
     stage: Stage
     badge: Badge
     event_count: int

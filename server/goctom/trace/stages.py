@@ -12,7 +12,7 @@ from goctom.records.verification.schemas import get_badge
 from goctom.trace.events import iterate_public_events
 from goctom.trace.farming import list_harvests
 from goctom.trace.path_index import PathIndex
-from goctom.trace.schemas import Stage, StageFacts, TraceFailure, TraceSite, TraceStage
+from goctom.trace.schemas import Stage, StageSummary, TraceFailure, TraceSite, TraceStage
 
 MAX_FACILITY_NAMES = 3
 
@@ -29,19 +29,19 @@ def build_stages(
     for (facility_id, action), count in facility_action_counts.items():
         action_counts[index.get_stage(facility_id)][action] += count
 
-    facts_by_stage = {
+    summaries = {
         Stage.HATCHERY: _summarize_hatching(index),
         Stage.FARM: _summarize_farming(index),
         Stage.TRANSPORT: _summarize_transport(index),
         Stage.PLANT: _summarize_packing(index),
     }
     stages = []
-    for stage, facts in facts_by_stage.items():
+    for stage, summary in summaries.items():
         stage_sites = [site for site in sites if site.role == stage]
         district_counts = Counter(site.district for site in stage_sites)
         stages.append(
             TraceStage(
-                **dict(facts),
+                **dict(summary),
                 stage=stage,
                 badge=get_badge(any(failure.stage == stage for failure in failures)),
                 event_count=action_counts[stage].total(),
@@ -54,25 +54,25 @@ def build_stages(
     return stages
 
 
-def _summarize_hatching(index: PathIndex) -> StageFacts:
+def _summarize_hatching(index: PathIndex) -> StageSummary:
     results = _list_values(index, SubjectType.SEED_BATCH, "testResult")
-    return _build_facts(
+    return _build_summary(
         _list_values(index, SubjectType.SEED_BATCH, "producedOn"),
         test_result=min(results, key=_TEST_RESULTS_WORST_FIRST.index, default=None),
     )
 
 
-def _summarize_farming(index: PathIndex) -> StageFacts:
+def _summarize_farming(index: PathIndex) -> StageSummary:
     harvests = [harvest.sealed for harvest in list_harvests(index)]
     stocking_dates = _list_values(index, SubjectType.FARM_CYCLE, "stockedOn")
-    return _build_facts(
+    return _build_summary(
         stocking_dates + [harvest["harvestedOn"] for harvest in harvests],
         harvest_count=len(harvests),
         harvest_kg=sum(Decimal(harvest["weightKg"]) for harvest in harvests),
     )
 
 
-def _summarize_transport(index: PathIndex) -> StageFacts:
+def _summarize_transport(index: PathIndex) -> StageSummary:
     trips = [trip.sealed for trip in index.list_sealed(SubjectType.TRIP)]
     # One journey with several lots on board is one trip record for each lot.
     journeys = {(trip["vehiclePlate"], trip["departAt"]) for trip in trips}
@@ -83,7 +83,7 @@ def _summarize_transport(index: PathIndex) -> StageFacts:
     durations = [period[1] - period[0] for period in periods if len(period) == 2]
     temperatures = list(map(Decimal, _list_values(index, SubjectType.TRIP, "tempC")))
     delivered_lot_ids = {lot_input["lotId"] for lot_input in index.product.sealed.get("inputs", ())}
-    return _build_facts(
+    return _build_summary(
         [to_vietnam_date(instant) for period in periods for instant in period],
         trip_count=len(journeys),
         trip_minutes=max(durations) // timedelta(minutes=1) if durations else None,
@@ -93,9 +93,9 @@ def _summarize_transport(index: PathIndex) -> StageFacts:
     )
 
 
-def _summarize_packing(index: PathIndex) -> StageFacts:
+def _summarize_packing(index: PathIndex) -> StageSummary:
     product = index.product.sealed
-    return _build_facts([product[key] for key in ("processedOn", "packedOn") if product.get(key)])
+    return _build_summary([product[key] for key in ("processedOn", "packedOn") if product.get(key)])
 
 
 def _list_values(index: PathIndex, subject_type: SubjectType, key: str) -> list[str]:
@@ -103,6 +103,6 @@ def _list_values(index: PathIndex, subject_type: SubjectType, key: str) -> list[
     return [value for value in values if value is not None]
 
 
-def _build_facts(dates: Sequence[str] | Sequence[date], **facts: object) -> StageFacts:
+def _build_summary(dates: Sequence[str] | Sequence[date], **fields: object) -> StageSummary:
     period = {"started_on": min(dates, default=None), "ended_on": max(dates, default=None)}
-    return StageFacts.model_validate({**period, **facts})
+    return StageSummary.model_validate({**period, **fields})

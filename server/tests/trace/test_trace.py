@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from goctom.records.verification.loading import load_evidence
+from goctom.records.verification.loading import load_events_and_attachments
 from tests.factories import records
 from tests.factories.chain import Chain
 from tests.factories.handovers import post_rejection, send_handover, transfer_record
@@ -112,9 +112,11 @@ def test_correction_between_two_queries_of_a_trace_is_no_mismatch(
     def correct_then_load(session, subjects):
         monkeypatch.undo()
         get_body(records.post_correction(chain.hatchery, chain.seed_batch, testResult="fail"))
-        load_evidence(session, subjects)
+        load_events_and_attachments(session, subjects)
 
-    monkeypatch.setattr("goctom.records.verification.path.load_evidence", correct_then_load)
+    monkeypatch.setattr(
+        "goctom.records.verification.path.load_events_and_attachments", correct_then_load
+    )
 
     stage = get_stage(get_trace(client, product), "hatchery")
     assert (stage["badge"], stage["testResult"]) == ("verified", "pass")

@@ -1,0 +1,1 @@
+"""The business rules of each record kind, behind the `KindRules` interface."""

@@ -10,11 +10,10 @@ from sqlalchemy.orm import Session
 
 from goctom.core.errors import RuleError
 from goctom.models.facility import FacilityRole
-from goctom.models.record import Record
+from goctom.models.record import Record, RecordT
 from goctom.records.draft_schemas import Draft
 from goctom.records.errors import RecordErrorCode
 
-RecordT = TypeVar("RecordT", bound=Record)
 SourceT = TypeVar("SourceT", bound=Record)
 DraftT = TypeVar("DraftT", bound=Draft)
 

@@ -7,7 +7,7 @@ from goctom.models.lot import BuyerLot
 from goctom.records.draft_schemas import BuyerLotDraft
 from goctom.records.kinds.inputs import InputRules
 from goctom.records.kinds.lot import assign_lot_code, check_weight_correction
-from goctom.records.status_updates import update_lot_statuses
+from goctom.records.storage.status_updates import update_lot_statuses
 
 
 class BuyerLotRules(InputRules[BuyerLot, BuyerLotDraft]):

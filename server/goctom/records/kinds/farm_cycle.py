@@ -10,14 +10,14 @@ from goctom.models.facility import FacilityRole
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.pond import Pond
 from goctom.models.seed_batch import SeedBatch
-from goctom.records.balances import get_balance, select_seed_balance
 from goctom.records.checks import require_available, require_date_between
 from goctom.records.draft_schemas import FarmCycleDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
-from goctom.records.listings import is_listed
-from goctom.records.recall_guard import require_not_recalled
-from goctom.records.tables import LOT, POND_LOG, match_sealed
+from goctom.records.storage.balances import get_balance, select_seed_balance
+from goctom.records.storage.listings import is_listed
+from goctom.records.storage.recall_guard import require_not_recalled
+from goctom.records.storage.tables import LOT, POND_LOG, match_sealed
 
 
 class FarmCycleRules(KindRules[FarmCycle, SeedBatch, FarmCycleDraft]):

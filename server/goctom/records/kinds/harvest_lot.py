@@ -5,7 +5,7 @@ from datetime import date
 from sqlalchemy import select
 
 from goctom.core.errors import RuleError
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
 from goctom.models.facility import FacilityRole
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.lot import HarvestLot
@@ -14,10 +14,10 @@ from goctom.records.draft_schemas import HarvestLotDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
 from goctom.records.kinds.lot import assign_lot_code, check_weight_correction
-from goctom.records.lot_dates import find_latest_harvest_date
-from goctom.records.recall_guard import require_not_recalled
-from goctom.records.status_updates import update_cycle_statuses, update_lot_statuses
-from goctom.records.tables import SEED_BATCH
+from goctom.records.storage.lot_dates import find_latest_harvest_date
+from goctom.records.storage.recall_guard import require_not_recalled
+from goctom.records.storage.status_updates import update_cycle_statuses, update_lot_statuses
+from goctom.records.storage.tables import SEED_BATCH
 
 _SELECT_SPECIES = select(SEED_BATCH.c.species).where(match_any(SEED_BATCH.c.id))
 

@@ -10,15 +10,15 @@ from sqlalchemy import select
 from goctom.core.errors import RuleError
 from goctom.models.lot import BuyerLot, Lot
 from goctom.models.product_lot import ProductLot
-from goctom.records.balances import LOT_REMAINING_KG
 from goctom.records.checks import get_single_species, require_available
 from goctom.records.draft_schemas import BuyerLotDraft, ProductLotDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
 from goctom.records.kinds.lot import require_lot_in_stock
-from goctom.records.recall_guard import require_not_recalled
-from goctom.records.status_updates import update_lot_statuses
-from goctom.records.tables import LOT
+from goctom.records.storage.balances import LOT_REMAINING_KG
+from goctom.records.storage.recall_guard import require_not_recalled
+from goctom.records.storage.status_updates import update_lot_statuses
+from goctom.records.storage.tables import LOT
 
 OutputT = TypeVar("OutputT", bound=BuyerLot | ProductLot)
 OutputDraftT = TypeVar("OutputDraftT", bound=BuyerLotDraft | ProductLotDraft)

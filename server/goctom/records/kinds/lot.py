@@ -12,9 +12,9 @@ from goctom.core.errors import RuleError
 from goctom.models.facility import Facility
 from goctom.models.lot import Lot, LotCodeCounter
 from goctom.models.record import RecordStatus
-from goctom.records.balances import LOT_USED_KG, get_balance
 from goctom.records.checks import require_not_below_used
 from goctom.records.errors import RecordErrorCode
+from goctom.records.storage.balances import LOT_USED_KG, get_balance
 
 _FACILITY_PREFIX_LENGTH = 2
 

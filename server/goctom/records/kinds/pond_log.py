@@ -9,7 +9,7 @@ from goctom.models.record import RecordStatus
 from goctom.records.checks import require_date_between
 from goctom.records.draft_schemas import PondLogDraft
 from goctom.records.kinds.base import KindRules
-from goctom.records.status_updates import update_cycle_statuses
+from goctom.records.storage.status_updates import update_cycle_statuses
 
 
 class PondLogRules(KindRules[PondLog, FarmCycle, PondLogDraft]):

@@ -8,12 +8,12 @@ from goctom.core.codes import generate_code
 from goctom.core.limits import TRACE_CODE_LENGTH
 from goctom.models.facility import FacilityRole
 from goctom.models.product_lot import Dispatch, ProductLot
-from goctom.records.balances import PRODUCT_LOT_DISPATCHED_KG, get_balance
 from goctom.records.checks import require_date_between, require_date_from, require_not_below_used
 from goctom.records.draft_schemas import ProductLotDraft
 from goctom.records.kinds.inputs import InputRules
-from goctom.records.lot_dates import list_upstream_dates
-from goctom.records.tables import LOT
+from goctom.records.storage.balances import PRODUCT_LOT_DISPATCHED_KG, get_balance
+from goctom.records.storage.lot_dates import load_upstream_dates
+from goctom.records.storage.tables import LOT
 
 
 class ProductLotRules(InputRules[ProductLot, ProductLotDraft]):
@@ -28,7 +28,7 @@ class ProductLotRules(InputRules[ProductLot, ProductLotDraft]):
     def check_values(self) -> None:
         product = self.record
         self.require_within_inputs("netKg", product.net_kg)
-        upstream_dates = list_upstream_dates(self.session, LOT.c.id.in_(product.source_ids))
+        upstream_dates = load_upstream_dates(self.session, LOT.c.id.in_(product.source_ids))
         earliest = max(dates.earliest_pack_on for dates in upstream_dates.values())
         latest = self._find_first_dispatch_date() if product.is_sealed else None
         require_date_between("packedOn", product.packed_on, earliest=earliest, latest=latest)

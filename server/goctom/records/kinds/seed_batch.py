@@ -8,15 +8,15 @@ from goctom.core.errors import RuleError
 from goctom.models.facility import FacilityRole
 from goctom.models.record import Record, RecordStatus
 from goctom.models.seed_batch import SeedBatch
-from goctom.records.balances import SEED_BATCH_SENT_QTY, get_balance
 from goctom.records.checks import require_date_between, require_not_below_used
 from goctom.records.draft_schemas import SeedBatchDraft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.base import KindRules
-from goctom.records.lineage import match_lots_of_batch
-from goctom.records.recall_guard import lock_lineage
-from goctom.records.status_updates import update_seed_batch_status
-from goctom.records.tables import FARM_CYCLE, match_sealed
+from goctom.records.storage.balances import SEED_BATCH_SENT_QTY, get_balance
+from goctom.records.storage.lineage import match_lots_of_batch
+from goctom.records.storage.recall_guard import lock_lineage
+from goctom.records.storage.status_updates import update_seed_batch_status
+from goctom.records.storage.tables import FARM_CYCLE, match_sealed
 
 
 def require_open_batch(batch: SeedBatch, field: str) -> None:

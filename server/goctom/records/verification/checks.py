@@ -33,8 +33,8 @@ def verify_subject(subject: Subject) -> list[VerificationFailure]:
 
     failures = _verify_row(subject)
     if subject.type in RECALLABLE_TYPES:
-        failures += _verify_attachments(subject, "recall", _list_expected_recalls(subject))
-        failures += _verify_attachments(subject, "dispatch", _list_expected_dispatches(subject))
+        failures += _verify_attachments(subject, "recall", _build_expected_recalls(subject))
+        failures += _verify_attachments(subject, "dispatch", _build_expected_dispatches(subject))
     return failures
 
 
@@ -114,7 +114,7 @@ def _compare_values(sealed: Values, stored: Values) -> list[FieldDifference]:
     ]
 
 
-def _list_expected_recalls(subject: Subject) -> dict[str, tuple[IntactEvent, Values]]:
+def _build_expected_recalls(subject: Subject) -> dict[str, tuple[IntactEvent, Values]]:
     expected = {}
     for event in subject.list_events(EventAction.RECALL):
         values = {"reason": event.data["reason"], "liftedAt": None, "liftReason": None}
@@ -126,7 +126,7 @@ def _list_expected_recalls(subject: Subject) -> dict[str, tuple[IntactEvent, Val
     return expected
 
 
-def _list_expected_dispatches(subject: Subject) -> dict[str, tuple[IntactEvent, Values]]:
+def _build_expected_dispatches(subject: Subject) -> dict[str, tuple[IntactEvent, Values]]:
     events = subject.list_events(EventAction.DISPATCH)
     return {event.data["dispatchId"]: (event, event.data) for event in events}
 

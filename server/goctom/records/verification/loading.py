@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable
 from sqlalchemy import Executable
 from sqlalchemy.orm import Session
 
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
 from goctom.ledger.key import get_ledger_key
 from goctom.ledger.queries import list_events, select_events
 from goctom.models.ledger import LedgerEvent, SubjectType
@@ -32,7 +32,7 @@ _ATTACHMENT_TABLES = (
 def load_subjects(
     session: Session, subject_type: str, statement: Executable, **parameters: object
 ) -> list[Subject]:
-    """Run a statement from `select_rows`. The subjects have no events until `load_evidence`."""
+    """Run a statement from `select_rows`. The subjects have no events or attachments yet."""
     rows = _list_rows(session, statement, parameters)
     return [Subject(subject_type, row["id"], row) for row in rows]
 
@@ -45,7 +45,7 @@ def load_subjects_by_id(session: Session, subject_type: str, ids: Collection[str
     return [Subject(subject_type, subject_id, rows_by_id.get(subject_id)) for subject_id in ids]
 
 
-def load_evidence(session: Session, subjects: Iterable[Subject]) -> None:
+def load_events_and_attachments(session: Session, subjects: Iterable[Subject]) -> None:
     """Give each subject its attachments and its events, verifying each event's hashes."""
     subjects_by_id = {subject.id: subject for subject in subjects}
     ledger_key = get_ledger_key(session)

@@ -8,12 +8,16 @@ from typing import Any
 from sqlalchemy import Select, and_, any_, func, or_, select
 from sqlalchemy.orm import Session
 
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
 from goctom.ledger.queries import list_events, select_events
 from goctom.models.handover import HandoverStatus
 from goctom.models.ledger import EventAction, LedgerEvent, SubjectType
-from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, SEED_BATCH, TRIP
-from goctom.records.verification.loading import load_evidence, load_subjects, load_subjects_by_id
+from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, SEED_BATCH, TRIP
+from goctom.records.verification.loading import (
+    load_events_and_attachments,
+    load_subjects,
+    load_subjects_by_id,
+)
 from goctom.records.verification.relevance import select_relevant_subjects
 from goctom.records.verification.rows import HANDOVER, LOT_INPUT, select_rows
 from goctom.records.verification.subject import Subject
@@ -60,7 +64,7 @@ class ProductPath:
 def load_product_path(session: Session, product_lot_id: str) -> ProductPath:
     [product] = load_subjects_by_id(session, SubjectType.PRODUCT_LOT, [product_lot_id])
     linked_subjects = [*_load_sources(session, product_lot_id), product]
-    load_evidence(session, linked_subjects)
+    load_events_and_attachments(session, linked_subjects)
     relevant_subjects = select_relevant_subjects(product, linked_subjects)
     subjects = {subject.id: subject for subject in [*relevant_subjects, product]}
     _add_subjects(session, subjects, {SubjectType.FACILITY: _list_facility_ids(subjects.values())})
@@ -135,4 +139,4 @@ def _add_subjects(
         for subject in load_subjects_by_id(session, subject_type, ids.difference(subjects)):
             subjects[subject.id] = subject
             added_subjects.append(subject)
-    load_evidence(session, added_subjects)
+    load_events_and_attachments(session, added_subjects)

@@ -26,7 +26,7 @@ def select_relevant_subjects(product: Subject, subjects: list[Subject]) -> list[
     """Drop drafts, entries made after the release, and the onward journey of a lot's remainder."""
     releases = product.list_events(EventAction.RELEASE)
     release_seq = releases[0].stored.seq if releases else float("inf")
-    merges = _list_merges(product, subjects)
+    merges = _find_merges(product, subjects)
     stockings = {
         (cycle.sealed["seedBatchId"], cycle.latest_snapshot.stored.facility_id)
         for cycle in subjects
@@ -63,7 +63,7 @@ def _is_trip_before_merge(trip: Subject, merge: _Merge, product: Subject) -> boo
     return bool(depart_at <= merge.sealed_at and departed_on <= packed_on)
 
 
-def _list_merges(product: Subject, subjects: list[Subject]) -> dict[str, _Merge]:
+def _find_merges(product: Subject, subjects: list[Subject]) -> dict[str, _Merge]:
     delivered_lot_ids = {lot_input["lotId"] for lot_input in product.sealed.get("inputs", ())}
     consumers = [subject for subject in subjects if subject.sealed.get("inputs")]
     merges = {}

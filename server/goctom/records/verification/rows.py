@@ -5,7 +5,8 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Executable, FromClause, case, cast, func, select, text
 
-from goctom.ledger.columns import format_column, match_any
+from goctom.core.sql import match_any
+from goctom.ledger.columns import format_column
 from goctom.models.facility import FARM_PIN_PRECISION, Facility, FacilityRole
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.ledger import SubjectType
@@ -13,10 +14,10 @@ from goctom.models.lot import LotInput
 from goctom.models.photo import Photo
 from goctom.models.product_lot import Dispatch
 from goctom.models.recall import Recall
-from goctom.records.balances import SEED_BATCH_UNSENT_QTY
-from goctom.records.sealed_data import list_sealed_columns
-from goctom.records.status_updates import SELECT_CYCLE_FACTS, SELECT_LOT_FACTS
-from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, PRODUCT_LOT, SEED_BATCH, TRIP
+from goctom.records.sealed_data import get_sealed_columns
+from goctom.records.storage.balances import SEED_BATCH_UNSENT_QTY
+from goctom.records.storage.status_updates import SELECT_CYCLE_FACTS, SELECT_LOT_FACTS
+from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, PRODUCT_LOT, SEED_BATCH, TRIP
 
 FACILITY = Facility.__table__
 HANDOVER = Handover.__table__
@@ -81,7 +82,7 @@ def _list_record_columns(
     return {
         "facilityId": table.c[author_column],
         "status": table.c.status,
-        **list_sealed_columns(table),
+        **get_sealed_columns(table),
     }
 
 
@@ -96,7 +97,7 @@ _SUBJECT_COLUMNS: dict[str, Mapping[str, ColumnElement[Any]]] = {
     SubjectType.LOT: {**_list_record_columns(LOT), "holderFacilityId": LOT.c.holder_facility_id},
     SubjectType.TRIP: _list_record_columns(TRIP, "transporter_facility_id"),
     SubjectType.PRODUCT_LOT: _list_record_columns(PRODUCT_LOT, "plant_facility_id"),
-    SubjectType.HANDOVER: list_sealed_columns(HANDOVER),
+    SubjectType.HANDOVER: get_sealed_columns(HANDOVER),
 }
 
 
@@ -126,14 +127,14 @@ SELECT_ROWS_BY_ID = {
 SELECT_INPUTS = _select_attachments(
     LOT_INPUT.c.record_id,
     usedByFacilityId=LOT_INPUT.c.used_by_facility_id,
-    **list_sealed_columns(LOT_INPUT),
+    **get_sealed_columns(LOT_INPUT),
 )
 SELECT_PHOTOS = _select_attachments(
     PHOTO.c.subject_id, id=PHOTO.c.id, sha256=PHOTO.c.sha256, createdAt=PHOTO.c.created_at
 )
 SELECT_RECALLS = _select_attachments(
-    RECALL.c.record_id, id=RECALL.c.id, **list_sealed_columns(RECALL)
+    RECALL.c.record_id, id=RECALL.c.id, **get_sealed_columns(RECALL)
 )
 SELECT_DISPATCHES = _select_attachments(
-    DISPATCH.c.product_lot_id, id=DISPATCH.c.id, **list_sealed_columns(DISPATCH)
+    DISPATCH.c.product_lot_id, id=DISPATCH.c.id, **get_sealed_columns(DISPATCH)
 )

@@ -5,10 +5,14 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
 from goctom.models.ledger import SubjectType
 from goctom.records.verification.checks import sort_failures, verify_subject
-from goctom.records.verification.loading import load_evidence, load_subjects, load_subjects_by_id
+from goctom.records.verification.loading import (
+    load_events_and_attachments,
+    load_subjects,
+    load_subjects_by_id,
+)
 from goctom.records.verification.path import ProductPath, list_seqs, load_product_path
 from goctom.records.verification.rows import HANDOVER, select_rows
 from goctom.records.verification.schemas import Badge, FailureReason, VerificationFailure, get_badge
@@ -29,7 +33,7 @@ def verify_record(
     ids = [str(subject_id)]
     [record] = load_subjects_by_id(session, subject_type, ids)
     handovers = load_subjects(session, SubjectType.HANDOVER, _SELECT_RECORD_HANDOVERS, ids=ids)
-    load_evidence(session, [record, *handovers])
+    load_events_and_attachments(session, [record, *handovers])
     # A reader of the record need not be a party to each handover, so their values are left out.
     handover_failures = [
         failure.model_copy(update={"differences": []})

@@ -18,11 +18,17 @@ from goctom.models.handover import EFFECTIVE_STATUSES, Handover
 from goctom.models.ledger import EventAction, EventType
 from goctom.models.record import Record
 from goctom.models.trip import Trip
-from goctom.records.access import require_sealed
+from goctom.records.access import require_model, require_sealed
+from goctom.records.commands.locking import lock_record_with_sources
+from goctom.records.commands.values import (
+    assign_values,
+    flush_record,
+    get_record_values,
+    has_same_values,
+)
 from goctom.records.draft_schemas import Draft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.registry import AnyRules
-from goctom.records.locking import lock_record_with_sources, require_model
 from goctom.records.replies import build_reply_fields, list_record_photos, load_record_reply
 from goctom.records.schemas import ArrivalRequest, CorrectionRequest, RecordReply
 from goctom.records.sealed_data import build_record_data
@@ -31,7 +37,6 @@ from goctom.records.seals import (
     get_latest_seal,
     merge_changed_data,
 )
-from goctom.records.values import assign_values, flush_record, get_record_values, has_same_values
 
 _LINK_FIELDS = {"pondId", "seedBatchId", "cycleId", "sourceCycleIds", "lotId"}
 

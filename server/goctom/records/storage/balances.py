@@ -14,7 +14,7 @@ from goctom.models.handover import EFFECTIVE_STATUSES, Handover, HandoverStatus
 from goctom.models.lot import LotInput
 from goctom.models.product_lot import Dispatch
 from goctom.models.record import Record
-from goctom.records.tables import FARM_CYCLE, LOT, PRODUCT_LOT, SEED_BATCH, match_sealed
+from goctom.records.storage.tables import FARM_CYCLE, LOT, PRODUCT_LOT, SEED_BATCH, match_sealed
 
 _handover = aliased(Handover)
 _input = aliased(LotInput)

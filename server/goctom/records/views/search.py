@@ -21,25 +21,18 @@ from goctom.auth.caller import Member
 from goctom.core.codes import normalize_code
 from goctom.core.limits import TRACE_CODE_LENGTH
 from goctom.core.pagination import Page, PageRequest, fetch_page
+from goctom.core.sql import match_selected
 from goctom.core.text import fold_text
 from goctom.models.facility import Facility
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover
 from goctom.models.pond import Pond
 from goctom.models.record import RecordKind, RecordListing, RecordStatus
 from goctom.records.access import get_readable_record, is_handed_to
-from goctom.records.listings import match_listed
-from goctom.records.repository import load_records
-from goctom.records.rows import load_row_fields
-from goctom.records.tables import (
-    FARM_CYCLE,
-    LOT,
-    POND_LOG,
-    RECORD,
-    TRIP,
-    match_sealed,
-    match_selected,
-)
-from goctom.records.view_schemas import RecordRow, RecordSort
+from goctom.records.storage.listings import match_listed
+from goctom.records.storage.repository import load_records
+from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, RECORD, TRIP, match_sealed
+from goctom.records.views.rows import load_row_fields
+from goctom.records.views.schemas import RecordRow, RecordSort
 
 
 @dataclass(frozen=True)

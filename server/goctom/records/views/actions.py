@@ -4,7 +4,7 @@ from goctom.auth.caller import Member
 from goctom.models.facility import FacilityRole, FacilityStatus
 from goctom.models.record import LOT_KINDS, STOCK_KINDS, RecordKind, RecordStatus
 from goctom.models.seed_batch import SeedTestResult
-from goctom.records.view_schemas import RecordAction, RecordRow
+from goctom.records.views.schemas import RecordAction, RecordRow
 
 
 def list_actions(member: Member, row: RecordRow) -> list[RecordAction]:

@@ -20,18 +20,18 @@ from goctom.models.product_lot import ProductLot
 from goctom.models.recall import Recall, RecallScope
 from goctom.models.record import Record
 from goctom.records.access import get_readable_record
-from goctom.records.actions import list_actions
-from goctom.records.corrupt_detail import find_corrupt_record_detail
-from goctom.records.dispatches import list_dispatches
-from goctom.records.handover_replies import load_handover_replies, match_readable_handovers
-from goctom.records.history import list_record_events
-from goctom.records.recall_replies import load_recall_replies
-from goctom.records.repository import RecordNotFoundError
-from goctom.records.rows import load_row_fields
 from goctom.records.seals import get_subject_type
-from goctom.records.summary import SUMMARY
+from goctom.records.storage.repository import RecordNotFoundError
 from goctom.records.verification.service import verify_record
-from goctom.records.view_schemas import RecordDetail, RecordRow, RecordSource
+from goctom.records.views.actions import list_actions
+from goctom.records.views.corrupt_detail import find_corrupt_record_detail
+from goctom.records.views.dispatch_replies import load_dispatch_replies
+from goctom.records.views.handover_replies import load_handover_replies, match_readable_handovers
+from goctom.records.views.history import list_record_events
+from goctom.records.views.recall_replies import load_recall_replies
+from goctom.records.views.rows import load_row_fields
+from goctom.records.views.schemas import RecordDetail, RecordRow, RecordSource
+from goctom.records.views.summary import SUMMARY
 
 
 def get_record_detail(session: Session, member: Member, record_id: UUID) -> RecordDetail:
@@ -65,7 +65,7 @@ def _load_detail(session: Session, member: Member, record_id: UUID) -> RecordDet
         events=events,
         handovers=load_handover_replies(session, handovers),
         sources=_list_sources(session, record),
-        dispatches=list_dispatches(session, [record.id])[record.id],
+        dispatches=load_dispatch_replies(session, [record.id])[record.id],
         recalls=load_recall_replies(session, _list_active_recalls(session, record)),
         actions=list_actions(member, RecordRow(**row_fields)),
     )

@@ -5,14 +5,13 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.core.errors import ConflictError, RuleError
+from goctom.core.errors import ConflictError
 from goctom.facilities.access import lock_approved_facility
-from goctom.models.record import Record
-from goctom.records.access import get_authored_record, require_author, require_sealed
+from goctom.models.record import RecordT
+from goctom.records.access import get_authored_record, require_author, require_model, require_sealed
 from goctom.records.errors import RecordErrorCode
-from goctom.records.kinds.base import RecordT
 from goctom.records.kinds.registry import RULES_BY_KIND, AnyRules
-from goctom.records.repository import RecordNotFoundError, lock_dependencies, lock_records
+from goctom.records.storage.repository import RecordNotFoundError, lock_dependencies, lock_records
 
 
 def lock_record_with_sources(session: Session, member: Member, record_id: UUID) -> AnyRules:
@@ -39,13 +38,4 @@ def lock_sealed_record(
     record = require_model(get_authored_record(session, member, record_id), model)
     lock_records(session, [record.id])
     require_sealed(record)
-    return record
-
-
-def require_model(record: Record, model: type[RecordT]) -> RecordT:
-    if not isinstance(record, model):
-        raise RuleError(
-            RecordErrorCode.ACTION_NOT_AVAILABLE,
-            f"This action applies to a {model.__tablename__}, not to a {record.kind}",
-        )
     return record

@@ -15,7 +15,7 @@ from goctom.models.seed_batch import BATCH_CODE_INDEX
 from goctom.records.draft_schemas import Draft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.registry import RULES_BY_KIND, AnyRules
-from goctom.records.listings import update_listing_dates
+from goctom.records.storage.listings import update_listing_dates
 
 
 def get_draft_values(draft: Draft) -> dict[str, Any]:

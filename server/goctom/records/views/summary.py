@@ -3,23 +3,25 @@
 PostgreSQL inlines it, and drops the columns and outer joins that a query does not use.
 """
 
-from collections.abc import Iterable
-from uuid import UUID
-
 from sqlalchemy import case, func, select
-from sqlalchemy.orm import Session
 
-from goctom.facilities.schemas import FacilitySummary
-from goctom.models.facility import Facility
 from goctom.models.pond import Pond
 from goctom.models.record import LOT_KINDS, RecordKind, RecordStatus
-from goctom.records.balances import (
+from goctom.records.storage.balances import (
     LOT_REMAINING_KG,
     PRODUCT_LOT_REMAINING_KG,
     SEED_BATCH_UNSENT_QTY,
 )
-from goctom.records.recall_guard import match_recalled
-from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, PRODUCT_LOT, RECORD, SEED_BATCH, TRIP
+from goctom.records.storage.recall_guard import match_recalled
+from goctom.records.storage.tables import (
+    FARM_CYCLE,
+    LOT,
+    POND_LOG,
+    PRODUCT_LOT,
+    RECORD,
+    SEED_BATCH,
+    TRIP,
+)
 
 _kind = RECORD.c.kind
 
@@ -74,10 +76,3 @@ SUMMARY = (
     .outerjoin(SEED_BATCH, SEED_BATCH.c.id == _BATCH_ID)
     .subquery("summary")
 )
-
-
-def list_facility_summaries(
-    session: Session, facility_ids: Iterable[UUID]
-) -> dict[UUID, FacilitySummary]:
-    facilities = session.scalars(select(Facility).where(Facility.id.in_(set(facility_ids))))
-    return {facility.id: FacilitySummary.model_validate(facility) for facility in facilities}

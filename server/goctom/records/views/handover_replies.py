@@ -6,16 +6,17 @@ from sqlalchemy import ColumnElement, any_, distinct, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
+from goctom.facilities.summaries import load_facility_summaries
 from goctom.models.handover import Handover
-from goctom.records.summary import SUMMARY, list_facility_summaries
-from goctom.records.tables import FARM_CYCLE, TRIP, match_sealed
-from goctom.records.view_schemas import HandoverReply, HandoverSubject
+from goctom.records.storage.tables import FARM_CYCLE, TRIP, match_sealed
+from goctom.records.views.schemas import HandoverReply, HandoverSubject
+from goctom.records.views.summary import SUMMARY
 
 _FARM_COUNT = select(func.nullif(func.count(distinct(FARM_CYCLE.c.facility_id)), 0)).where(
     FARM_CYCLE.c.id == any_(SUMMARY.c.source_cycle_ids)
 )
-_WARMEST_TRIP = select(func.max(TRIP.c.temp_c)).where(
+_MAX_TRIP_TEMP_C = select(func.max(TRIP.c.temp_c)).where(
     TRIP.c.lot_id == SUMMARY.c.id, match_sealed(TRIP)
 )
 _SELECT_SUBJECTS = select(
@@ -27,7 +28,7 @@ _SELECT_SUBJECTS = select(
     SUMMARY.c.test_result,
     SUMMARY.c.is_recalled,
     _FARM_COUNT.label("farm_count"),
-    _WARMEST_TRIP.label("temp_c"),
+    _MAX_TRIP_TEMP_C.label("temp_c"),
 ).where(match_any(SUMMARY.c.id))
 
 
@@ -51,7 +52,7 @@ def load_handover_replies(session: Session, handovers: Sequence[Handover]) -> li
     }
     sender_ids = [handover.from_facility_id for handover in handovers]
     receiver_ids = [handover.to_facility_id for handover in handovers]
-    facilities = list_facility_summaries(session, sender_ids + receiver_ids)
+    facilities = load_facility_summaries(session, sender_ids + receiver_ids)
     return [
         HandoverReply(
             **{column.key: getattr(handover, column.key) for column in Handover.__table__.c},

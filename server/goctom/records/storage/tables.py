@@ -1,8 +1,6 @@
 """The table of each kind, for queries that should not join `record` as the ORM classes do."""
 
-from uuid import UUID
-
-from sqlalchemy import ColumnElement, FromClause, SelectBase, SQLColumnExpression, any_, func
+from sqlalchemy import ColumnElement, FromClause
 
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.lot import Lot
@@ -24,12 +22,3 @@ PRODUCT_LOT = ProductLot.__table__
 def match_sealed(table: FromClause) -> ColumnElement[bool]:
     """Return the condition that a row of `table` has been committed."""
     return table.c.status.not_in(UNSEALED_STATUSES)
-
-
-def match_selected(column: SQLColumnExpression[UUID], ids: SelectBase) -> ColumnElement[bool]:
-    """Return the condition that `column` is among the rows of the query `ids`.
-
-    Unlike IN, an array makes PostgreSQL run `ids` first and look each id up by index, however
-    many rows it estimates.
-    """
-    return column == any_(func.array(ids.scalar_subquery()))

@@ -9,12 +9,12 @@ from goctom.auth.caller import Member
 from goctom.facilities.access import get_facility
 from goctom.models.ledger import SubjectType
 from goctom.records.kinds.registry import RULES_BY_KIND
-from goctom.records.listings import match_listed
-from goctom.records.repository import RecordNotFoundError
-from goctom.records.tables import RECORD, match_sealed
+from goctom.records.storage.listings import match_listed
+from goctom.records.storage.repository import RecordNotFoundError
+from goctom.records.storage.tables import RECORD, match_sealed
 from goctom.records.verification.schemas import Badge
 from goctom.records.verification.service import verify_record
-from goctom.records.view_schemas import RecordDetail
+from goctom.records.views.schemas import RecordDetail
 
 
 def find_corrupt_record_detail(

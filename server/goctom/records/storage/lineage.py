@@ -17,7 +17,7 @@ from sqlalchemy.dialects.postgresql import array
 
 from goctom.models.lot import LotInput
 from goctom.models.record import LOT_KINDS, Record, RecordKind
-from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, TRIP, match_sealed
+from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, TRIP, match_sealed
 
 # Joins a `farm_cycle` row to its sealed harvest lots. Buyer lots have another author.
 IS_HARVEST_OF_CYCLE = and_(

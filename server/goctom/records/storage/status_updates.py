@@ -5,13 +5,13 @@ from collections.abc import Iterable
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.record import Record, RecordStatus
-from goctom.records.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY, get_balance
-from goctom.records.lineage import IS_HARVEST_OF_CYCLE
 from goctom.records.status import derive_cycle_status, derive_lot_status, derive_seed_batch_status
-from goctom.records.tables import FARM_CYCLE, LOT, POND_LOG, match_sealed
+from goctom.records.storage.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY, get_balance
+from goctom.records.storage.lineage import IS_HARVEST_OF_CYCLE
+from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, match_sealed
 
 SELECT_CYCLE_FACTS = select(
     FARM_CYCLE.c.id,

@@ -13,13 +13,13 @@ from goctom.models.ledger import EventAction
 from goctom.models.product_lot import ProductLot
 from goctom.models.record import RecordStatus
 from goctom.models.seed_batch import SeedBatch
-from goctom.records.balances import SEED_BATCH_UNSENT_QTY, get_balance
+from goctom.records.commands.locking import lock_sealed_record
 from goctom.records.errors import RecordErrorCode
-from goctom.records.locking import lock_sealed_record
-from goctom.records.recall_guard import require_not_recalled
 from goctom.records.replies import load_record_reply
 from goctom.records.schemas import RecordReply
 from goctom.records.seals import append_record_event
+from goctom.records.storage.balances import SEED_BATCH_UNSENT_QTY, get_balance
+from goctom.records.storage.recall_guard import require_not_recalled
 from goctom.records.verification.service import list_path_seqs
 
 

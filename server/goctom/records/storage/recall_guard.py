@@ -11,10 +11,10 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, select
 from sqlalchemy.orm import Session, aliased
 
 from goctom.core.errors import RuleError
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any
 from goctom.models.recall import Recall, RecallScope
 from goctom.records.errors import RecordErrorCode
-from goctom.records.tables import RECORD
+from goctom.records.storage.tables import RECORD
 
 _LINEAGE_LOCK_KEY = func.hashtextextended("record_lineage", 0)
 _LOCK_SHARED = select(func.pg_advisory_xact_lock_shared(_LINEAGE_LOCK_KEY))

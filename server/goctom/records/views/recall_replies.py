@@ -6,11 +6,12 @@ from sqlalchemy import ColumnElement, exists, or_, select, true
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.facilities.summaries import load_facility_summaries
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.recall import Recall, RecallScope
-from goctom.records.listings import match_listed
-from goctom.records.summary import SUMMARY, list_facility_summaries
-from goctom.records.view_schemas import RecallReply, RecallStatus
+from goctom.records.storage.listings import match_listed
+from goctom.records.views.schemas import RecallReply, RecallStatus
+from goctom.records.views.summary import SUMMARY
 
 
 def match_readable_recalls(member: Member) -> ColumnElement[bool]:
@@ -37,7 +38,7 @@ def load_recall_replies(session: Session, recalls: Sequence[Recall]) -> list[Rec
         )
     )
     records = {row.id: row for row in rows}
-    facilities = list_facility_summaries(session, (recall.facility_id for recall in recalls))
+    facilities = load_facility_summaries(session, (recall.facility_id for recall in recalls))
     return [
         RecallReply(
             id=recall.id,

@@ -7,14 +7,16 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.pagination import PageRequest, fetch_page
+from goctom.core.sql import match_selected
+from goctom.facilities.summaries import load_facility_summaries
 from goctom.models.record import LOT_KINDS, STOCK_KINDS, Record, RecordKind, RecordStatus
 from goctom.records.access import get_readable_record
-from goctom.records.dispatches import list_dispatches
-from goctom.records.lineage import select_subtree_ids
-from goctom.records.listings import match_listed
-from goctom.records.summary import SUMMARY, list_facility_summaries
-from goctom.records.tables import RECORD, match_selected
-from goctom.records.view_schemas import Descendant, DescendantPage, DescendantTotals
+from goctom.records.storage.lineage import select_subtree_ids
+from goctom.records.storage.listings import match_listed
+from goctom.records.storage.tables import RECORD
+from goctom.records.views.dispatch_replies import load_dispatch_replies
+from goctom.records.views.schemas import Descendant, DescendantPage, DescendantTotals
+from goctom.records.views.summary import SUMMARY
 
 _STAGE_INDEX = case({kind: index for index, kind in enumerate(STOCK_KINDS)}, value=RECORD.c.kind)
 
@@ -79,8 +81,8 @@ def _compute_totals(
 def _load_descendants(session: Session, member: Member, record_ids: list[UUID]) -> list[Descendant]:
     is_disclosed = _match_disclosed(member).label("is_disclosed")
     rows = session.execute(select(SUMMARY, is_disclosed).where(SUMMARY.c.id.in_(record_ids))).all()
-    holders = list_facility_summaries(session, (row.holder_id for row in rows))
-    dispatches = list_dispatches(session, [row.id for row in rows if row.is_disclosed])
+    holders = load_facility_summaries(session, (row.holder_id for row in rows))
+    dispatches = load_dispatch_replies(session, [row.id for row in rows if row.is_disclosed])
     descendants = {
         row.id: Descendant(
             **row._asdict(),

@@ -8,15 +8,16 @@ from sqlalchemy import ColumnElement, case, func, null, or_, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.facilities.summaries import load_facility_summaries
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover
 from goctom.models.record import LOT_KINDS, Record, RecordKind, RecordStatus
-from goctom.photos.attachments import list_photos
-from goctom.records.balances import select_seed_balance
-from goctom.records.lineage import IS_HARVEST_OF_CYCLE
+from goctom.photos.attachments import load_photo_replies
 from goctom.records.replies import build_reply_fields
-from goctom.records.seals import list_latest_seals
-from goctom.records.summary import SUMMARY, list_facility_summaries
-from goctom.records.tables import FARM_CYCLE, LOT, SEED_BATCH, match_sealed
+from goctom.records.seals import load_latest_seals
+from goctom.records.storage.balances import select_seed_balance
+from goctom.records.storage.lineage import IS_HARVEST_OF_CYCLE
+from goctom.records.storage.tables import FARM_CYCLE, LOT, SEED_BATCH, match_sealed
+from goctom.records.views.summary import SUMMARY
 
 
 def load_row_fields(
@@ -38,9 +39,9 @@ def load_row_fields(
     summaries = {summary.id: summary for summary in summary_rows}
     counterpart_ids = [summary.counterpart_id for summary in summaries.values()]
     author_ids = [record.facility_id for record in records]
-    facilities = list_facility_summaries(session, filter(None, author_ids + counterpart_ids))
-    photos = list_photos(session, record_ids)
-    seals = list_latest_seals(session, record_ids)
+    facilities = load_facility_summaries(session, filter(None, author_ids + counterpart_ids))
+    photos = load_photo_replies(session, record_ids)
+    seals = load_latest_seals(session, record_ids)
     harvest_totals = _load_harvest_totals(session, record_ids)
 
     rows = []

@@ -12,22 +12,22 @@ from goctom.models.ledger import EventAction
 from goctom.models.record import Record, RecordStatus
 from goctom.photos.attachments import retain_photos
 from goctom.records.access import get_authored_record
-from goctom.records.client_ids import lock_client_id, require_unused_subject_id
+from goctom.records.commands.locking import lock_record_with_sources
+from goctom.records.commands.values import assign_values, flush_record, has_same_values
 from goctom.records.draft_schemas import Draft
 from goctom.records.errors import RecordErrorCode
 from goctom.records.kinds.registry import RULES_BY_KIND
-from goctom.records.listings import add_listing
-from goctom.records.locking import lock_record_with_sources
 from goctom.records.replies import build_reply_fields, list_record_photos, load_record_reply
-from goctom.records.repository import (
+from goctom.records.schemas import RecordReply
+from goctom.records.sealed_data import build_record_data
+from goctom.records.seals import append_record_event
+from goctom.records.storage.client_ids import lock_client_id, require_unused_subject_id
+from goctom.records.storage.listings import add_listing
+from goctom.records.storage.repository import (
     RecordNotFoundError,
     load_records,
     lock_records,
 )
-from goctom.records.schemas import RecordReply
-from goctom.records.sealed_data import build_record_data
-from goctom.records.seals import append_record_event
-from goctom.records.values import assign_values, flush_record, has_same_values
 
 
 def save_draft(session: Session, member: Member, record_id: UUID, draft: Draft) -> RecordReply:

@@ -11,7 +11,7 @@ from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.orm import Session, selectinload, with_polymorphic
 
 from goctom.core.errors import NotFoundError
-from goctom.ledger.columns import match_any
+from goctom.core.sql import match_any, match_selected
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.lot import BuyerLot, HarvestLot
 from goctom.models.pond_log import PondLog
@@ -20,8 +20,8 @@ from goctom.models.record import Record
 from goctom.models.seed_batch import SeedBatch
 from goctom.models.trip import Trip
 from goctom.records.errors import RecordErrorCode
-from goctom.records.lineage import select_dependency_ids
-from goctom.records.tables import RECORD, match_selected
+from goctom.records.storage.lineage import select_dependency_ids
+from goctom.records.storage.tables import RECORD
 
 _ANY_RECORD = with_polymorphic(
     Record, [SeedBatch, FarmCycle, PondLog, HarvestLot, BuyerLot, Trip, ProductLot]

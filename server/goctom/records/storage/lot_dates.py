@@ -8,16 +8,17 @@ from sqlalchemy import CTE, ColumnElement, SQLColumnExpression, func, or_, selec
 from sqlalchemy.orm import Session
 
 from goctom.core.calendar import to_vietnam_date
+from goctom.core.sql import match_selected
 from goctom.models.handover import Handover
 from goctom.models.ledger import LedgerEvent
 from goctom.models.lot import LotInput
 from goctom.models.trip import Trip
-from goctom.records.lineage import (
+from goctom.records.storage.lineage import (
     extend_downstream,
     select_downstream_records,
     select_upstream_lots,
 )
-from goctom.records.tables import LOT, PRODUCT_LOT, TRIP, match_sealed, match_selected
+from goctom.records.storage.tables import LOT, PRODUCT_LOT, TRIP, match_sealed
 
 
 @dataclass(frozen=True)
@@ -27,7 +28,7 @@ class UpstreamDates:
     earliest_pack_on: date
 
 
-def list_upstream_dates(
+def load_upstream_dates(
     session: Session, lot_condition: ColumnElement[bool]
 ) -> dict[UUID, UpstreamDates]:
     """Return the lower date bounds of each lot that matches `lot_condition`."""

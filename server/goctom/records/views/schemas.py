@@ -1,4 +1,4 @@
-"""Queries and replies that show records together with their surroundings."""
+"""Replies that show records with their facilities, handovers, events and descendants."""
 
 import datetime
 from enum import StrEnum, auto

@@ -11,7 +11,7 @@ from goctom.ledger.payload import parse_data
 from goctom.models.account import User
 from goctom.models.facility import Facility
 from goctom.models.ledger import LedgerEvent
-from goctom.records.view_schemas import RecordEvent
+from goctom.records.views.schemas import RecordEvent
 
 
 def list_record_events(

@@ -1,0 +1,1 @@
+"""The operations that change a record. Each locks, checks the rules, writes and seals."""

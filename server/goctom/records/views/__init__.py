@@ -1,0 +1,1 @@
+"""The read-only replies: lists, Record detail and the forward trace."""
