@@ -24,9 +24,9 @@ from goctom.ledger.startup import (
     check_ledger_key,
     check_ledger_privileges,
 )
-from goctom.live.router import MAX_MESSAGE_BYTES
 from goctom.migrations.runner import MigrationError, check_schema_version, migrate_database
 
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # Uvicorn's default of 5 s restarts workers endlessly on a host where importing takes longer.
 WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 120
@@ -76,7 +76,7 @@ def run_server(
         port=port,
         workers=workers,
         forwarded_allow_ips=trusted_proxies,
-        ws_max_size=MAX_MESSAGE_BYTES,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         server_header=False,

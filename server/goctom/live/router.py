@@ -22,7 +22,6 @@ from goctom.live.subscriptions import Subscription, SubscriptionRegistry
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25
-MAX_MESSAGE_BYTES = 4096
 
 router = APIRouter()
 
