@@ -61,6 +61,34 @@ test('a commit whose reply is lost seals once', async ({ page, openApp }) => {
   expect((await farm.get(`/records/${logs[0].id}`)).events).toHaveLength(1);
 });
 
+test('two photos attached offline are sealed after a restart', async ({ page, openApp }) => {
+  const { farm } = await createStockedFarm();
+  await page.route('**/records/*', (route) => route.abort());
+  await openApp(farm);
+  await pressButton(page, 'Pond log');
+  const createPhoto = async (width) => ({
+    name: `pond-${width}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width, height: 200 } }),
+  });
+  const photos = [await createPhoto(200), await createPhoto(300)];
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Gallery');
+  await (await fileChooser).setFiles(photos);
+  await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
+  await commitPondLog(page);
+  await expect(findHeading(page, 'Waiting to seal')).toBeVisible();
+
+  await page.goto('/blank');
+  await page.unroute('**/records/*');
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'Everything is sent' })).toBeVisible();
+  expect((await farm.get('/records?kind=pond_log')).items).toMatchObject([
+    { status: 'sealed', photos: [{}, {}] },
+  ]);
+});
+
 test('a queued stocking that meets a lower balance reopens with the reason', async ({
   page,
   context,
@@ -77,7 +105,7 @@ test('a queued stocking that meets a lower balance reopens with the reason', asy
   await pressButton(page, 'Open draft');
 
   await expect(page.getByRole('textbox', { name: 'Quantity stocked' })).toHaveValue('40,000');
-  await expect(findText(page, /Only 25,000/)).toBeVisible();
+  await expect(findText(page, 'Quantity stocked: Only 25,000 available')).toBeVisible();
 });
 
 test('with no signal, a farmer goes from a new pond to a handover', async ({

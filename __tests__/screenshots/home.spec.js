@@ -47,6 +47,6 @@ test('home-loading', async ({ page, openApp, t, capture }) => {
 test('home-error', async ({ page, openApp, t, capture }) => {
   await page.route(/\/(home|balances|handovers)/, (route) => route.abort());
   await openApp(await signInAsDemo('farm'));
-  await findText(page, t('common.actions.retry')).waitFor();
+  await findText(page, t('common.states.offlineTitle')).waitFor();
   await capture();
 });

@@ -10,6 +10,7 @@ import { isUnsent } from '../../src/sync/operations';
 import { selectLocalRecords } from '../../src/sync/projections/selectors';
 import { startSync } from '../../src/sync/startSync';
 import { createEnvironment } from './environment';
+import { FARM } from './handoverFactories';
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
@@ -119,6 +120,7 @@ export const buildDraft = (kind, id, fields, photos = []) => ({
 
 export const buildOperation = (kind, body, overrides) => ({
   id: `${kind}-${body.id}`,
+  facilityId: FARM.id,
   kind,
   body,
   status: 'waiting',

@@ -50,12 +50,13 @@ const createRefresher = (dispatch, isPostponed) => {
 export const startFacilitySync = (store, device, transport) => {
   const { dispatch, getState } = store;
   const token = selectToken(getState());
-  const { role } = selectFacility(getState());
+  const { id: facilityId, role } = selectFacility(getState());
 
   const refresher = createRefresher(dispatch, () => selectIsSending(getState()));
   const queue = createQueue({
     store,
     token,
+    facilityId,
     photoFiles: device.photoFiles,
     onPassFinished: (hasServerChanged) => refresher.markStale(hasServerChanged ? QUEUE_TAGS : []),
   });

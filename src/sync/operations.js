@@ -3,6 +3,7 @@
  *
  * @typedef {object} Operation
  * @property {string} id Also the request's idempotency key.
+ * @property {string} facilityId The facility for which the user did the work.
  * @property {number} sequence Position in the queue.
  * @property {'pond'|'commit'|'archive'|'arrive'|'send'|'accept'|'reject'|'cancel'} kind
  * @property {object} body The pond, record or handover as the user left it; `body.id` is its id.

@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import { getPageItems } from '../api/paging';
-import { selectDraft, selectOperations, selectSnapshot } from '../redux/userData';
+import { selectDraft, selectFacility, selectOperations, selectSnapshot } from '../redux/userData';
 import { isDraftEditable, removeDraft, writeDraft } from './drafts';
 import { updateDatabase } from './localDatabase';
 import { findOperation, listDependants } from './operations';
@@ -25,9 +25,15 @@ const findRefusal = (operations, subjectId) =>
 const appendOperations = async ({ getState, saveItems }, kind, bodies) => {
   if (bodies.length === 0) return;
   const operations = selectOperations(getState());
-  const createdAt = new Date().toISOString();
+  const initialFields = {
+    facilityId: selectFacility(getState()).id,
+    status: 'waiting',
+    attempts: 0,
+    lastError: null,
+    createdAt: new Date().toISOString(),
+  };
   const appendedOperations = bodies.flatMap((body) => {
-    const operation = { kind, body, status: 'waiting', attempts: 0, lastError: null, createdAt };
+    const operation = { ...initialFields, kind, body };
     const refusal = findRefusal(operations, body.id);
     // A rejection also replaces a refused acceptance, and the reverse.
     return refusal && (refusal.kind === kind || ['accept', 'reject'].includes(refusal.kind))

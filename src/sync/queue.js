@@ -1,5 +1,5 @@
 import { sendRequest } from '../api/client';
-import { isTransientError } from '../api/errors';
+import { createApiError, isTransientError } from '../api/errors';
 import { sendingChanged } from '../redux/connection';
 import { selectOperations } from '../redux/userData';
 import { removeDraft } from './drafts';
@@ -24,7 +24,7 @@ const updateOperation = (operationId, changes) =>
  * Creates the runner that sends one user's operations with that user's `token`, one at a time.
  * `onPassFinished` is told whether the server accepted or refused an operation in that pass.
  */
-export const createQueue = ({ store, token, photoFiles, onPassFinished }) => {
+export const createQueue = ({ store, token, facilityId, photoFiles, onPassFinished }) => {
   const { dispatch, getState } = store;
   let isRunning = false;
   let isRestartRequested = false;
@@ -45,6 +45,9 @@ export const createQueue = ({ store, token, photoFiles, onPassFinished }) => {
   const sendOperation = async (operation) => {
     const saveChanges = (changes) => dispatch(updateOperation(operation.id, changes));
     try {
+      if (operation.facilityId !== facilityId) {
+        throw createApiError('facility_changed');
+      }
       const result = await SENDERS[operation.kind](operation, {
         request: (config) => dispatch(sendRequest(config, token)),
         saveBody: (body) => saveChanges({ body }),

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import SyncIndicator from '../../../src/screens/sync/SyncIndicator';
-import { buildHandover } from '../../support/handoverFactories';
+import { buildHandover, FARM } from '../../support/handoverFactories';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/syncApp';
@@ -26,7 +26,7 @@ beforeEach(() => {
 const renderIndicator = async (operations) =>
   renderScreen(SyncIndicator, {
     backend,
-    account: {},
+    account: { facility: FARM },
     device: await createDeviceWithQueue(operations),
   });
 
@@ -95,7 +95,7 @@ test('a failed discard is reported inside the sheet', async () => {
 test('storage that cannot be read is reported, not shown as an empty queue', async () => {
   const device = await createDeviceWithQueue([POND_LOG]);
   jest.spyOn(device.storage, 'getAllKeys').mockRejectedValue(new Error('SQLITE_IOERR'));
-  await renderScreen(SyncIndicator, { backend, device, account: {} });
+  await renderScreen(SyncIndicator, { backend, device, account: { facility: FARM } });
 
   await pressButton('Storage error');
 

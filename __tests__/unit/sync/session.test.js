@@ -94,6 +94,16 @@ test('a commit in progress never continues with the token of the next user', asy
   expect(app.findLocalRecord('log-1')).toBeUndefined();
 });
 
+test('work queued for one facility is not sealed for the next one that the user joins', async () => {
+  app.backend.refuse('PUT /records/:id', 503, 'database_unavailable');
+  await app.dispatch(commitDraft(buildDraft('pond_log', 'log-1')));
+
+  app.backend.saveUser({ facility: { id: 'facility-2' } });
+  await app.dispatch(refreshSnapshot('me'));
+
+  expect(app.findLocalRecord('log-1').lastError.code).toBe('facility_changed');
+});
+
 test('a wrong code is refused and starts no session', async () => {
   await app.dispatch(signOut());
 

@@ -7,6 +7,7 @@ export default {
   storage_failed: 'Could not save on this phone. Free some storage space and try again.',
   photo_copy_missing:
     'Photo %{photoNumber} is no longer on this phone. Remove it or take it again.',
+  facility_changed: 'You entered this for your previous facility, so it was not sent.',
   download_failed: 'Could not download the file. Please try again.',
   share_failed: 'Could not open sharing. Please try again.',
 

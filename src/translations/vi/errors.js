@@ -7,6 +7,7 @@ export default {
   storage_failed: 'Không lưu được vào điện thoại. Hãy giải phóng bộ nhớ rồi thử lại.',
   photo_copy_missing:
     'Ảnh số %{photoNumber} không còn trong điện thoại. Hãy gỡ ảnh đó hoặc chụp lại.',
+  facility_changed: 'Bạn nhập việc này khi còn ở cơ sở trước nên ứng dụng không gửi đi.',
   download_failed: 'Không tải được tệp. Hãy thử lại.',
   share_failed: 'Không mở được mục chia sẻ. Hãy thử lại.',
 
