@@ -58,6 +58,15 @@ test('a plant name of 200 characters leaves the dates on the label', async ({ pa
   await expect(page.getByText('Use by')).toBeInViewport({ ratio: 0.99 });
 });
 
+// WebKit lays an A4 page out at 1.25 px per point, and then scales wider content to fit the paper.
+test('the A4 sheet is 210 mm wide in the print viewport of iOS', async ({ page, openApp }) => {
+  await renderLabels({ page, openApp }, 'A4 sheet');
+
+  await page.setViewportSize({ width: 745, height: 1053 });
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(794);
+});
+
 for (const formatTitle of ['A4 sheet', 'Single label']) {
   test(`${formatTitle} prints on one page`, async ({ page, openApp }) => {
     await renderLabels({ page, openApp }, formatTitle);

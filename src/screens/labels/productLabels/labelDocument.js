@@ -12,6 +12,7 @@ const toLength = (millimeters) => `${millimeters * LAYOUT_SCALE}mm`;
 const buildTextRule = ({ fontSize, lineCount }) =>
   `font-size: ${toLength(fontSize)}; -webkit-line-clamp: ${lineCount};`;
 
+// iOS prints 6.7% too large unless the content is as wide as the page, so `body` has that width.
 const buildStyleSheet = (label, { pageSize, columnCount, rowCount }) => `
   @page { size: ${pageSize.widthMm}mm ${pageSize.heightMm}mm; margin: 0; }
   * { box-sizing: border-box; margin: 0; }
@@ -19,6 +20,7 @@ const buildStyleSheet = (label, { pageSize, columnCount, rowCount }) => `
     display: grid;
     grid-template-columns: repeat(${columnCount}, ${LABEL_MM.width}mm);
     justify-content: center;
+    width: ${pageSize.widthMm}mm;
     padding-top: ${(pageSize.heightMm - rowCount * LABEL_MM.height) / 2}mm;
     font-family: Roboto, Helvetica, Arial, sans-serif;
     line-height: ${LINE_HEIGHT_RATIO};
