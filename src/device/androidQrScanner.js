@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import BackCamera from './backCamera';
 import { withImage, withResizedImage } from './nativeImage';
@@ -6,7 +7,7 @@ import { fitSize } from './photoCompression';
 import { decodeQrPixels } from './qrDecoder';
 
 const FRAME_INTERVAL_MS = 150;
-// About 360 × 720 pixels in portrait. Decoding blocks the JS thread in proportion to the area.
+// Decoding blocks the JS thread in proportion to the frame's area.
 const MAX_FRAME_SIDE = 720;
 
 const decodeFrame = async (frame) => {
@@ -14,10 +15,13 @@ const decodeFrame = async (frame) => {
   return decodeQrPixels({ width, height, data: new Uint8Array(buffer) });
 };
 
-const scanPreview = async (camera) =>
-  withImage(await camera.takeSnapshot(), (snapshot) =>
+const scanPreview = async (camera) => {
+  // Decoding would delay each keystroke of a typed code.
+  if (Keyboard.isVisible()) return null;
+  return withImage(await camera.takeSnapshot(), (snapshot) =>
     withResizedImage(snapshot, fitSize(snapshot, MAX_FRAME_SIDE), decodeFrame),
   );
+};
 
 /** Decodes snapshots of the preview, one at a time: Android has no QR reader without ML Kit. */
 const AndroidQrScanner = ({ isActive, onScan, ...cameraProps }) => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Keyboard } from 'react-native';
 import { requestMultiple } from 'react-native-permissions';
 import { useCameraDevice } from 'react-native-vision-camera';
 
@@ -104,6 +105,16 @@ describe('AndroidQrScanner', () => {
     await advanceFrames(1);
 
     expect(onScan.mock.calls).toEqual([['K7M2Q9XW4A']]);
+  });
+
+  test('takes no snapshot while the keyboard is visible', async () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    const takeSnapshot = jest.fn();
+    renderScanner(takeSnapshot);
+
+    await advanceFrames(1);
+
+    expect(takeSnapshot).not.toHaveBeenCalled();
   });
 
   test('frees the snapshot and its resized copy', async () => {
