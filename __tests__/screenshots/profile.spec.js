@@ -34,6 +34,15 @@ for (const [state, rowKey] of Object.entries(ROW_KEYS_BY_STATE)) {
   });
 }
 
+test('profile-licenses', async ({ page, openProfile, t, capture }) => {
+  await openProfile(await signInAsDemo('farm'));
+  await clickRow(page, t('profile.about.title'));
+  await clickRow(page, t('profile.about.licenses'));
+  await capture();
+  await clickRow(page, 'Be Vietnam Pro');
+  await capture('text');
+});
+
 test('profile-staff', async ({ page, openProfile, t, capture }) => {
   const owner = await createMember('farm', { status: 'pending' });
   await openProfile(owner);

@@ -6,6 +6,7 @@ import SignInCode from '../screens/access/signInCode';
 import SignInEmail from '../screens/access/signInEmail';
 import Welcome from '../screens/access/welcome';
 import About from '../screens/profile/about';
+import LicenseList from '../screens/profile/licenseList';
 import ProfileOverview from '../screens/profile/profileOverview';
 
 export const guestRoutes = [{ name: 'Welcome', component: Welcome }];
@@ -23,4 +24,5 @@ export const onboardingRoutes = [
   { name: 'JoinFacility', component: JoinFacility },
   { name: 'Account', component: ProfileOverview },
   { name: 'About', component: About },
+  { name: 'LicenseList', component: LicenseList },
 ];

@@ -87,3 +87,13 @@ test('About credits the map data, the font and the icons', async () => {
 
   expect(screen.getAllByText(/^(Natural Earth|GeoNames|Be Vietnam Pro|Lucide)$/)).toHaveLength(4);
 });
+
+test("About leads to the text of a library's licence", async () => {
+  await openProfile();
+  await pressButton('About Gốc Tôm');
+  await pressButton('Open-source licences');
+
+  await pressButton(/^@babel\/runtime/);
+
+  expect(screen.getByText(/Permission is hereby granted, free of charge/)).toBeOnTheScreen();
+});

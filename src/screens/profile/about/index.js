@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
-import { version } from '../../../../package.json';
+import { version } from '../../../../app.json';
 import Logo from '../../../assets/illustrations/logo';
 import PlainHeader from '../../../components/headers/plainHeader';
 import Screen from '../../../components/layout/screen';
@@ -51,6 +51,12 @@ const About = ({ navigation }) => {
             subtitle={t(`profile.about.credits.${key}`)}
           />
         ))}
+        <ListRow
+          variant='flush'
+          title={t('profile.about.licenses')}
+          hasChevron
+          onPress={() => navigation.navigate('LicenseList')}
+        />
       </View>
     </Screen>
   );
