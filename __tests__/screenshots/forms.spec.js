@@ -11,22 +11,7 @@ import {
   transferRecord,
 } from '../e2e/support/factories';
 import { signInAsDemo } from '../e2e/support/api';
-import { expect, test as baseTest } from './fixtures';
-
-const test = baseTest.extend({
-  clickButton: ({ page, t }, provide) =>
-    provide((key, options) =>
-      page.getByRole('button', { name: t(key, options), exact: true }).click(),
-    ),
-  fillField: ({ page, t }, provide) =>
-    provide((name, text) =>
-      page.getByRole('textbox', { name: t(`fields.labels.${name}`), exact: true }).fill(text),
-    ),
-  waitForHeading: ({ page, t }, provide) =>
-    provide((key) =>
-      expect(page.getByRole('heading', { name: t(key), exact: true })).toBeVisible(),
-    ),
-});
+import { expect, test } from './formFixtures';
 
 const createStocking = ({ farm, pond, seedBatch }, fields) =>
   commitRecord(farm, { kind: 'farm_cycle', pondId: pond.id, seedBatchId: seedBatch.id, ...fields });
@@ -219,6 +204,8 @@ test('form-product', async ({ page, openApp, capture, clickButton, fillField }) 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await fillField('netKg', '720');
   await capture();
+  await clickButton('fields.labels.expiresOn');
+  await capture('shelf-life');
 });
 
 test('form-correction', async ({ page, openApp, t, capture, clickButton, fillField }) => {
@@ -239,8 +226,8 @@ test('form-correction', async ({ page, openApp, t, capture, clickButton, fillFie
 test('ponds', async ({ openApp, capture, clickButton, fillField, waitForHeading }) => {
   await openApp(await createMember('farm'));
   await clickButton('home.links.harvest_lot');
-  await waitForHeading('forms.missing.cycles.title');
-  await capture('none-stocked');
+  await waitForHeading('forms.missing.ponds.title');
+  await capture('required');
   await clickButton('common.actions.back');
   await clickButton('home.links.ponds');
   await waitForHeading('forms.ponds.emptyTitle');

@@ -47,6 +47,7 @@ test('records-list-farm', async ({ page, openList, t, capture }) => {
   await page.getByRole('searchbox').fill('xyz');
   await expect(page.getByText(t('records.list.noMatchTitle'))).toBeVisible();
   await capture('no-match');
+  await pressButton(page, t('records.list.clearFilters'));
   await pressButton(page, t('common.actions.new'));
   await capture('new');
 });

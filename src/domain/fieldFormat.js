@@ -50,8 +50,12 @@ export const formatUnambiguously = ({ unit }, value, { t, locale }) => {
   return `${Math.trunc(value)} kg ${toGrams(value % 1)} g`;
 };
 
+export const formatMaximum = (fieldOrName, maximum, translation) =>
+  translation.t('fields.maximum', { max: formatFieldValue(fieldOrName, maximum, translation) });
+
 export const formatFieldRange = (field, translation) => {
   if (!field.showsRange) return undefined;
+  if (field.min === undefined) return formatMaximum(field, field.max, translation);
   const { t, locale } = translation;
   return t('fields.range', {
     min: formatSignedNumber(field.min, locale),

@@ -7,6 +7,7 @@ import contract from './apiContract.json';
  * @property {string} [textKey] Key in `fields.labels` and `fields.placeholders`; default `name`.
  * @property {boolean} [required]
  * @property {boolean} [correctable]
+ * @property {string} [periodStartField] The date field from which a date's presets count months.
  * @property {string} [unit] Key in `common.units`.
  * @property {'ponds'|'seedBalances'|'cycles'|'lots'} [source] What a link selects from.
  */
@@ -70,7 +71,7 @@ export const RECORD_KINDS = {
     fields: defineFields('HarvestLotDraft', {
       sourceCycleIds: { type: 'link', source: 'cycles', isMultiple: true },
       weightKg: WEIGHT,
-      sizeCount: { type: 'number', unit: 'countPerKg', decimals: 0, required: false },
+      sizeCount: { ...defineMeasurement('countPerKg', 0), required: false },
       harvestedOn: { type: 'date' },
     }),
   },
@@ -120,7 +121,7 @@ export const RECORD_KINDS = {
       productType: { type: 'text' },
       productForm: defineChoice('ProductForm', 'common.productForms', 'whole'),
       packedOn: { type: 'date' },
-      expiresOn: { type: 'date', allowsFuture: true },
+      expiresOn: { type: 'date', allowsFuture: true, periodStartField: 'packedOn' },
       processedOn: { type: 'date', required: false },
       processNote: { type: 'note', required: false },
     }),

@@ -35,6 +35,10 @@ export const toVietnamDate = (value) => formatInVietnam(value, ISO_DATE_FORMAT);
 
 export const getToday = () => toVietnamDate(Date.now());
 
+/** Adds months to a 'YYYY-MM-DD' date. A day that the target month lacks becomes its last day. */
+export const addMonths = (date, monthCount) =>
+  dayjs.utc(date).add(monthCount, 'month').format(ISO_DATE_FORMAT);
+
 /** Returns the ISO instant of `time` ('HH:mm') on `date` ('YYYY-MM-DD') in Vietnam. */
 export const toInstant = (date, time) =>
   dayjs.utc(`${date}T${time}`).subtract(UTC_OFFSET_HOURS, 'hour').toISOString();

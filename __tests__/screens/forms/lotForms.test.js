@@ -122,6 +122,24 @@ describe('product lot', () => {
     expect(screen.getByText('Yield 84%')).toBeOnTheScreen();
   });
 
+  test('the net weight shows the total of the selected lots as its maximum', async () => {
+    await renderRecordForm('product_lot', { stock });
+
+    await selectAllLots('Lots to use');
+
+    expect(screen.getByText('At most 500 kg')).toBeOnTheScreen();
+  });
+
+  test('a shelf life sets the expiry date from the packing date', async () => {
+    await renderRecordForm('product_lot', { stock });
+    await pickDate('Packed on', '2027-01-07T12:00:00+07:00');
+
+    await pressButton('Expires on');
+    await pressControl('radio', '18 months');
+
+    expect(screen.getByText('7 Jul 2028')).toBeOnTheScreen();
+  });
+
   test('adding a lot clears the error of a net weight above the total', async () => {
     await renderRecordForm('product_lot', { stock, params: { initialValues: { lotId: 'lot-1' } } });
     await fillField('Net weight', '420');

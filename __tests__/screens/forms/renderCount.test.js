@@ -10,17 +10,18 @@ jest.mock('../../../src/components/inputs/textField', () =>
 setUpFakeClock();
 
 test.each([
-  ['pond_log', 'Salinity'],
-  ['seed_batch', 'Batch code'],
-  ['product_lot', 'Net weight'],
-  ['product_lot', 'From RG-1'],
-])('a keystroke in the %s form and its autosave re-render only %s', async (kind, label) => {
+  ['pond_log', ['Salinity']],
+  ['seed_batch', ['Batch code']],
+  ['product_lot', ['Net weight']],
+  // The hint of the net weight shows the total of the inputs.
+  ['product_lot', ['From RG-1', 'Net weight']],
+])('a keystroke in the %s form and its autosave re-render only %j', async (kind, labels) => {
   await renderRecordForm(kind, { stock: { cycles: [createCycle()], lots: createHeldLots(1) } });
   TextField.mockClear();
 
-  await fillField(label, '2');
+  await fillField(labels[0], '2');
   await advanceTime(1000);
 
   const renderedLabels = new Set(TextField.mock.calls.map(([props]) => props.label));
-  expect([...renderedLabels]).toEqual([label]);
+  expect([...renderedLabels]).toEqual(labels);
 });

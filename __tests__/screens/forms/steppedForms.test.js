@@ -93,12 +93,24 @@ describe('a form with nothing to pick from', () => {
   test.each([
     ['farm_cycle', 'Add a pond first', {}],
     ['farm_cycle', 'No seed to stock', { ponds: [createPond()] }],
-    ['harvest_lot', 'No pond is stocked yet', {}],
+    ['harvest_lot', 'Add a pond first', {}],
+    ['harvest_lot', 'No seed to stock', { ponds: [createPond()] }],
+    [
+      'harvest_lot',
+      'No pond is stocked yet',
+      { ponds: [createPond()], seedBalances: [createSeedBalance()] },
+    ],
     ['trip', 'No shrimp in stock', {}],
   ])('%s says "%s"', async (kind, title, stock) => {
     await renderRecordForm(kind, { stock });
 
     expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  test('tells a pending facility that it cannot receive yet', async () => {
+    await renderRecordForm('trip', { stock: {}, facility: { status: 'pending' } });
+
+    expect(screen.getByText('Facility not yet approved')).toBeOnTheScreen();
   });
 
   test('leads to the inbox when lots are missing', async () => {

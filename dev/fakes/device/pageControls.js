@@ -20,3 +20,21 @@ export const showQrImage = (page, pngBuffer) =>
 
 /** Returns what the page has shared since it loaded. */
 export const getSharedItems = (page) => page.evaluate(() => window.sharedItems ?? []);
+
+/** Makes every later JPEG encoding exceed the size limit of a photo. */
+export const inflatePhotoEncodings = (page) =>
+  page.evaluate(() => {
+    HTMLCanvasElement.prototype.toDataURL = () => `data:image/jpeg;base64,${'A'.repeat(400_000)}`;
+  });
+
+export const deletePhotoCopy = (page) =>
+  page.evaluate(() =>
+    localStorage.removeItem(Object.keys(localStorage).find((key) => key.startsWith('photos/'))),
+  );
+
+export const failStorageWrites = (page) =>
+  page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });

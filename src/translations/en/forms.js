@@ -24,15 +24,12 @@ export default {
     startNew: 'Start a new one',
     discard: 'Start again',
   },
-  pending: {
-    title: 'Waiting for approval.',
-    message: 'You can keep drafts now and commit them once the facility is approved.',
-  },
   suspended: {
     title: 'This facility is suspended',
     message: 'Records are read-only until an inspector reinstates it. Your drafts are kept.',
   },
   missing: {
+    approval: 'You can receive seed or shrimp once an inspector approves your facility.',
     ponds: {
       title: 'Add a pond first',
       message: 'Each stocking, pond log and harvest belongs to a pond. Adding one takes a minute.',

@@ -31,8 +31,8 @@ export default {
     emptyTitle: 'No staff yet',
     emptyMessage: 'Invite a colleague to share the work from their own phone.',
     remove: 'Remove %{name}',
-    removeTitle: 'Remove %{name}?',
-    removeMessage: 'They lose access at once. The records that they sealed stay unchanged.',
+    removeTitle: 'Remove this colleague?',
+    removeMessage: '%{name} loses access at once. The records that they sealed stay unchanged.',
     removeConfirm: 'Remove from staff',
   },
   invite: {
@@ -82,6 +82,7 @@ export default {
     privacyTitle: 'Your privacy.',
     privacyMessage:
       'Customers never see your name or email. Locations are stored for facilities and ponds, never for people.',
+    licenses: 'Open-source licences',
     creditsTitle: 'Credits and licences',
     credits: {
       coastline: 'Map outline, which is approximate. Public domain.',
@@ -89,7 +90,6 @@ export default {
       districts: 'The 2019 list of provinces and districts. MIT License.',
       font: 'Typeface by the Be Vietnam Pro Project Authors. SIL Open Font License 1.1.',
       icons: 'Icons by the Lucide contributors. ISC License.',
-      software: 'With React Navigation and Redux Toolkit. MIT License.',
     },
   },
 };

@@ -24,15 +24,12 @@ export default {
     startNew: 'Ghi bản mới',
     discard: 'Nhập lại từ đầu',
   },
-  pending: {
-    title: 'Cơ sở đang chờ duyệt.',
-    message: 'Bạn có thể lưu bản nháp và niêm phong sau khi được duyệt.',
-  },
   suspended: {
     title: 'Cơ sở đang bị tạm đình chỉ',
     message: 'Bạn chỉ xem được ghi chép cho đến khi cơ sở được khôi phục. Bản nháp vẫn còn nguyên.',
   },
   missing: {
+    approval: 'Bạn sẽ nhận được giống hoặc tôm sau khi cơ quan quản lý duyệt cơ sở.',
     ponds: {
       title: 'Hãy thêm vuông tôm trước',
       message: 'Thả giống, nhật ký và thu hoạch đều ghi theo vuông. Thêm vuông chỉ mất một phút.',

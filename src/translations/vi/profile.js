@@ -31,9 +31,9 @@ export default {
     emptyTitle: 'Chưa có nhân viên',
     emptyMessage: 'Mời đồng nghiệp cùng làm việc trên điện thoại của họ.',
     remove: 'Gỡ %{name}',
-    removeTitle: 'Gỡ %{name}?',
+    removeTitle: 'Gỡ nhân viên này?',
     removeMessage:
-      'Người này sẽ mất quyền truy cập ngay. Các ghi chép họ đã niêm phong vẫn giữ nguyên.',
+      '%{name} sẽ mất quyền truy cập ngay. Các ghi chép họ đã niêm phong vẫn giữ nguyên.',
     removeConfirm: 'Gỡ nhân viên',
   },
   invite: {
@@ -83,6 +83,7 @@ export default {
     privacyTitle: 'Quyền riêng tư.',
     privacyMessage:
       'Khách hàng không thấy tên và email của bạn. Vị trí chỉ được lưu cho cơ sở và vuông tôm, không lưu cho cá nhân.',
+    licenses: 'Giấy phép nguồn mở',
     creditsTitle: 'Nguồn và giấy phép',
     credits: {
       coastline: 'Đường bờ biển gần đúng. Thuộc phạm vi công cộng.',
@@ -90,7 +91,6 @@ export default {
       districts: 'Danh sách tỉnh, huyện năm 2019. Giấy phép MIT.',
       font: 'Phông chữ của nhóm tác giả Be Vietnam Pro. Giấy phép SIL Open Font 1.1.',
       icons: 'Biểu tượng của cộng đồng Lucide. Giấy phép ISC.',
-      software: 'Cùng React Navigation và Redux Toolkit. Giấy phép MIT.',
     },
   },
 };

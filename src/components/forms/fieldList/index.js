@@ -4,8 +4,11 @@ import { useFormContext } from 'react-hook-form';
 import { isTypedField } from '../../../domain/validation';
 import FormField from '../formField';
 
-/** Draws `fields` in order. The return key moves to the next field while that one is typed too. */
-const FieldList = ({ fields, DatePicker }) => {
+/**
+ * Draws `fields` in order. The return key moves to the next field while that one is typed too.
+ * `hints` maps a field name to the text below its input.
+ */
+const FieldList = ({ fields, hints, DatePicker }) => {
   const { setFocus } = useFormContext();
 
   const getInputProps = (field, nextField) => {
@@ -20,7 +23,12 @@ const FieldList = ({ fields, DatePicker }) => {
   };
 
   return fields.map((field, index) => (
-    <FormField key={field.name} field={field} {...getInputProps(field, fields[index + 1])} />
+    <FormField
+      key={field.name}
+      field={field}
+      hint={hints?.[field.name]}
+      {...getInputProps(field, fields[index + 1])}
+    />
   ));
 };
 

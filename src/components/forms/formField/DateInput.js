@@ -17,6 +17,7 @@ import Button from '../../buttons/button';
 import ButtonRow from '../../buttons/buttonRow';
 import PickerField from '../../inputs/pickerField';
 import BottomSheet from '../../modals/bottomSheet';
+import PeriodPresets from './PeriodPresets';
 import { createStyles } from './styles';
 
 const MODES = {
@@ -80,6 +81,9 @@ const DateInput = ({ field, label, binding, hint, DatePicker }) => {
         footer={footer}
         onClose={() => setIsOpen(false)}
       >
+        {field.periodStartField && (
+          <PeriodPresets field={field} label={label} value={binding.value} onSelect={applyValue} />
+        )}
         <View style={styles.datePicker}>
           <DatePicker
             mode={mode}

@@ -15,7 +15,7 @@ const KeyValueRow = ({ label, value, isTotal = false }) => {
       <AppText style={styles.label} {...labelProps}>
         {label}
       </AppText>
-      <View style={styles.value}>
+      <View style={[styles.value, isValidElement(value) && styles.elementValue]}>
         {isValidElement(value) ? (
           value
         ) : (

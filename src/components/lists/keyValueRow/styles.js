@@ -11,7 +11,9 @@ export const createStyles = ({ colors, spacing }) =>
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colors.inputBorder,
     },
-    label: { maxWidth: '55%' },
+    label: { flexShrink: 1, maxWidth: '55%' },
     value: { flex: 1, alignItems: 'flex-end' },
+    // Wide enough for a badge on one line.
+    elementValue: { minWidth: '48%' },
     valueText: { maxWidth: '100%' },
   });

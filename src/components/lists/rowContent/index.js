@@ -34,7 +34,7 @@ const RowContent = ({
       {(type || icon) && <IconAvatar type={type} icon={icon} tone={tone} style={avatarStyle} />}
       <View style={styles.columns}>
         <View style={styles.texts}>
-          <AppText variant='rowTitle' color={titleColor}>
+          <AppText variant='rowTitle' color={titleColor} numberOfLines={4}>
             {title}
           </AppText>
           {Boolean(subtitle) && <AppText color='textSecondary'>{subtitle}</AppText>}

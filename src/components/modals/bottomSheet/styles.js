@@ -19,7 +19,7 @@ export const createStyles = ({ colors, spacing }) =>
       paddingTop: spacing.md,
       paddingLeft: spacing.gutter,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.sm },
     fixedContent: { flexShrink: 1 },
     padded: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
     footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },

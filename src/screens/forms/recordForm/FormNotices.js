@@ -1,11 +1,14 @@
 import NoticeBanner from '../../../components/cards/noticeBanner';
 import useErrorText from '../../../hooks/useErrorText';
+import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
+import Notices from '../../home/businessHome/Notices';
 import RefusalNotice from '../RefusalNotice';
 import RestoredNotice from '../RestoredNotice';
 
 const FormNotices = ({ draft, editor }) => {
   const { t } = useTranslation();
+  const { facility } = useSession();
   const { getErrorText } = useErrorText();
   return (
     <>
@@ -18,13 +21,7 @@ const FormNotices = ({ draft, editor }) => {
         />
       )}
       {draft.refusal && <RefusalNotice title={t('forms.refusedNotice')} error={draft.refusal} />}
-      {editor.isPending && (
-        <NoticeBanner
-          tone='warning'
-          title={t('forms.pending.title')}
-          message={t('forms.pending.message')}
-        />
-      )}
+      <Notices facility={facility} />
       {draft.isResumed && (
         <RestoredNotice
           actionLabel={t('forms.restored.startNew')}

@@ -1,17 +1,14 @@
-import { useWindowDimensions } from 'react-native';
-
+import useIsNarrow from '../../../components/layout/useIsNarrow';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { createStyles } from './styles';
 
-// Below this width the status wraps instead of the title.
-const NARROW_WINDOW_WIDTH = 360;
-
 const SaveStatus = ({ status }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  // On a narrow screen, the status wraps instead of the title.
+  const isNarrow = useIsNarrow();
   return (
     <AppText
       variant='caption'

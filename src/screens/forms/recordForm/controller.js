@@ -1,6 +1,7 @@
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import { RECORD_KINDS } from '../../../domain/recordKinds';
+import { getInputKg } from '../../../domain/recordRules';
 import { toApiFields, toFormValues, validateRecord } from '../../../domain/recordValues';
 import { getDefaultCycleValue, listSources, needsSources } from '../../../domain/sources';
 import { isMissingValueError } from '../../../domain/validation';
@@ -10,11 +11,21 @@ export const STEPS = ['details', 'photos', 'review'];
 
 const RESUME_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 
-/** Returns what the facility needs before it can create a record of `kind`, or null. */
+/** Returns the first source that the facility lacks for a record of `kind`, or null. */
 export const findMissingSource = (kind, stock) => {
   if (kind === 'farm_cycle' && stock.ponds.length === 0) return 'ponds';
   if (!needsSources(kind) || listSources(kind, stock).length > 0) return null;
-  return RECORD_KINDS[kind].fields.findLast(({ source }) => source).source;
+  const { source } = RECORD_KINDS[kind].fields.findLast((field) => field.source);
+  return (source === 'cycles' && findMissingSource('farm_cycle', stock)) || source;
+};
+
+/** Returns the largest quantity that the selected sources allow, if they limit it. */
+export const getQuantityLimit = (kind, formValues, stock) => {
+  if (kind === 'farm_cycle') {
+    return listSources(kind, stock).find(({ id }) => id === formValues.seedBatchId)?.availableQty;
+  }
+  const hasInputs = RECORD_KINDS[kind].fields.some(({ type }) => type === 'inputs');
+  return hasInputs ? getInputKg(validateRecord(kind, formValues, stock).values) : undefined;
 };
 
 const getOnlyItem = (items) => (items.length === 1 ? items[0] : undefined);

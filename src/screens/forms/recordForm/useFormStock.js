@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { RECORD_KINDS } from '../../../domain/recordKinds';
 import { needsSources } from '../../../domain/sources';
 import usePonds from '../../../hooks/usePonds';
 import useStock from '../../../hooks/useStock';
@@ -10,9 +11,11 @@ const EMPTY_BALANCES = { seedBatches: [], seedBalances: [], cycles: [], lots: []
 const useFormStock = (kind) => {
   const balancesQuery = useStock();
   const pondsQuery = usePonds();
+  const isUnstockedFarm =
+    RECORD_KINDS[kind].role === 'farm' && balancesQuery.data?.cycles.length === 0;
   const requiredQueries = [
     needsSources(kind) && balancesQuery,
-    kind === 'farm_cycle' && pondsQuery,
+    (kind === 'farm_cycle' || isUnstockedFarm) && pondsQuery,
   ].filter(Boolean);
   const pendingQuery = requiredQueries.find((query) => !query.data);
 

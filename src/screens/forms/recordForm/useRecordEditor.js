@@ -34,7 +34,6 @@ const useRecordEditor = (draft, stock) => {
     resolver: toResolver(validate),
   });
   const autosave = useDraftAutosave(form, (values) => toStoredDraft(draft, values, stock));
-  const isPending = facility?.status === 'pending';
 
   useEffect(() => {
     Object.entries(getFieldErrors(draft.refusal)).forEach(([apiField, message], index) => {
@@ -47,7 +46,7 @@ const useRecordEditor = (draft, stock) => {
   }, [draft, form, getFieldErrors]);
 
   const findCommitError = async (photos) => {
-    if (isPending) return { code: 'facility_not_approved' };
+    if (facility?.status === 'pending') return { code: 'facility_not_approved' };
     const [missingPhoto] = await listMissingPhotos(photoFiles, photos);
     return missingPhoto && { code: 'photo_copy_missing', params: missingPhoto };
   };
@@ -94,7 +93,6 @@ const useRecordEditor = (draft, stock) => {
 
   return {
     form,
-    isPending,
     saveStatus: autosave.status,
     isClosing: Boolean(exitAction),
     hasUnsavedInput: autosave.status === 'failed' && !exitAction,

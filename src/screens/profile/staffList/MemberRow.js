@@ -42,8 +42,8 @@ const MemberRow = ({ member }) => {
       </ListRow>
       <ActionConfirmation
         isVisible={isConfirming}
-        title={t('profile.staff.removeTitle', { name })}
-        message={t('profile.staff.removeMessage')}
+        title={t('profile.staff.removeTitle')}
+        message={t('profile.staff.removeMessage', { name })}
         confirmLabel={t('profile.staff.removeConfirm')}
         action={() => removeMember(member.userId).unwrap()}
         onClose={() => setIsConfirming(false)}

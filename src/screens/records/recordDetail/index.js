@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
 import NoticeBanner from '../../../components/cards/noticeBanner';
 import Screen from '../../../components/layout/screen';
+import useIsNarrow from '../../../components/layout/useIsNarrow';
 import LastUpdated from '../../../components/states/lastUpdated';
 import QueryState from '../../../components/states/queryState';
 import useRecord from '../../../hooks/useRecord';
@@ -17,13 +17,12 @@ import { createStyles } from './styles';
 import useRecordActions from './useRecordActions';
 
 const FOOTER_ACTION_COUNT = 2;
-// In a narrower window, two buttons fit side by side only without their icons.
-const MIN_WIDTH_FOR_ICONS = 360;
 
 const RecordDetail = ({ route }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
+  // On a narrow screen, two buttons fit side by side only without their icons.
+  const isNarrow = useIsNarrow();
   const query = useRecord(route.params.recordId);
   const [confirmationName, setConfirmationName] = useState(null);
   const actions = useRecordActions(query.data, setConfirmationName);
@@ -35,7 +34,7 @@ const RecordDetail = ({ route }) => {
           key={label}
           variant={isPrimary && index === 0 ? 'primary' : 'secondary'}
           label={label}
-          icon={width >= MIN_WIDTH_FOR_ICONS ? icon : undefined}
+          icon={isNarrow ? undefined : icon}
           onPress={onPress}
         />
       ))}

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import LinkButton from '../../../components/buttons/linkButton';
 import EmptyState from '../../../components/states/emptyState';
 import { useTranslation } from '../../../translations';
 
@@ -12,9 +11,9 @@ export const NoMatch = ({ isStale, onClearFilters }) => {
       icon={SearchX}
       title={t('records.list.noMatchTitle')}
       message={isStale ? t('records.list.noMatchOffline') : t('records.list.noMatchMessage')}
-    >
-      <LinkButton label={t('records.list.clearFilters')} onPress={onClearFilters} />
-    </EmptyState>
+      actionLabel={t('records.list.clearFilters')}
+      onAction={onClearFilters}
+    />
   );
 };
 

@@ -45,6 +45,8 @@ const RecordList = ({ navigation }) => {
 
   const hasNoRecords = query.data?.length === 0 && !q && !hasActiveFilter(filters);
   const canCreate = facility.status !== 'suspended';
+  // An empty list has its own button, which the floating one would cover.
+  const hasFloatingButton = canCreate && query.data?.length !== 0;
   const kinds = getKindsForRole(facility.role);
 
   const updateFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
@@ -109,9 +111,9 @@ const RecordList = ({ navigation }) => {
         onRefresh={query.refetch}
         header={listHeader}
         empty={<QueryState query={query} isEmpty empty={emptyState} />}
-        hasFloatingButton={canCreate && !hasNoRecords}
+        hasFloatingButton={hasFloatingButton}
       />
-      {canCreate && !hasNoRecords && (
+      {hasFloatingButton && (
         <FloatingButton label={t('common.actions.new')} onPress={createRecord} />
       )}
       <ActionMenuSheet
