@@ -1,12 +1,10 @@
 import { formatDate, formatDateTime } from '../utils/dates';
-import { formatNumber } from '../utils/numbers';
+import { formatNumber, formatSignedNumber } from '../utils/numbers';
 import { toInputText } from './numbers';
 import { sumKilograms, toGrams } from './quantities';
 import { findField } from './recordKinds';
 
 const BLANK_VALUE = '—';
-
-const formatSignedNumber = (value, locale) => formatNumber(value, locale).replace('-', '−');
 
 const appendUnit = (text, unit, t) => {
   if (!unit) return text;

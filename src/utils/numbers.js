@@ -13,9 +13,12 @@ const getNumberFormat = (locale, maximumFractionDigits) => {
 export const formatNumber = (value, locale, maximumFractionDigits = 3) =>
   getNumberFormat(locale, maximumFractionDigits).format(Number(value));
 
+export const formatSignedNumber = (value, locale, maximumFractionDigits) =>
+  formatNumber(value, locale, maximumFractionDigits).replace('-', '−');
+
 export const formatKg = (kilograms, locale) => `${formatNumber(kilograms, locale)} kg`;
 
 export const formatPercent = (percent, locale) => `${formatNumber(percent, locale, 1)}%`;
 
 export const formatTemperature = (celsius, locale) =>
-  `${formatNumber(celsius, locale, 1).replace('-', '−')} °C`;
+  `${formatSignedNumber(celsius, locale, 1)} °C`;

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { buildRow } from '../../support/recordFactories';
 import { advanceTime, pickDate, renderFormRoute, setUpFakeClock } from '../../support/renderForm';
 
 const CORRECTION_ROUTE = 'POST /records/:id/corrections';
@@ -118,6 +119,19 @@ describe('correction', () => {
     await sealCorrection();
 
     expect(screen.getByHintText(/100,000/)).toHaveDisplayValue('50000');
+  });
+
+  test('shows a refusal that names a link, which has no input', async () => {
+    const harvest = buildRow('harvest_lot', { sourceCycleIds: ['cycle-1'] });
+    const { backend } = await renderForRecord('RecordCorrection', harvest);
+    backend.refuse(CORRECTION_ROUTE, 422, 'mixed_species', {
+      fieldErrors: [{ field: 'sourceCycleIds', code: 'mixed_species' }],
+    });
+    await fillField('Weight', '20');
+
+    await sealCorrection();
+
+    expect(screen.getByText('All sources must be of the same species.')).toBeOnTheScreen();
   });
 
   test('keeps the input when there is no connection', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import HandoverInbox from '../../../src/screens/handovers/handoverInbox';
@@ -10,7 +11,7 @@ import {
   HATCHERY,
   serveHandovers,
 } from '../../support/handoverFactories';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { buildOperation, createDeviceWithQueue } from '../../support/syncApp';
 
@@ -58,4 +59,13 @@ test('a hatchery opens on the handovers that it sent', async () => {
   await renderInbox(HATCHERY, [buildSeedHandover()]);
 
   expect(await screen.findByText('Rạch Gốc Mangrove Farm')).toBeOnTheScreen();
+});
+
+test('an inbox that is already open switches to the list that a later screen returns to', async () => {
+  const { navigation } = await renderInbox(FARM, []);
+  await pressControl('radio', 'Decided');
+
+  await act(async () => navigation.dispatch(StackActions.popTo('Tested', { direction: 'sent' })));
+
+  expect(screen.getByRole('radio', { name: 'Sent' })).toBeChecked();
 });

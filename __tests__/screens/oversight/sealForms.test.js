@@ -139,6 +139,16 @@ describe('dispatch', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a refusal that names the id, which has no input, is shown', async () => {
+    const { backend } = await renderDispatch();
+    backend.refuse(ROUTE, 409, 'conflict', { fieldErrors: [{ field: 'id', code: 'conflict' }] });
+    await fillDispatch('120');
+
+    await sealForm('Seal dispatch');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Someone else changed this/);
+  });
+
   test('a retry after a restart sends the same dispatch id', async () => {
     const view = await renderDispatch();
     view.backend.refuse(ROUTE, 503, 'database_unavailable');

@@ -92,6 +92,20 @@ test('a mismatch shows the sealed value and marks the failing event', async () =
   expect(screen.getByLabelText('History')).toHaveTextContent(/Mismatch/);
 });
 
+test.each(['inputs', 'sourceCycleIds', 'holderFacilityId', 'photos'])(
+  'an altered %s is explained without its ids',
+  async (field) => {
+    const differences = [{ field, sealed: 'sealed-id', stored: 'forged-id' }];
+    const failures = [
+      { reason: 'record_altered', subjectId: 'record-1', eventSeq: 1, differences },
+    ];
+    await renderDetail('buyer_lot', { badge: 'mismatch', failures });
+
+    expect(await screen.findByText(/differs from its seal/)).toBeOnTheScreen();
+    expect(screen.queryByText('forged-id')).toBeNull();
+  },
+);
+
 test('a recall names who ordered it and why', async () => {
   const recall = {
     id: 'recall-1',

@@ -7,6 +7,7 @@ const ENGLISH = { t: createTranslator('en'), locale: 'en' };
 test.each([
   [{ tripCount: 1, minTempC: 0, maxTempC: 0 }, 'Carried at 0 °C'],
   [{ tripCount: 2, minTempC: 1, maxTempC: 3.5 }, 'Carried at 1 to 3.5 °C'],
+  [{ tripCount: 2, minTempC: -20, maxTempC: -18 }, 'Carried at −20 to −18 °C'],
   [{ tripCount: 1 }, 'Carried'],
   [{ tripCount: 0 }, 'No trip recorded'],
 ])('a transport stage with %j has the title %p', (facts, expectedTitle) => {

@@ -67,12 +67,13 @@ const SealForm = ({
     resolver: createResolver(fields, checkRules),
   });
 
-  const { submitForm, isBusy, errorText } = useFormSubmit(form, async (values) => {
+  const sealValues = async (values) => {
     await sendValues(values).finally(() => setIsReviewOpen(false));
     deleteSavedInput();
     showToast(t(`${textScope}.done`));
     navigation.goBack();
-  });
+  };
+  const { submitForm, isBusy, errorText } = useFormSubmit(form, sealValues, fields);
 
   const openReview = form.handleSubmit((values) => {
     setReviewedValues(values);

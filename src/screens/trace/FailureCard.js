@@ -1,16 +1,24 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
+
 import Card from '../../components/cards/card';
 import KeyValueRow from '../../components/lists/keyValueRow';
 import AppText from '../../components/text/appText';
 import { useTranslation } from '../../translations';
 import { joinDetails } from '../../utils/text';
-import { formatEventNumber, formatPublicValue, getFieldLabel, getRecordTitle } from './eventText';
+import {
+  formatEventNumber,
+  formatPublicValue,
+  getFieldLabel,
+  getRecordTitle,
+  isReadableField,
+} from './eventText';
 
 const FailureCard = ({ failure }) => {
   const translation = useTranslation();
   const { t } = translation;
-  const { reason, facilityName, eventSeq, differences } = failure;
+  const { reason, facilityName, eventSeq } = failure;
+  const differences = failure.differences.filter(({ field }) => isReadableField(field, t));
 
   return (
     <Card tone='error'>

@@ -28,3 +28,7 @@ export const formatPublicValue = (field, value, { t, locale }) => {
   const definition = DATE_FIELDS.includes(field) ? { name: field, type: 'date' } : findField(field);
   return definition ? formatFieldValue(definition, value, { t, locale }) : value;
 };
+
+/** Whether the sealed text of `field` means something to a reader. Ids and lists of them do not. */
+export const isReadableField = (field, t) =>
+  !findField(field)?.source && getFieldLabel(field, t) !== t('trace.failures.unknownField');

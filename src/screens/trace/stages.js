@@ -1,5 +1,5 @@
 import { formatDate, formatDuration, formatMonth } from '../../utils/dates';
-import { formatNumber, formatTemperature } from '../../utils/numbers';
+import { formatSignedNumber, formatTemperature } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 
 const MAX_NAMED_DISTRICT_COUNT = 2;
@@ -21,7 +21,7 @@ export const getStageTitle = ({ stage, tripCount, minTempC, maxTempC }, { t, loc
   const max = formatTemperature(maxTempC, locale);
   return minTempC === maxTempC
     ? t('trace.timeline.carriedAt', { temperature: max })
-    : t('trace.timeline.carriedBetween', { min: formatNumber(minTempC, locale), max });
+    : t('trace.timeline.carriedBetween', { min: formatSignedNumber(minTempC, locale), max });
 };
 
 export const getStageSummary = (stage, { t, locale }) => {

@@ -38,7 +38,7 @@ const CorrectionForm = ({ record }) => {
     resolver: toResolver((values) => validateCorrection(record, values)),
   });
 
-  const { submitForm, isBusy, errorText } = useFormSubmit(form, async ({ reason }) => {
+  const sealCorrection = async ({ reason }) => {
     const body = { recordId: record.id, reason, changes };
     await correctRecord({ ...body, idempotencyKey: getIdempotencyKey(body) })
       .unwrap()
@@ -46,7 +46,8 @@ const CorrectionForm = ({ record }) => {
     deleteSavedInput();
     showToast(t('forms.correction.sealed'));
     navigation.goBack();
-  });
+  };
+  const { submitForm, isBusy, errorText } = useFormSubmit(form, sealCorrection, fields);
 
   const openReview = (values) => {
     const nextChanges = getChanges(record, values);

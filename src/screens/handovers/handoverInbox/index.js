@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import HeaderBand from '../../../components/headers/headerBand';
 import FilterChips from '../../../components/inputs/filterChips';
 import Screen from '../../../components/layout/screen';
@@ -15,8 +13,8 @@ const HandoverInbox = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { facility } = useSession();
   const directions = listDirections(facility.role);
-  const listNames = directions.flatMap((direction) => LIST_NAMES[direction]);
-  const [listName, setListName] = useState(LIST_NAMES[route.params?.direction ?? directions[0]][0]);
+  const listNames = directions.flatMap((name) => LIST_NAMES[name]);
+  const { direction = directions[0], listName = LIST_NAMES[direction][0] } = route.params ?? {};
 
   const header = (
     <HeaderBand
@@ -30,7 +28,7 @@ const HandoverInbox = ({ navigation, route }) => {
           label={t('handovers.title')}
           options={listNames.map((value) => ({ value, label: t(`handovers.${value}.label`) }))}
           value={listName}
-          onChange={setListName}
+          onChange={(name) => navigation.setParams({ listName: name })}
         />
       )}
     </HeaderBand>

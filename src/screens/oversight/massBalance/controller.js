@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { formatNumber } from '../../../utils/numbers';
+import { formatSignedNumber } from '../../../utils/numbers';
 
 const PRESETS = {
   last30Days: (today) => [today.subtract(29, 'day'), today],
@@ -47,7 +47,6 @@ export const buildWaterfall = (balance) => {
 };
 
 export const formatStep = ({ term, change }, locale) => {
-  const magnitude = formatNumber(Math.abs(change), locale);
-  if (change < 0) return `−${magnitude}`;
-  return change > 0 && term in FLOW_SIGNS ? `+${magnitude}` : magnitude;
+  const text = formatSignedNumber(change, locale);
+  return change > 0 && term in FLOW_SIGNS ? `+${text}` : text;
 };
