@@ -1,21 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  clickButton,
-  clickRow,
-  completeSignIn,
-  fillFacilityDetails,
-  getTextbox,
-  submitInviteCode,
-} from './support/accessSteps';
+import { completeSignIn, fillFacilityDetails, submitInviteCode } from './support/accessSteps';
 import { signIn } from './support/api';
 import { runSql } from './support/database';
 import { createEmail, createMember } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { clickButton, clickRow, getTextbox, openTab } from './support/pageSteps';
 
 test.use({ permissions: ['geolocation'], geolocation: { latitude: 8.99, longitude: 105.2 } });
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('acceptance 1: a new account registers a pending facility with no records', async ({
   page,

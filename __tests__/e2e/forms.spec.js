@@ -1,4 +1,3 @@
-import { clickButton } from './support/accessSteps';
 import {
   createFarmWithSeed,
   createMember,
@@ -7,7 +6,8 @@ import {
   getDateFromToday,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { continueToReview, fillField, findText, reviewSeedBatch } from './support/formSteps';
+import { continueToReview, reviewSeedBatch } from './support/formSteps';
+import { clickButton, fillField, findText, openTab } from './support/pageSteps';
 
 test('acceptance 2: a pending hatchery saves a draft and cannot commit it', async ({
   page,
@@ -21,7 +21,7 @@ test('acceptance 2: a pending hatchery saves a draft and cannot commit it', asyn
   await expect(findText(page, 'Facility not yet approved')).toBeVisible();
   await expect(findText(page, 'Draft saved')).toBeVisible();
   await page.goto('/');
-  await page.getByRole('tab', { name: 'Records' }).click();
+  await openTab(page, 'Records');
   await expect(page.getByRole('button', { name: /NC-PL15-0412/ })).toContainText('Draft');
 });
 
@@ -33,7 +33,7 @@ test('acceptance 4: a committed draft is sealed, read-only and shows its hash', 
   await openApp(hatchery);
   await reviewSeedBatch(page);
   await clickButton(page, 'Keep as draft');
-  await page.getByRole('tab', { name: 'Records' }).click();
+  await openTab(page, 'Records');
   await page.getByRole('button', { name: /NC-PL15-0412/ }).click();
   await clickButton(page, 'Edit draft');
   await continueToReview(page);
@@ -65,7 +65,7 @@ test('acceptance 5: stocking 120,000 of 100,000 is refused and saves nothing', a
 
   await expect(findText(page, 'Only 100,000 post-larvae available')).toBeVisible();
   await clickButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Records' }).click();
+  await openTab(page, 'Records');
   await expect(page.getByRole('button', { name: /PL15-/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Stocking/ })).toHaveCount(0);
   expect((await farm.get('/records?kind=farm_cycle')).items).toEqual([]);
@@ -103,7 +103,7 @@ test('a hatchery corrects a test result', async ({ page, openApp }) => {
   const hatchery = await createMember('hatchery');
   const batch = await createSeedBatch(hatchery, { testResult: 'pending' });
   await openApp(hatchery);
-  await page.getByRole('tab', { name: 'Records' }).click();
+  await openTab(page, 'Records');
   await page.getByRole('button', { name: batch.batchCode }).click();
   await clickButton(page, 'Correct');
 

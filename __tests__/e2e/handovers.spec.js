@@ -6,23 +6,22 @@ import {
   sendHandover,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { fillField, findText } from './support/formSteps';
 import {
   createFarmWithCollector,
   createOpenHandover,
   FARM_NAME,
   PLANT_NAME,
 } from './support/handoverSteps';
-import { openRow, pressButton } from './support/recordSteps';
+import { clickButton, fillField, findText, openRow } from './support/pageSteps';
 
 test('acceptance 6: a rejected lot returns to the farm as sealed', async ({ page, openApp }) => {
   const { farm, plant, lot, handover } = await createOpenHandover();
   await openApp(plant);
   await openRow(page, FARM_NAME);
 
-  await pressButton(page, 'Reject');
+  await clickButton(page, 'Reject');
   await fillField(page, 'Reason', 'Soft shells');
-  await pressButton(page, 'Reject handover');
+  await clickButton(page, 'Reject handover');
 
   await expect(findText(page, /^Rejected on/)).toBeVisible();
   expect(await farm.get(`/handovers/${handover.id}`)).toMatchObject({
@@ -41,12 +40,12 @@ test('acceptance 7: 450 of 500 kg is accepted only with a note', async ({ page, 
   await openRow(page, FARM_NAME);
 
   await fillField(page, 'Weight received', '450');
-  await pressButton(page, 'Accept 450 kg');
+  await clickButton(page, 'Accept 450 kg');
   await expect(findText(page, 'Say why the weight is short')).toBeVisible();
   expect((await plant.get(`/handovers/${handover.id}`)).status).toBe('sent');
 
   await fillField(page, 'Note', 'Ice melted');
-  await pressButton(page, 'Accept 450 kg');
+  await clickButton(page, 'Accept 450 kg');
   await expect(findText(page, /^Accepted on/)).toBeVisible();
   expect(await plant.get(`/handovers/${handover.id}`)).toMatchObject({
     status: 'accepted',
@@ -61,13 +60,13 @@ test('a hatchery finds a farm and hands over part of a batch', async ({ page, op
   await createSeedBatch(hatchery);
   await openApp(hatchery);
 
-  await pressButton(page, 'Hand over');
-  await pressButton(page, 'Receiver');
+  await clickButton(page, 'Hand over');
+  await clickButton(page, 'Receiver');
   await page.getByLabel('Name, code or district').fill(farm.facility.code.toLowerCase());
   await openRow(page, farm.facility.name);
   await fillField(page, 'Quantity to send', '100,000');
-  await pressButton(page, 'Hand over');
-  await pressButton(page, 'Send 100,000');
+  await clickButton(page, 'Hand over');
+  await clickButton(page, 'Send 100,000');
 
   await expect(findText(page, `Waiting for ${farm.facility.name} to accept.`)).toBeVisible();
   expect((await farm.get('/handovers?direction=incoming')).items).toMatchObject([
@@ -80,8 +79,8 @@ test('a farm cancels its handover', async ({ page, openApp }) => {
   await openApp(farm);
   await openRow(page, PLANT_NAME);
 
-  await pressButton(page, 'Cancel handover');
-  await pressButton(page, 'Yes, cancel it');
+  await clickButton(page, 'Cancel handover');
+  await clickButton(page, 'Yes, cancel it');
 
   await expect(findText(page, /^Cancelled on/)).toBeVisible();
   expect((await farm.get(`/records/${lot.id}`)).status).toBe('sealed');
@@ -101,7 +100,7 @@ const openConnectedApp = async (page, openApp, account) => {
 test('a handover reaches the open inbox without a refresh', async ({ page, openApp }) => {
   const { farm, cycle, collector } = await createFarmWithCollector();
   await openConnectedApp(page, openApp, collector);
-  await pressButton(page, 'Inbox');
+  await clickButton(page, 'Inbox');
   await expect(findText(page, 'Nothing to accept')).toBeVisible();
 
   await sendHandover(farm, collector, await createHarvestLot(farm, cycle, { weightKg: 18.5 }));

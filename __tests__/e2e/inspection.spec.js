@@ -1,19 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { getSharedItems } from '../../dev/fakes/device/pageControls';
-import { clickButton } from './support/accessSteps';
 import { signInAsDemo } from './support/api';
 import { runSql } from './support/database';
 import { createChain, createMember, createSeedBatch, getDateFromToday } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { fillField, findText } from './support/formSteps';
-import {
-  approveFacility,
-  openFacilityReview,
-  openRecord,
-  pickDate,
-} from './support/oversightSteps';
-import { openRow } from './support/recordSteps';
+import { approveFacility, openFacilityReview, openRecord } from './support/oversightSteps';
+import { clickButton, fillField, findText, openRow, pickDate } from './support/pageSteps';
 import { openSearch, submitTraceCode } from './support/traceSteps';
 
 test('acceptance 3: an approved facility has a sealed event and appears in customer Search', async ({

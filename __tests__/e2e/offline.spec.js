@@ -1,13 +1,12 @@
 import { createStockedFarm } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { fillField, findText } from './support/formSteps';
 import {
   COLLECTOR_NAME,
   createFarmWithCollector,
   disconnectFarm,
   stockRemainingSeed,
 } from './support/handoverSteps';
-import { pressButton } from './support/recordSteps';
+import { clickButton, fillField, findText } from './support/pageSteps';
 
 const findHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -15,16 +14,16 @@ const commitPondLog = async (page) => {
   await fillField(page, 'Salinity', '22');
   await fillField(page, 'Water level', '80');
   await fillField(page, 'Mortality estimate', '0');
-  await pressButton(page, 'Commit');
-  await pressButton(page, 'Confirm and seal');
+  await clickButton(page, 'Commit');
+  await clickButton(page, 'Confirm and seal');
 };
 
 const commitStocking = async (page, quantityText) => {
   await fillField(page, 'Quantity stocked', quantityText);
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await expect(page.getByRole('button', { name: 'Gallery' })).toBeVisible();
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Commit');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Commit');
 };
 
 test('acceptance 10: an offline pond log seals within 30 s of reconnecting', async ({
@@ -36,7 +35,7 @@ test('acceptance 10: an offline pond log seals within 30 s of reconnecting', asy
   await openApp(farm);
   await disconnectFarm(page);
 
-  await pressButton(page, 'Pond log');
+  await clickButton(page, 'Pond log');
   await commitPondLog(page);
   await expect(findHeading(page, 'Waiting to seal')).toBeVisible();
 
@@ -52,7 +51,7 @@ test('a commit whose reply is lost seals once', async ({ page, openApp }) => {
   await page.route('**/commit', (route) => route.fetch().then(() => route.abort()));
   await openApp(farm);
 
-  await pressButton(page, 'Pond log');
+  await clickButton(page, 'Pond log');
   await commitPondLog(page);
 
   await expect(findHeading(page, 'Sealed')).toBeVisible();
@@ -65,7 +64,7 @@ test('two photos attached offline are sealed after a restart', async ({ page, op
   const { farm } = await createStockedFarm();
   await page.route('**/records/*', (route) => route.abort());
   await openApp(farm);
-  await pressButton(page, 'Pond log');
+  await clickButton(page, 'Pond log');
   const createPhoto = async (width) => ({
     name: `pond-${width}.jpg`,
     mimeType: 'image/jpeg',
@@ -73,7 +72,7 @@ test('two photos attached offline are sealed after a restart', async ({ page, op
   });
   const photos = [await createPhoto(200), await createPhoto(300)];
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Gallery');
+  await clickButton(page, 'Gallery');
   await (await fileChooser).setFiles(photos);
   await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
   await commitPondLog(page);
@@ -97,12 +96,12 @@ test('a queued stocking that meets a lower balance reopens with the reason', asy
   const chain = await createStockedFarm();
   await openApp(chain.farm);
   await disconnectFarm(page);
-  await pressButton(page, 'Stocking');
+  await clickButton(page, 'Stocking');
   await commitStocking(page, '40,000');
   await stockRemainingSeed(chain, 15_000);
 
   await context.setOffline(false);
-  await pressButton(page, 'Open draft');
+  await clickButton(page, 'Open draft');
 
   await expect(page.getByRole('textbox', { name: 'Quantity stocked' })).toHaveValue('40,000');
   await expect(findText(page, 'Quantity stocked: Only 25,000 available')).toBeVisible();
@@ -117,31 +116,31 @@ test('with no signal, a farmer goes from a new pond to a handover', async ({
   await openApp(farm);
   await disconnectFarm(page);
 
-  await pressButton(page, 'Ponds');
-  await pressButton(page, 'Add a pond');
+  await clickButton(page, 'Ponds');
+  await clickButton(page, 'Add a pond');
   await fillField(page, 'Pond name', 'Vuông Tây');
   await fillField(page, 'Area', '30000');
   await fillField(page, 'Latitude', '8.64');
   await fillField(page, 'Longitude', '104.96');
-  await pressButton(page, 'Save pond');
+  await clickButton(page, 'Save pond');
   await expect(page.getByRole('button', { name: /Vuông Tây/ })).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
-  await pressButton(page, 'Stocking');
+  await clickButton(page, 'Stocking');
   await page.getByText('Vuông Tây').click();
   await commitStocking(page, '40,000');
-  await pressButton(page, 'Add a pond log');
+  await clickButton(page, 'Add a pond log');
   await commitPondLog(page);
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
 
-  await pressButton(page, 'Harvest');
+  await clickButton(page, 'Harvest');
   await fillField(page, 'Weight', '18,5');
-  await pressButton(page, 'Commit');
-  await pressButton(page, 'Confirm and seal');
-  await pressButton(page, 'Hand over');
+  await clickButton(page, 'Commit');
+  await clickButton(page, 'Confirm and seal');
+  await clickButton(page, 'Hand over');
   await expect(page.getByRole('radio', { name: COLLECTOR_NAME })).toBeChecked();
-  await pressButton(page, 'Hand over');
-  await pressButton(page, 'Send 18.5 kg');
+  await clickButton(page, 'Hand over');
+  await clickButton(page, 'Send 18.5 kg');
   await expect(page.getByRole('button', { name: '5 waiting' })).toBeVisible();
 
   await context.setOffline(false);

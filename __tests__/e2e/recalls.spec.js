@@ -1,4 +1,3 @@
-import { clickButton } from './support/accessSteps';
 import { signInAsDemo } from './support/api';
 import {
   createChain,
@@ -8,8 +7,8 @@ import {
   transferRecord,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { fillField, findText } from './support/formSteps';
 import { openRecord, selectMenuAction } from './support/oversightSteps';
+import { clickButton, fillField, findText } from './support/pageSteps';
 import { openScanner, submitTraceCode } from './support/traceSteps';
 
 const issueRecall = async (page, reason) => {

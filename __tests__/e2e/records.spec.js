@@ -6,14 +6,15 @@ import {
   createFarmWithSeed,
   createHarvestLot,
   createMember,
+  createSeedBatchDraft,
   createStockedFarm,
   sendHandover,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { createSeedBatchDraft, openRow, pressButton } from './support/recordSteps';
+import { clickButton, openRow, openTab } from './support/pageSteps';
 
 const openRecord = async (page, rowText) => {
-  await page.getByRole('tab', { name: 'Records' }).click();
+  await openTab(page, 'Records');
   await openRow(page, rowText);
 };
 
@@ -21,9 +22,9 @@ const getVisibleText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
 const closeBatch = async (page) => {
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Close batch');
-  await pressButton(page, 'Write off and close');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Close batch');
+  await clickButton(page, 'Write off and close');
 };
 
 test('a correction strikes the old weight through and stays Verified', async ({
@@ -35,11 +36,11 @@ test('a correction strikes the old weight through and stays Verified', async ({
   await openApp(farm);
   await openRecord(page, lot.code);
 
-  await pressButton(page, 'Correct');
+  await clickButton(page, 'Correct');
   await page.getByRole('textbox', { name: 'Weight' }).fill('18,5');
   await page.getByRole('textbox', { name: 'Reason for the correction' }).fill('Missed the comma');
-  await pressButton(page, 'Review changes');
-  await pressButton(page, 'Seal correction');
+  await clickButton(page, 'Review changes');
+  await clickButton(page, 'Seal correction');
 
   const history = page.getByRole('group', { name: 'History' });
   await expect(history.getByText('185 kg')).toHaveCSS('text-decoration-line', 'line-through');
@@ -54,8 +55,8 @@ test('an archived draft leaves the list', async ({ page, openApp }) => {
   await openApp(hatchery);
   await openRecord(page, draft.batchCode);
 
-  await pressButton(page, 'Archive');
-  await pressButton(page, 'Archive draft');
+  await clickButton(page, 'Archive');
+  await clickButton(page, 'Archive draft');
 
   await expect(page.getByRole('button', { name: 'Create your first record' })).toBeVisible();
   await expect
@@ -91,9 +92,9 @@ test('releasing a product lot makes its trace public', async ({ page, openApp })
   await openApp(plant);
   await openRecord(page, product.productType);
 
-  await pressButton(page, 'Release');
-  await pressButton(page, 'Release to customers');
-  await pressButton(page, 'Share');
+  await clickButton(page, 'Release');
+  await clickButton(page, 'Release to customers');
+  await clickButton(page, 'Share');
 
   expect(await publicApi.get(`/trace/${product.traceCode}`)).toMatchObject({ badge: 'verified' });
   expect((await getSharedItems(page))[0].message).toContain(`/t/${product.traceCode}`);
@@ -107,7 +108,7 @@ test("the QR code on a product lot's detail scans to its trace", async ({ page, 
   await page.evaluate(() => localStorage.clear());
   await openApp();
 
-  await pressButton(page, 'Trace a product');
+  await clickButton(page, 'Trace a product');
   await showQrImage(page, qrImage);
 
   await expect(page.getByRole('heading', { name: product.productType })).toBeVisible();

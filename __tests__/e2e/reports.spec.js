@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { clickButton, clickRow } from './support/accessSteps';
 import { signInAsDemo } from './support/api';
 import { createChain } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { fillField } from './support/formSteps';
 import { openRecord, selectMenuAction } from './support/oversightSteps';
+import { clickButton, clickRow, fillField, openTab } from './support/pageSteps';
 
 const ZIP_SIGNATURE = 'PK';
 
@@ -60,7 +59,7 @@ test('a plant exports a product as XLSX and as EPCIS', async ({ page, openApp })
 
 test('a farm shares its mass balance from Profile', async ({ page, openApp }) => {
   await openApp(await signInAsDemo('farm'));
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await clickRow(page, 'Mass balance');
 
   const workbook = await downloadFile(page, 'Share spreadsheet');

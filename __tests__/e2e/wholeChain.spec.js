@@ -1,10 +1,9 @@
-import { clickButton } from './support/accessSteps';
 import { signInAsDemo } from './support/api';
 import { createMember, getDateFromToday } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { continueToReview, fillField, findText, reviewSeedBatch } from './support/formSteps';
+import { continueToReview, reviewSeedBatch } from './support/formSteps';
 import { approveFacility } from './support/oversightSteps';
-import { openRow } from './support/recordSteps';
+import { clickButton, fillField, findText, openRow, openTab } from './support/pageSteps';
 import { openScanner, submitTraceCode } from './support/traceSteps';
 
 const waitUntilSealed = (page) =>
@@ -103,7 +102,7 @@ test("shrimp passes through five roles' screens to a Verified trace", async ({ p
 
   await test.step('the collector records the arrival', async () => {
     await page.goto('/');
-    await page.getByRole('tab', { name: 'Records' }).click();
+    await openTab(page, 'Records');
     await openRow(page, '69C-123.45');
     await clickButton(page, 'Record arrival');
     await fillField(page, 'Temperature', '2');

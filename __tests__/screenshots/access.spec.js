@@ -1,14 +1,8 @@
-import {
-  clickButton,
-  clickRow,
-  fillFacilityDetails,
-  getTextbox,
-  requestCode,
-  submitInviteCode,
-} from '../e2e/support/accessSteps';
+import { fillFacilityDetails, requestCode, submitInviteCode } from '../e2e/support/accessSteps';
 import { signIn, signInAsDemo } from '../e2e/support/api';
 import { runSql } from '../e2e/support/database';
 import { createEmail, createMember } from '../e2e/support/factories';
+import { clickButton, clickRow, getTextbox } from '../e2e/support/pageSteps';
 import { expect, test } from './fixtures';
 
 test('access-welcome', async ({ page, openApp, t, capture }) => {

@@ -1,4 +1,5 @@
 import { denyCamera } from '../../dev/fakes/device/pageControls';
+import { signInAsDemo } from '../e2e/support/api';
 import {
   commitRecord,
   createFarmWithSeed,
@@ -10,7 +11,7 @@ import {
   inspectFacility,
   transferRecord,
 } from '../e2e/support/factories';
-import { signInAsDemo } from '../e2e/support/api';
+import { openTab } from '../e2e/support/pageSteps';
 import { expect, test } from './formFixtures';
 
 const createStocking = ({ farm, pond, seedBatch }, fields) =>
@@ -212,7 +213,7 @@ test('form-correction', async ({ page, openApp, t, capture, clickButton, fillFie
   const hatchery = await createMember('hatchery');
   const batch = await createSeedBatch(hatchery, { testResult: 'pending' });
   await openApp(hatchery);
-  await page.getByRole('tab', { name: t('common.tabs.records') }).click();
+  await openTab(page, t('common.tabs.records'));
   await page.getByRole('button', { name: batch.batchCode }).click();
   await clickButton('records.actions.correct');
   await fillField('quantity', '1.800.000');

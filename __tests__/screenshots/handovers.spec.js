@@ -1,6 +1,5 @@
 import { signInAsDemo } from '../e2e/support/api';
 import { createHarvestLot, createMember, inspectFacility } from '../e2e/support/factories';
-import { fillField, findText } from '../e2e/support/formSteps';
 import {
   createFarmWithCollector,
   createOpenHandover,
@@ -8,12 +7,12 @@ import {
   FARM_NAME,
   PLANT_NAME,
 } from '../e2e/support/handoverSteps';
-import { openRow, pressButton } from '../e2e/support/recordSteps';
+import { clickButton, fillField, findText, openRow } from '../e2e/support/pageSteps';
 import { test } from './fixtures';
 
 test('handover-inbox', async ({ page, openApp, t, capture }) => {
   await openApp(await signInAsDemo('collector'));
-  await pressButton(page, t('home.links.sent'));
+  await clickButton(page, t('home.links.sent'));
   await capture('sent');
   await findText(page, new RegExp(`^${t('handovers.openHandovers.label')}$`)).click();
   await capture('open');
@@ -21,18 +20,18 @@ test('handover-inbox', async ({ page, openApp, t, capture }) => {
 
 test('handover-empty', async ({ page, openApp, t, capture }) => {
   await openApp(await createMember('farm'));
-  await pressButton(page, t('home.links.handOver'));
+  await clickButton(page, t('home.links.handOver'));
   await findText(page, t('handovers.form.emptyTitle')).waitFor();
   await capture('form');
-  await pressButton(page, t('handovers.form.viewSent'));
+  await clickButton(page, t('handovers.form.viewSent'));
   await capture('list');
 });
 
 test('handover-seed', async ({ page, openApp, t, capture }) => {
   await openApp(await signInAsDemo('hatchery'));
-  await pressButton(page, t('home.links.handOver'));
+  await clickButton(page, t('home.links.handOver'));
   await page.getByRole('radio', { disabled: false }).first().click();
-  await pressButton(page, t('handovers.form.findAnother'));
+  await clickButton(page, t('handovers.form.findAnother'));
   await capture('search');
   await page
     .getByRole('dialog')
@@ -41,7 +40,7 @@ test('handover-seed', async ({ page, openApp, t, capture }) => {
     .click();
   await fillField(page, t('handovers.form.quantity'), '100000');
   await capture('form');
-  await pressButton(page, t('handovers.handOver'));
+  await clickButton(page, t('handovers.handOver'));
   await capture('confirmation');
 });
 
@@ -50,10 +49,10 @@ test('handover-lot', async ({ page, context, openApp, t, capture }) => {
   await createHarvestLot(farm, cycle, { weightKg: 18 });
   await openApp(farm);
   await disconnectFarm(page);
-  await pressButton(page, t('home.links.handOver'));
+  await clickButton(page, t('home.links.handOver'));
   await capture('form');
-  await pressButton(page, t('handovers.handOver'));
-  await pressButton(page, t('handovers.form.confirm', { quantity: '18 kg' }));
+  await clickButton(page, t('handovers.handOver'));
+  await clickButton(page, t('handovers.form.confirm', { quantity: '18 kg' }));
   await capture('waiting');
 
   await inspectFacility(collector.facility, 'suspend', 'Hết hạn giấy phép');
@@ -67,20 +66,20 @@ test('handover-accept', async ({ page, openApp, t, capture }) => {
   await openRow(page, FARM_NAME);
   const acceptLabel = t('handovers.decision.accept', { quantity: '450 kg' });
   await fillField(page, t('handovers.decision.received.lot'), '450');
-  await pressButton(page, acceptLabel);
+  await clickButton(page, acceptLabel);
   await capture('shortfall');
   await fillField(page, t('handovers.note'), 'Đá tan, tôm ráo nước khi cân lại');
-  await pressButton(page, acceptLabel);
+  await clickButton(page, acceptLabel);
   await capture('done');
 });
 
 test('handover-reject', async ({ page, openApp, t, capture }) => {
   await openApp((await createOpenHandover()).plant);
   await openRow(page, FARM_NAME);
-  await pressButton(page, t('handovers.decision.reject'));
+  await clickButton(page, t('handovers.decision.reject'));
   await fillField(page, t('handovers.reason'), 'Tôm mềm vỏ, không đủ lạnh');
   await capture('reason');
-  await pressButton(page, t('handovers.rejection.confirm'));
+  await clickButton(page, t('handovers.rejection.confirm'));
   await capture('done');
 });
 
@@ -88,6 +87,6 @@ test('handover-sent', async ({ page, openApp, t, capture }) => {
   await openApp((await createOpenHandover()).farm);
   await openRow(page, PLANT_NAME);
   await capture();
-  await pressButton(page, t('handovers.cancellation.open'));
+  await clickButton(page, t('handovers.cancellation.open'));
   await capture('cancel');
 });

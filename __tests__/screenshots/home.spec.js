@@ -1,7 +1,7 @@
 import { signInAsDemo } from '../e2e/support/api';
 import { createMember, inspectFacility } from '../e2e/support/factories';
-import { findText } from '../e2e/support/formSteps';
 import { createFarmWithCollector, FARM_NAME } from '../e2e/support/handoverSteps';
+import { findText } from '../e2e/support/pageSteps';
 import { test } from './fixtures';
 
 const waitForEvents = async (page, t) => {

@@ -1,4 +1,3 @@
-import { clickButton } from '../e2e/support/accessSteps';
 import { signIn, signInAsDemo } from '../e2e/support/api';
 import { runSql } from '../e2e/support/database';
 import {
@@ -7,13 +6,8 @@ import {
   getDateFromToday,
   inspectFacility,
 } from '../e2e/support/factories';
-import { fillField, findText } from '../e2e/support/formSteps';
-import {
-  openFacilityReview,
-  openRecord,
-  pickDate,
-  searchRecords,
-} from '../e2e/support/oversightSteps';
+import { openFacilityReview, openRecord, searchRecords } from '../e2e/support/oversightSteps';
+import { clickButton, fillField, findText, pickDate } from '../e2e/support/pageSteps';
 import { buildAuditRun } from '../support/oversightFactories';
 import { test } from './fixtures';
 

@@ -1,13 +1,13 @@
-import { clickButton, clickRow } from '../e2e/support/accessSteps';
 import { signIn, signInAsDemo } from '../e2e/support/api';
 import { createEmail, createMember } from '../e2e/support/factories';
+import { clickButton, clickRow, openTab } from '../e2e/support/pageSteps';
 import { expect, test as baseTest } from './fixtures';
 
 const test = baseTest.extend({
   openProfile: ({ page, openApp, t }, provide) =>
     provide(async (account) => {
       await openApp(account);
-      await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
+      await openTab(page, t('common.tabs.profile'));
     }),
 });
 

@@ -4,10 +4,11 @@ import {
   createChain,
   createHarvestLot,
   createMember,
+  createSeedBatchDraft,
   createStockedFarm,
   inspectFacility,
 } from '../e2e/support/factories';
-import { createSeedBatchDraft, openRow, pressButton } from '../e2e/support/recordSteps';
+import { clickButton, openRow, openTab } from '../e2e/support/pageSteps';
 import { expect, test as baseTest } from './fixtures';
 
 const FARM_FIELDS = { name: 'Tôm rừng Rạch Tàu' };
@@ -16,7 +17,7 @@ const test = baseTest.extend({
   openList: ({ page, openApp, t }, provide) =>
     provide(async (account) => {
       await openApp(account);
-      await page.getByRole('tab', { name: t('common.tabs.records') }).click();
+      await openTab(page, t('common.tabs.records'));
     }),
 
   /** Captures a sealed record's detail at its top and at its history. */
@@ -40,15 +41,15 @@ for (const login of ['hatchery', 'collector', 'plant']) {
 test('records-list-farm', async ({ page, openList, t, capture }) => {
   await openList(await signInAsDemo('farm'));
   await capture();
-  await pressButton(page, t('records.list.sortAndFilter'));
+  await clickButton(page, t('records.list.sortAndFilter'));
   await capture('sort');
   await page.getByRole('radio', { name: t('records.list.kindFilters.farm_cycle') }).click();
   await capture('filtered');
   await page.getByRole('searchbox').fill('xyz');
   await expect(page.getByText(t('records.list.noMatchTitle'))).toBeVisible();
   await capture('no-match');
-  await pressButton(page, t('records.list.clearFilters'));
-  await pressButton(page, t('common.actions.new'));
+  await clickButton(page, t('records.list.clearFilters'));
+  await clickButton(page, t('common.actions.new'));
   await capture('new');
 });
 
@@ -93,22 +94,22 @@ test('records-draft', async ({ page, context, openList, t, capture }) => {
   await openList(hatchery);
   await openRow(page, draft.batchCode);
   await capture();
-  await pressButton(page, t('records.actions.archive'));
+  await clickButton(page, t('records.actions.archive'));
   await capture('archive');
-  await pressButton(page, t('common.actions.cancel'));
+  await clickButton(page, t('common.actions.cancel'));
 
-  await pressButton(page, t('records.actions.edit'));
-  await pressButton(page, t('common.actions.continue'));
-  await pressButton(page, t('forms.photos.camera'));
-  await pressButton(page, t('forms.photos.shutter'));
-  await pressButton(page, t('common.actions.continue'));
+  await clickButton(page, t('records.actions.edit'));
+  await clickButton(page, t('common.actions.continue'));
+  await clickButton(page, t('forms.photos.camera'));
+  await clickButton(page, t('forms.photos.shutter'));
+  await clickButton(page, t('common.actions.continue'));
   await context.route('**/commit', (route) => route.abort());
-  await pressButton(page, t('forms.commit'));
+  await clickButton(page, t('forms.commit'));
   await expect(page.getByText(t('forms.receipt.waiting.message'))).toBeVisible();
 
   const reopenRecord = async (noticeName) => {
     await page.reload();
-    await page.getByRole('tab', { name: t('common.tabs.records') }).click();
+    await openTab(page, t('common.tabs.records'));
     await openRow(page, draft.batchCode);
     await expect(page.getByText(t(`records.notices.${noticeName}.title`))).toBeVisible();
   };
@@ -128,9 +129,9 @@ test('records-seed-batch', async ({ page, openList, t, capture, captureDetail })
   await openList(await signInAsDemo('hatchery'));
   await openRow(page, 'NC-PL15-01');
   await captureDetail();
-  await pressButton(page, t('common.actions.more'));
+  await clickButton(page, t('common.actions.more'));
   await capture('menu');
-  await pressButton(page, t('records.actions.close'));
+  await clickButton(page, t('records.actions.close'));
   await capture('close');
 });
 
@@ -165,7 +166,7 @@ test('records-product-unreleased', async ({ page, openList, t, capture }) => {
   await openList(plant);
   await openRow(page, product.productType);
   await capture();
-  await pressButton(page, t('records.actions.release'));
+  await clickButton(page, t('records.actions.release'));
   await capture('release');
 });
 

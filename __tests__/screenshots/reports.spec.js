@@ -1,9 +1,8 @@
-import { clickButton } from '../e2e/support/accessSteps';
 import { signInAsDemo } from '../e2e/support/api';
 import { createChain, getDateFromToday } from '../e2e/support/factories';
-import { fillField, findText } from '../e2e/support/formSteps';
 import { FARM_NAME, PLANT_NAME } from '../e2e/support/handoverSteps';
 import { openRecord, selectMenuAction } from '../e2e/support/oversightSteps';
+import { clickButton, fillField, findText } from '../e2e/support/pageSteps';
 import { test } from './fixtures';
 
 const BUYER_NAME = 'Công ty nhập khẩu mẫu';

@@ -1,4 +1,5 @@
 import { signInAsDemo } from '../e2e/support/api';
+import { openTab } from '../e2e/support/pageSteps';
 import { openSearch } from '../e2e/support/traceSteps';
 import { test } from './fixtures';
 
@@ -48,7 +49,7 @@ test('search-facility', async ({ page, openApp, t, capture }) => {
 
 test('search-inspector', async ({ page, openApp, t, capture }) => {
   await openApp(await signInAsDemo('inspector'));
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
   await page.getByRole('radio', { name: t('common.statuses.pending') }).click();
   const pendingRow = page.getByRole('button', { name: t('common.statuses.pending') }).first();
   await pendingRow.waitFor();

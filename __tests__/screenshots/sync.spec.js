@@ -1,31 +1,30 @@
-import { fillField, findText } from '../e2e/support/formSteps';
 import {
   createFarmWithCollector,
   disconnectFarm,
   stockRemainingSeed,
 } from '../e2e/support/handoverSteps';
-import { pressButton } from '../e2e/support/recordSteps';
+import { clickButton, fillField, findText } from '../e2e/support/pageSteps';
 import { test } from './fixtures';
 
 const queueStockingAndLog = async (page, t) => {
-  await pressButton(page, t('home.links.farm_cycle'));
+  await clickButton(page, t('home.links.farm_cycle'));
   await fillField(page, t('fields.labels.stockedQty'), '40000');
-  await pressButton(page, t('common.actions.continue'));
+  await clickButton(page, t('common.actions.continue'));
   await findText(page, t('forms.photos.gallery')).waitFor();
-  await pressButton(page, t('common.actions.continue'));
-  await pressButton(page, t('forms.commit'));
-  await pressButton(page, t('forms.receipt.nextSteps.addPondLog'));
+  await clickButton(page, t('common.actions.continue'));
+  await clickButton(page, t('forms.commit'));
+  await clickButton(page, t('forms.receipt.nextSteps.addPondLog'));
   await fillField(page, t('fields.labels.salinityPpt'), '22');
   await fillField(page, t('fields.labels.waterLevelCm'), '80');
   await fillField(page, t('fields.labels.mortalityPct'), '0');
-  await pressButton(page, t('forms.commit'));
-  await pressButton(page, t('forms.review.confirm'));
-  await pressButton(page, t('common.actions.done'));
+  await clickButton(page, t('forms.commit'));
+  await clickButton(page, t('forms.review.confirm'));
+  await clickButton(page, t('common.actions.done'));
 };
 
 test('sync-empty', async ({ page, openApp, t, capture }) => {
   await openApp((await createFarmWithCollector()).farm);
-  await pressButton(page, t('sync.allSent'));
+  await clickButton(page, t('sync.allSent'));
   await capture();
 });
 
@@ -36,7 +35,7 @@ test('sync-queue', async ({ page, context, openApp, t, capture }) => {
   await queueStockingAndLog(page, t);
   await capture('home-offline');
 
-  await pressButton(page, t('sync.waiting', { count: 2 }));
+  await clickButton(page, t('sync.waiting', { count: 2 }));
   await capture('waiting');
 
   await stockRemainingSeed(chain, 15_000);

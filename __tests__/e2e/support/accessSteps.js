@@ -1,16 +1,6 @@
-import { createTranslator } from '../../../src/translations';
 import { resetRateLimits } from './database';
+import { clickButton, getTextbox, translateToEnglish } from './pageSteps';
 import { SIGN_IN_CODE } from './settings';
-
-const translateToEnglish = createTranslator('en');
-
-export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-/** Clicks the list row whose text starts with `title`. */
-export const clickRow = (page, title) =>
-  page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-
-export const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Submits the email screen, which must be open. */
 export const requestCode = async (page, email, t = translateToEnglish) => {

@@ -2,7 +2,7 @@ import { resetRateLimits } from './database';
 import { API_URL, SIGN_IN_CODE } from './settings';
 
 /** Creates an API client whose methods return the reply's JSON and throw on an error status. */
-export const createApiClient = (token) => {
+const createApiClient = (token) => {
   const createSender = (method) => async (path, body) => {
     const response = await fetch(API_URL + path, {
       method,

@@ -1,5 +1,6 @@
 // Builds test data through the real API.
 import { randomUUID } from 'node:crypto';
+
 import { loadAccount, signIn, signInAsDemo } from './api';
 
 const DAY_MS = 86_400_000;
@@ -73,6 +74,16 @@ export const createSeedBatch = (hatchery, fields) =>
     producedOn: getDateFromToday(-150),
     testResult: 'pass',
     ...fields,
+  });
+
+export const createSeedBatchDraft = (hatchery) =>
+  hatchery.put(`/records/${randomUUID()}`, {
+    kind: 'seed_batch',
+    batchCode: 'PL15-0412',
+    broodstockOrigin: 'Rạch Gốc',
+    quantity: 2_000_000,
+    producedOn: getDateFromToday(-2),
+    testResult: 'pending',
   });
 
 export const createPond = (farm, fields) =>

@@ -1,9 +1,4 @@
-import { clickButton, getTextbox } from './accessSteps';
-
-export const fillField = (page, name, text) => getTextbox(page, name).fill(text);
-
-/** Ignores the screens below the current one, which stay in the document. */
-export const findText = (page, text) => page.getByText(text).filter({ visible: true });
+import { clickButton, fillField } from './pageSteps';
 
 export const continueToReview = async (page) => {
   await clickButton(page, 'Continue');

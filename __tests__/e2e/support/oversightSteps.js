@@ -1,12 +1,7 @@
-import { createTranslator } from '../../../src/translations';
-import { clickButton } from './accessSteps';
-import { findText } from './formSteps';
-import { openRow } from './recordSteps';
-
-const translateToEnglish = createTranslator('en');
+import { clickButton, findText, openRow, openTab, translateToEnglish } from './pageSteps';
 
 export const searchRecords = async (page, searchText, t = translateToEnglish) => {
-  await page.getByRole('tab', { name: t('common.tabs.records') }).click();
+  await openTab(page, t('common.tabs.records'));
   const reply = page.waitForResponse(
     (response) => response.request().method() === 'GET' && /\/records\?.*q=/.test(response.url()),
   );
@@ -28,7 +23,7 @@ export const selectMenuAction = async (page, actionName, t = translateToEnglish)
 
 /** Opens the review of `facility` by way of Search and Facility detail. */
 export const openFacilityReview = async (page, { code, name }, t = translateToEnglish) => {
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
   await page.getByRole('searchbox').fill(code);
   await openRow(page, name);
   await clickButton(page, t('search.detail.review'));
@@ -39,11 +34,4 @@ export const approveFacility = async (page) => {
   await clickButton(page, 'Approve');
   await clickButton(page, 'Approve and seal');
   await findText(page, 'The approval is sealed').waitFor();
-};
-
-export const pickDate = async (page, label, date, t = translateToEnglish) => {
-  await page.getByRole('button', { name: label }).click();
-  await page.getByTestId('date-picker').fill(date);
-  await clickButton(page, t('common.actions.done'));
-  await page.getByTestId('date-picker').waitFor({ state: 'detached' });
 };

@@ -1,6 +1,4 @@
-import { createTranslator } from '../../../src/translations';
-
-const translateToEnglish = createTranslator('en');
+import { openTab, translateToEnglish } from './pageSteps';
 
 /** Opens the Trace tab from Welcome. */
 export const openScanner = (page, t = translateToEnglish) =>
@@ -9,7 +7,7 @@ export const openScanner = (page, t = translateToEnglish) =>
 /** Opens the Search tab from Welcome. */
 export const openSearch = async (page, t = translateToEnglish) => {
   await openScanner(page, t);
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
 };
 
 export const submitTraceCode = async (page, code, t = translateToEnglish) => {
@@ -19,7 +17,7 @@ export const submitTraceCode = async (page, code, t = translateToEnglish) => {
 
 /** Opens the labels of `product` from its plant's Home. */
 export const openLabels = async (page, product, t = translateToEnglish) => {
-  await page.getByRole('tab', { name: t('common.tabs.records') }).click();
+  await openTab(page, t('common.tabs.records'));
   await page.getByRole('button', { name: product.productType }).first().click();
   await page.getByRole('button', { name: t('labels.title') }).click();
 };
