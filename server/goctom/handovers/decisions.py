@@ -23,7 +23,7 @@ from goctom.records.seals import get_latest_seal, merge_changed_data
 from goctom.records.storage.listings import add_listing
 from goctom.records.storage.repository import get_record, lock_records
 from goctom.records.storage.status_updates import update_cycle_statuses
-from goctom.records.views.handover_replies import load_handover_replies
+from goctom.records.views.handover_replies import load_handover_reply
 from goctom.records.views.schemas import HandoverReply
 
 
@@ -43,7 +43,7 @@ def accept_handover(
     sender = lock_approved_party(session, handover.from_facility_id)
     subject, cycles = _lock_subject(session, handover)
     if _is_repeated(handover, decision):
-        return load_handover_replies(session, [handover])[0]
+        return load_handover_reply(session, handover)
 
     if sender is None:
         raise RuleError(
@@ -77,7 +77,7 @@ def _return_to_sender(
     handover = _get_decidable_handover(session, member, handover_id, decision)
     subject, _ = _lock_subject(session, handover)
     if _is_repeated(handover, decision):
-        return load_handover_replies(session, [handover])[0]
+        return load_handover_reply(session, handover)
     return _seal_decision(session, member, handover, subject, decision)
 
 

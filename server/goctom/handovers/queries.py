@@ -12,7 +12,11 @@ from goctom.core.pagination import Page, PageRequest, fetch_page
 from goctom.handovers.errors import HandoverErrorCode
 from goctom.handovers.schemas import HandoverDirection
 from goctom.models.handover import Handover, HandoverStatus
-from goctom.records.views.handover_replies import load_handover_replies, match_readable_handovers
+from goctom.records.views.handover_replies import (
+    load_handover_replies,
+    load_handover_reply,
+    match_readable_handovers,
+)
 from goctom.records.views.schemas import HandoverReply
 
 
@@ -28,7 +32,7 @@ def get_readable_handover(session: Session, member: Member, handover_id: UUID) -
 
 
 def get_handover(session: Session, member: Member, handover_id: UUID) -> HandoverReply:
-    return load_handover_replies(session, [get_readable_handover(session, member, handover_id)])[0]
+    return load_handover_reply(session, get_readable_handover(session, member, handover_id))
 
 
 def list_handovers(

@@ -13,7 +13,7 @@ from goctom.models.ledger import EventAction, EventType, SubjectType
 from goctom.models.record import Record
 from goctom.models.seed_batch import SeedBatch
 from goctom.records.storage.status_updates import update_lot_statuses, update_seed_batch_status
-from goctom.records.views.handover_replies import load_handover_replies
+from goctom.records.views.handover_replies import load_handover_reply
 from goctom.records.views.schemas import HandoverReply
 
 _EVENTS_BY_STATUS = {
@@ -37,7 +37,7 @@ def seal_handover(
         update_seed_batch_status(session, subject)
     else:
         update_lot_statuses(session, [subject])
-    [reply] = load_handover_replies(session, [handover])
+    reply = load_handover_reply(session, handover)
     party_ids = [handover.from_facility_id, handover.to_facility_id]
     notify_facilities(session, party_ids, Topic.HANDOVERS)
 

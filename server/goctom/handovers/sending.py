@@ -30,7 +30,7 @@ from goctom.records.storage.client_ids import (
     require_unused_subject_id,
 )
 from goctom.records.storage.repository import lock_records
-from goctom.records.views.handover_replies import load_handover_replies
+from goctom.records.views.handover_replies import load_handover_reply
 from goctom.records.views.schemas import HandoverReply
 
 _SENDER_ROLES = {
@@ -50,7 +50,7 @@ def send_handover(session: Session, member: Member, request: HandoverRequest) ->
     require_role(member, *_SENDER_ROLES[request.subject_type])
     values = {**request.model_dump(), "from_facility_id": member.facility_id}
     if replayed := find_replayed_row(session, Handover, values):
-        return load_handover_replies(session, [replayed])[0]
+        return load_handover_reply(session, replayed)
     require_unused_subject_id(session, request.id)
 
     subject = get_readable_record(session, member, request.subject_id)

@@ -33,7 +33,11 @@ from goctom.records.storage.lineage import select_subtree_ids
 from goctom.records.storage.recall_guard import lock_lineage
 from goctom.records.storage.repository import get_record
 from goctom.records.views.descendants import compute_subtree_totals
-from goctom.records.views.recall_replies import load_recall_replies, match_readable_recalls
+from goctom.records.views.recall_replies import (
+    load_recall_replies,
+    load_recall_reply,
+    match_readable_recalls,
+)
 from goctom.records.views.schemas import DescendantTotals, RecallReply, RecallStatus
 
 
@@ -49,7 +53,7 @@ def recall_record(session: Session, member: Member, request: RecallRequest) -> R
     lock_lineage(session)
     values = {**request.model_dump(), "facility_id": member.facility_id}
     if replayed := find_replayed_row(session, Recall, values):
-        return load_recall_replies(session, [replayed])[0]
+        return load_recall_reply(session, replayed)
     _require_no_active_recall(session, record)
 
     recall = Recall(**values, recalled_at=get_current_time())
@@ -57,7 +61,7 @@ def recall_record(session: Session, member: Member, request: RecallRequest) -> R
     subtree = select_subtree_ids(record).subquery()
     scope_rows = select(subtree.c.id, literal(recall.id))
     session.execute(insert(RecallScope).from_select(["record_id", "recall_id"], scope_rows))
-    [reply] = load_recall_replies(session, [recall])
+    reply = load_recall_reply(session, recall)
     _notify_affected_facilities(session, recall)
     append_record_event(
         session,
@@ -79,11 +83,11 @@ def lift_recall(
     if recall is None:
         raise NotFoundError(RecallErrorCode.RECALL_NOT_FOUND, f"Recall {recall_id} not found")
     if recall.lifted_at is not None:
-        return load_recall_replies(session, [recall])[0]
+        return load_recall_reply(session, recall)
 
     recall.lifted_at = get_current_time()
     recall.lift_reason = request.reason
-    [reply] = load_recall_replies(session, [recall])
+    reply = load_recall_reply(session, recall)
     _notify_affected_facilities(session, recall)
     append_record_event(
         session,

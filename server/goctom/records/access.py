@@ -6,14 +6,20 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.core.errors import CommonErrorCode, ForbiddenError, RuleError
+from goctom.core.errors import CommonErrorCode, ConflictError, ForbiddenError, RuleError
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover
 from goctom.models.pond_log import PondLog
-from goctom.models.record import Record, RecordT
+from goctom.models.record import Record, RecordStatus, RecordT
 from goctom.models.trip import Trip
 from goctom.records.errors import RecordErrorCode
+from goctom.records.storage.client_ids import lock_client_id
 from goctom.records.storage.lineage import select_subtree_ids
-from goctom.records.storage.repository import RecordNotFoundError, get_record, load_records
+from goctom.records.storage.repository import (
+    RecordNotFoundError,
+    get_record,
+    load_records,
+    lock_records,
+)
 
 
 def is_record_readable(session: Session, member: Member, record_id: UUID) -> bool:
@@ -34,6 +40,15 @@ def get_authored_record(session: Session, member: Member, record_id: UUID) -> Re
     return record
 
 
+def lock_own_record(session: Session, member: Member, record_id: UUID) -> Record | None:
+    """Lock `record_id` against creation and change. Return its record, if it exists yet."""
+    lock_client_id(session, record_id)
+    record = lock_records(session, [record_id]).get(record_id)
+    if record is not None and record.facility_id != member.facility_id:
+        raise RecordNotFoundError(record_id)
+    return record
+
+
 def require_author(session: Session, member: Member, record: Record) -> None:
     if not _can_read(session, member, record):
         raise RecordNotFoundError(record.id)
@@ -41,6 +56,16 @@ def require_author(session: Session, member: Member, record: Record) -> None:
         raise ForbiddenError(
             CommonErrorCode.FORBIDDEN, f"Only the authoring facility can change record {record.id}"
         )
+
+
+def require_draft(record: Record) -> None:
+    if record.is_sealed:
+        raise ConflictError(
+            RecordErrorCode.RECORD_SEALED,
+            f"Record {record.id} is sealed and changes only through a correction",
+        )
+    if record.status is RecordStatus.ARCHIVED:
+        raise ConflictError(RecordErrorCode.RECORD_ARCHIVED, f"Record {record.id} is archived")
 
 
 def require_sealed(record: Record) -> None:

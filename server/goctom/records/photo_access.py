@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from goctom.auth.caller import Member
 from goctom.auth.rate_limits import RateLimit, increment_attempt_count
 from goctom.core.database import get_settings
-from goctom.core.errors import ConflictError, NotFoundError
+from goctom.core.errors import NotFoundError
 from goctom.facilities.access import require_writable
 from goctom.models.photo import Photo
 from goctom.models.record import Record, RecordStatus
@@ -19,10 +19,7 @@ from goctom.photos.errors import PhotoErrorCode
 from goctom.photos.schemas import PhotoReply, PhotoSize
 from goctom.photos.signatures import is_signature_valid
 from goctom.photos.storage import read_photo
-from goctom.records.access import is_record_readable
-from goctom.records.errors import RecordErrorCode
-from goctom.records.storage.client_ids import lock_client_id
-from goctom.records.storage.repository import RecordNotFoundError, lock_records
+from goctom.records.access import is_record_readable, lock_own_record, require_draft
 
 # Bounds the disk space that one account can take. A full offline queue stays below it.
 HOURLY_UPLOADS_PER_USER = 1200
@@ -40,7 +37,8 @@ def attach_photo(
 
     Uploading the same file again returns the first photo, even after the record is sealed.
     """
-    record = _lock_own_record(session, member, record_id)
+    require_writable(member)
+    record = lock_own_record(session, member, record_id)
     photo = session.scalar(
         select(Photo).filter_by(
             subject_id=record_id, facility_id=member.facility_id, sha256=encoded.sha256
@@ -59,7 +57,8 @@ def delete_photo(session: Session, member: Member, photo_id: UUID) -> None:
     photo = session.get(Photo, photo_id)
     if photo is None or photo.facility_id != member.facility_id:
         raise PhotoNotFoundError(photo_id)
-    _mark_draft_changed(_lock_own_record(session, member, photo.subject_id))
+    require_writable(member)
+    _mark_draft_changed(lock_own_record(session, member, photo.subject_id))
     session.delete(photo)
 
 
@@ -73,25 +72,10 @@ def get_photo_content(
     return encode_thumbnail(content) if size == PhotoSize.THUMBNAIL else content
 
 
-def _lock_own_record(session: Session, member: Member, record_id: UUID) -> Record | None:
-    """Keep the record from being created or sealed until the transaction ends."""
-    require_writable(member)
-    lock_client_id(session, record_id)
-    record = lock_records(session, [record_id]).get(record_id)
-    if record is not None and record.facility_id != member.facility_id:
-        raise RecordNotFoundError(record_id)
-    return record
-
-
 def _mark_draft_changed(record: Record | None) -> None:
-    if record is None:
-        return
-    if record.status != RecordStatus.DRAFT:
-        raise ConflictError(
-            RecordErrorCode.RECORD_SEALED if record.is_sealed else RecordErrorCode.RECORD_ARCHIVED,
-            f"The photos of record {record.id} cannot change, because it is {record.status}",
-        )
-    record.version += 1
+    if record is not None:
+        require_draft(record)
+        record.version += 1
 
 
 def _can_read_photo(

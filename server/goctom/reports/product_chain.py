@@ -6,10 +6,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.core.errors import RuleError
 from goctom.models.product_lot import ProductLot
-from goctom.records.access import get_readable_record, require_sealed
-from goctom.records.errors import RecordErrorCode
+from goctom.records.access import get_readable_record, require_model, require_sealed
 from goctom.records.verification.path import load_product_path
 from goctom.records.verification.schemas import VerificationFailure
 from goctom.records.verification.service import verify_path
@@ -25,12 +23,7 @@ class ProductChain:
 
 def load_product_chain(session: Session, member: Member, record_id: UUID) -> ProductChain:
     """A product lot is never handed over, so only its plant and inspectors can read it."""
-    record = get_readable_record(session, member, record_id)
-    if not isinstance(record, ProductLot):
-        raise RuleError(
-            RecordErrorCode.ACTION_NOT_AVAILABLE,
-            f"Only a product_lot can be exported, but record {record_id} is a {record.kind}",
-        )
+    record = require_model(get_readable_record(session, member, record_id), ProductLot)
     require_sealed(record)
     path = load_product_path(session, str(record_id))
     return ProductChain(record.trace_code, PathIndex(path), verify_path(path))

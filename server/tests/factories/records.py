@@ -128,6 +128,10 @@ def post_recall(account, record, **overrides):
     return account.post("/recalls", json=body | overrides)
 
 
+def post_lift(account, recall):
+    return account.post(f"/recalls/{recall['id']}/lift", json={"reason": "Kiểm nghiệm lại đạt"})
+
+
 def create_draft(account, body):
     return get_body(put_draft(account, body))
 

@@ -3,12 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.chain import Chain
-from tests.factories.handovers import (
-    post_acceptance,
-    post_handover,
-    post_rejection,
-    send_handover,
-)
+from tests.factories.handovers import post_acceptance, post_handover, post_rejection, send_handover
 from tests.factories.records import (
     build_buyer_lot,
     build_farm_cycle,
@@ -21,6 +16,7 @@ from tests.factories.records import (
     post_action,
     post_correction,
     post_dispatch,
+    post_lift,
     post_recall,
     put_draft,
     seal_record,
@@ -30,10 +26,6 @@ from tests.factories.responses import get_body, get_refusal, list_ids
 
 def recall_seed_batch(chain):
     return get_body(post_recall(chain.inspector, chain.seed_batch))
-
-
-def post_lift(account, recall):
-    return account.post(f"/recalls/{recall['id']}/lift", json={"reason": "Kiểm nghiệm lại đạt"})
 
 
 def list_recalls(account, **params):
@@ -151,11 +143,9 @@ def test_descendant_product_cannot_be_released(chain):
     product = chain.product_lot
     recall_seed_batch(chain)
 
-    assert get_refusal(post_action(chain.plant, product, "release")) == (
-        422,
-        "record_recalled",
-        None,
-    )
+    response = post_action(chain.plant, product, "release")
+
+    assert get_refusal(response) == (422, "record_recalled", None)
 
 
 def test_descendant_product_cannot_be_dispatched(chain):

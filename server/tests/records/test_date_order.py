@@ -2,9 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from tests.factories.handovers import (
-    transfer_record,
-)
+from tests.factories.handovers import transfer_record
 from tests.factories.records import (
     build_farm_cycle,
     build_harvest_lot,

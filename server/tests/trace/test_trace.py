@@ -193,7 +193,7 @@ def test_recall_of_a_source_is_shown_without_changing_the_badge(client, chain, p
 
 def test_lifted_recall_is_not_shown(client, chain, product):
     recall = get_body(records.post_recall(chain.plant, product))
-    get_body(chain.inspector.post(f"/recalls/{recall['id']}/lift", json={"reason": "Mẫu đạt"}))
+    get_body(records.post_lift(chain.inspector, recall))
 
     trace = get_trace(client, product)
 

@@ -11,7 +11,7 @@ from goctom.facilities.access import require_role, require_writable
 from goctom.models.ledger import EventAction
 from goctom.models.record import Record, RecordStatus
 from goctom.photos.attachments import retain_photos
-from goctom.records.access import get_authored_record
+from goctom.records.access import get_authored_record, lock_own_record, require_draft
 from goctom.records.commands.locking import lock_record_with_sources
 from goctom.records.commands.values import assign_values, flush_record, has_same_values
 from goctom.records.draft_schemas import Draft
@@ -21,10 +21,9 @@ from goctom.records.replies import build_reply_fields, list_record_photos, load_
 from goctom.records.schemas import RecordReply
 from goctom.records.sealed_data import build_record_data
 from goctom.records.seals import append_record_event
-from goctom.records.storage.client_ids import lock_client_id, require_unused_subject_id
+from goctom.records.storage.client_ids import require_unused_subject_id
 from goctom.records.storage.listings import add_listing
 from goctom.records.storage.repository import (
-    RecordNotFoundError,
     load_records,
     lock_records,
 )
@@ -39,8 +38,7 @@ def save_draft(session: Session, member: Member, record_id: UUID, draft: Draft) 
     require_writable(member)
     rules_class = RULES_BY_KIND[draft.kind]
     require_role(member, rules_class.role)
-    lock_client_id(session, record_id)
-    record = lock_records(session, [record_id]).get(record_id)
+    record = lock_own_record(session, member, record_id)
 
     if record is None:
         require_unused_subject_id(session, record_id)
@@ -49,8 +47,6 @@ def save_draft(session: Session, member: Member, record_id: UUID, draft: Draft) 
         )
         _write_draft(session, record, draft)
         add_listing(session, record, member.facility_id)
-    elif record.facility_id != member.facility_id:
-        raise RecordNotFoundError(record_id)
     elif record.kind != draft.kind:
         raise ConflictError(
             RecordErrorCode.KIND_CHANGED,
@@ -58,7 +54,7 @@ def save_draft(session: Session, member: Member, record_id: UUID, draft: Draft) 
             field="kind",
         )
     elif not _has_same_content(session, record, draft):
-        _require_draft(record)
+        require_draft(record)
         _write_draft(session, record, draft)
     return load_record_reply(session, record)
 
@@ -68,7 +64,7 @@ def archive_draft(session: Session, member: Member, record_id: UUID) -> RecordRe
     record = get_authored_record(session, member, record_id)
     lock_records(session, [record.id])
     if record.status is not RecordStatus.ARCHIVED:
-        _require_draft(record)
+        require_draft(record)
         record.status = RecordStatus.ARCHIVED
         notify_facilities(session, [member.facility_id], Topic.RECORDS)
     return load_record_reply(session, record)
@@ -87,7 +83,7 @@ def commit_draft(
         )
     if record.is_sealed:
         return load_record_reply(session, record)
-    _require_draft(record)
+    require_draft(record)
 
     with session.no_autoflush:
         rules.check_draft()
@@ -130,13 +126,3 @@ def _has_same_content(session: Session, record: Record, draft: Draft) -> bool:
     if draft.photo_ids is None:
         return True
     return set(draft.photo_ids) == {photo.id for photo in list_record_photos(session, record)}
-
-
-def _require_draft(record: Record) -> None:
-    if record.is_sealed:
-        raise ConflictError(
-            RecordErrorCode.RECORD_SEALED,
-            f"Record {record.id} is sealed and changes only through a correction",
-        )
-    if record.status is RecordStatus.ARCHIVED:
-        raise ConflictError(RecordErrorCode.RECORD_ARCHIVED, f"Record {record.id} is archived")

@@ -5,21 +5,29 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Select, and_, any_, func, or_, select
+from sqlalchemy import Select, and_, or_, select
 from sqlalchemy.orm import Session
 
-from goctom.core.sql import match_any
+from goctom.core.sql import match_any, match_selected
 from goctom.ledger.queries import list_events, select_events
 from goctom.models.handover import HandoverStatus
 from goctom.models.ledger import EventAction, LedgerEvent, SubjectType
-from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, SEED_BATCH, TRIP
+from goctom.records.storage.tables import (
+    FARM_CYCLE,
+    HANDOVER,
+    LOT,
+    LOT_INPUT,
+    POND_LOG,
+    SEED_BATCH,
+    TRIP,
+)
 from goctom.records.verification.loading import (
     load_events_and_attachments,
     load_subjects,
     load_subjects_by_id,
 )
 from goctom.records.verification.relevance import select_relevant_subjects
-from goctom.records.verification.rows import HANDOVER, LOT_INPUT, select_rows
+from goctom.records.verification.rows import select_rows
 from goctom.records.verification.subject import Subject
 
 
@@ -31,10 +39,7 @@ def _select_source_lot_ids() -> Select[str]:
     return select(sources.union(next_inputs).c.lot_id)
 
 
-# The planner overestimates recursive queries; with an array it keeps to the primary key index.
-_SELECT_LOTS = select_rows(
-    SubjectType.LOT, LOT.c.id == any_(func.array(_select_source_lot_ids().scalar_subquery()))
-)
+_SELECT_LOTS = select_rows(SubjectType.LOT, match_selected(LOT.c.id, _select_source_lot_ids()))
 _SELECT_CYCLES = select_rows(SubjectType.FARM_CYCLE, match_any(FARM_CYCLE.c.id))
 _SELECT_BATCHES = select_rows(SubjectType.SEED_BATCH, match_any(SEED_BATCH.c.id))
 _SELECT_POND_LOGS = select_rows(SubjectType.POND_LOG, match_any(POND_LOG.c.cycle_id))

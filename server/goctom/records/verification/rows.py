@@ -7,24 +7,32 @@ from sqlalchemy import ColumnElement, Executable, FromClause, case, cast, func, 
 
 from goctom.core.sql import match_any
 from goctom.ledger.columns import format_column
-from goctom.models.facility import FARM_PIN_PRECISION, Facility, FacilityRole
-from goctom.models.handover import Handover, HandoverStatus
+from goctom.models.facility import FARM_PIN_PRECISION, FacilityRole
+from goctom.models.handover import HandoverStatus
 from goctom.models.ledger import SubjectType
-from goctom.models.lot import LotInput
-from goctom.models.photo import Photo
-from goctom.models.product_lot import Dispatch
-from goctom.models.recall import Recall
 from goctom.records.sealed_data import get_sealed_columns
-from goctom.records.storage.balances import SEED_BATCH_UNSENT_QTY
-from goctom.records.storage.status_updates import SELECT_CYCLE_FACTS, SELECT_LOT_FACTS
-from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, PRODUCT_LOT, SEED_BATCH, TRIP
-
-FACILITY = Facility.__table__
-HANDOVER = Handover.__table__
-LOT_INPUT = LotInput.__table__
-PHOTO = Photo.__table__
-RECALL = Recall.__table__
-DISPATCH = Dispatch.__table__
+from goctom.records.storage.balances import LOT_REMAINING_KG, SEED_BATCH_UNSENT_QTY
+from goctom.records.storage.status_updates import (
+    CYCLE_HAS_HARVESTS,
+    CYCLE_HAS_LOGS,
+    CYCLE_HOLDS_HARVEST,
+    LOT_HAS_OPEN_HANDOVER,
+    LOT_IS_RECEIVED,
+)
+from goctom.records.storage.tables import (
+    DISPATCH,
+    FACILITY,
+    FARM_CYCLE,
+    HANDOVER,
+    LOT,
+    LOT_INPUT,
+    PHOTO,
+    POND_LOG,
+    PRODUCT_LOT,
+    RECALL,
+    SEED_BATCH,
+    TRIP,
+)
 
 SUBJECT_TABLES: dict[str, FromClause] = {
     SubjectType.FACILITY: FACILITY,
@@ -56,21 +64,19 @@ _LAST_RECEIVER_ID = (
     .limit(1)
     .scalar_subquery()
 )
-_, _HAS_LOGS, _HAS_HARVESTS, _HOLDS_HARVEST = SELECT_CYCLE_FACTS.selected_columns
-_, _HAS_OPEN_HANDOVER, _IS_RECEIVED, _REMAINING_KG = SELECT_LOT_FACTS.selected_columns
 
 # What a status is derived from. These read other rows, each verified against its own events.
-_STATUS_FACTS: dict[str, dict[str, ColumnElement[Any]]] = {
+_STATUS_INPUTS: dict[str, dict[str, ColumnElement[Any]]] = {
     SubjectType.SEED_BATCH: {"unsentQty": _replace_nan(SEED_BATCH_UNSENT_QTY)},
     SubjectType.FARM_CYCLE: {
-        "hasLogs": _HAS_LOGS,
-        "hasHarvests": _HAS_HARVESTS,
-        "holdsHarvest": _HOLDS_HARVEST,
+        "hasLogs": CYCLE_HAS_LOGS,
+        "hasHarvests": CYCLE_HAS_HARVESTS,
+        "holdsHarvest": CYCLE_HOLDS_HARVEST,
     },
     SubjectType.LOT: {
-        "hasOpenHandover": _HAS_OPEN_HANDOVER,
-        "isReceived": _IS_RECEIVED,
-        "remainingKg": _replace_nan(_REMAINING_KG),
+        "hasOpenHandover": LOT_HAS_OPEN_HANDOVER,
+        "isReceived": LOT_IS_RECEIVED,
+        "remainingKg": _replace_nan(LOT_REMAINING_KG),
         "lastReceiverId": format_column(_LAST_RECEIVER_ID),
     },
 }
@@ -109,8 +115,10 @@ def select_rows(subject_type: str, condition: ColumnElement[bool]) -> Executable
     """Select the rows of `subject_type` that match `condition`, drafts included."""
     table = SUBJECT_TABLES[subject_type]
     columns = _format_columns({"id": table.c.id, **_SUBJECT_COLUMNS[subject_type]})
-    facts = [fact.label(key) for key, fact in _STATUS_FACTS.get(subject_type, {}).items()]
-    return select(*columns, *facts).where(condition)
+    status_inputs = [
+        value.label(key) for key, value in _STATUS_INPUTS.get(subject_type, {}).items()
+    ]
+    return select(*columns, *status_inputs).where(condition)
 
 
 def _select_attachments(

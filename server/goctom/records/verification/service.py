@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from goctom.core.sql import match_any
 from goctom.models.ledger import SubjectType
+from goctom.records.storage.tables import HANDOVER
 from goctom.records.verification.checks import sort_failures, verify_subject
 from goctom.records.verification.loading import (
     load_events_and_attachments,
@@ -14,7 +15,7 @@ from goctom.records.verification.loading import (
     load_subjects_by_id,
 )
 from goctom.records.verification.path import ProductPath, list_seqs, load_product_path
-from goctom.records.verification.rows import HANDOVER, select_rows
+from goctom.records.verification.rows import select_rows
 from goctom.records.verification.schemas import Badge, FailureReason, VerificationFailure, get_badge
 
 _SELECT_RECORD_HANDOVERS = select_rows(SubjectType.HANDOVER, match_any(HANDOVER.c.subject_id))

@@ -42,6 +42,10 @@ def match_readable_handovers(member: Member) -> ColumnElement[bool]:
     )
 
 
+def load_handover_reply(session: Session, handover: Handover) -> HandoverReply:
+    return load_handover_replies(session, [handover])[0]
+
+
 def load_handover_replies(session: Session, handovers: Sequence[Handover]) -> list[HandoverReply]:
     if not handovers:
         return []

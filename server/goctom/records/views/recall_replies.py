@@ -29,6 +29,10 @@ def match_readable_recalls(member: Member) -> ColumnElement[bool]:
     )
 
 
+def load_recall_reply(session: Session, recall: Recall) -> RecallReply:
+    return load_recall_replies(session, [recall])[0]
+
+
 def load_recall_replies(session: Session, recalls: Sequence[Recall]) -> list[RecallReply]:
     if not recalls:
         return []
