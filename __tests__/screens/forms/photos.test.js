@@ -42,7 +42,7 @@ test('a denied camera explains itself and leads to the settings', async () => {
   await renderHarvestForm({ camera: { requestPermission: async () => 'denied', openSettings } });
 
   await pressButton('Camera');
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
   expect(openSettings).toHaveBeenCalledTimes(1);

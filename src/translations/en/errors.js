@@ -12,7 +12,7 @@ export default {
   share_failed: 'Could not open sharing. Please try again.',
 
   // Any request
-  unauthorized: 'Your session has ended. Please sign in again.',
+  unauthorized: 'Your session has expired. Please sign in again.',
   forbidden: 'You are not allowed to do this.',
   not_found: 'This item could not be found.',
   method_not_allowed: 'Update the app to do this.',
@@ -26,14 +26,14 @@ export default {
   idempotency_key_reused: 'This was already sent with other details. Refresh to see it.',
 
   // Fields
-  required: 'This is required',
+  required: 'Fill in this field',
   invalid: 'This value is not valid',
   unknown_field: 'Update the app to send this',
   too_short: 'Too short: at least %{limit}',
   too_long: 'Too long: at most %{limit}',
-  below_minimum: 'Must be at least %{limit}',
+  below_minimum: 'Cannot be below %{limit}',
   not_above_minimum: 'Must be more than %{limit}',
-  above_maximum: 'Must be at most %{limit}',
+  above_maximum: 'Cannot be above %{limit}',
   too_many_decimals: 'At most %{limit} decimal places',
 
   // Sign-in
@@ -94,7 +94,8 @@ export default {
   exceeds_available: 'Only %{available} available',
   exceeds_inputs: 'Cannot be more than the %{available} kg that went in',
   below_used: 'Cannot be less than the %{minimum} already used or sent',
-  weight_locked: 'The weight cannot change once the lot is handed over.',
+  weight_locked:
+    'The weight cannot change once the lot is handed over. If the handover is still open, cancel it first.',
   lot_not_held: 'Your facility no longer holds this lot.',
   lot_in_handover: 'This lot is in a handover that is still open.',
   mixed_species: 'All sources must be of the same species.',

@@ -77,7 +77,7 @@ export default {
   errors: {
     required: 'Fill in this field',
     not_selected: 'Make a choice here',
-    not_a_number: 'Enter a number, such as 12.5',
+    not_a_number: 'Enter only the number, without letters or a unit',
     not_whole: 'Enter a whole number',
     too_many_decimals: {
       one: 'Use at most 1 decimal place',

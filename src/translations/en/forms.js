@@ -87,11 +87,12 @@ export default {
     next: 'Next photo',
     loadFailed: 'This photo could not be loaded.',
     suggestions: {
-      seed_batch: 'Add the test certificate or the tank. Photos are sealed with the record.',
-      farm_cycle: 'Add the seed bags or the pond. Photos are sealed with the record.',
-      buyer_lot: 'Add the scale or the iced crates. Photos are sealed with the record.',
-      trip: 'Add the thermometer or the load. Photos are sealed with the record.',
-      product_lot: 'Add the finished pack. Customers see these photos once the lot is released.',
+      seed_batch: 'Photograph the test certificate or the tank. Photos are sealed with the record.',
+      farm_cycle: 'Photograph the seed bags or the pond. Photos are sealed with the record.',
+      buyer_lot: 'Photograph the scale or the iced crates. Photos are sealed with the record.',
+      trip: 'Photograph the thermometer or the load. Photos are sealed with the record.',
+      product_lot:
+        'Photograph the finished pack. Customers see these photos once the lot is released.',
     },
     errors: {
       too_many_photos: 'A record holds at most %{total} photos. Remove one to add another.',
@@ -119,7 +120,7 @@ export default {
     sealed: { title: 'Sealed', message: 'Any later change will show.' },
     waiting: {
       title: 'Waiting to seal',
-      message: 'Saved on this phone. It seals by itself as soon as there is signal.',
+      message: 'Saved on this phone. It seals by itself as soon as there is a signal.',
     },
     refused: {
       title: 'Not sealed',

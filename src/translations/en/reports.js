@@ -70,7 +70,7 @@ export default {
     title: 'Recalls',
     active: { name: 'Active', emptyTitle: 'No active recalls' },
     lifted: { name: 'Lifted', emptyTitle: 'No lifted recalls' },
-    inspectorHint: 'To issue a recall, open a batch or lot in Records and trace it forward.',
+    inspectorHint: 'To issue a recall, open a batch or lot in Records and choose Recall.',
     memberHint: 'A recall appears here when it reaches your records or stock.',
     viewAffected: 'Affected lots',
     liftedOn: 'Lifted on %{date}.',

@@ -69,7 +69,7 @@ export default {
     sealed: {
       title: 'Sealed at every step',
       message:
-        'The hatchery, farms, collectors and plant each seal their own records. A later correction stays visible beside the original.',
+        'The hatchery, farms, transporters and plant each seal their own records. A later correction stays visible beside the original.',
     },
     unchanged: {
       title: 'Checked just now',
@@ -104,7 +104,7 @@ export default {
     transport: {
       title: 'Carried',
       name: 'Transport',
-      facilityCount: { one: '%{count} collector', other: '%{count} collectors' },
+      facilityCount: { one: '%{count} transporter', other: '%{count} transporters' },
     },
     plant: {
       title: 'Packed',
@@ -125,7 +125,7 @@ export default {
     },
     directDelivery: 'Delivered straight from farm to plant',
     testResults: { pass: 'test passed', fail: 'test failed', pending: 'test pending' },
-    intactCount: { one: '%{count} record intact', other: '%{count} records intact' },
+    intactCount: { one: '%{count} record unchanged', other: '%{count} records unchanged' },
     correctionCount: { one: '%{count} correction', other: '%{count} corrections' },
     changed: 'Changed after sealing',
     moreFailures: 'See more changed records',
@@ -139,13 +139,13 @@ export default {
     coverBadge: 'Declared %{percent} mangrove',
     declared: 'Share of pond area, as declared by the farms',
     declaredRange: 'From %{min} to %{max} of each pond, as declared by the farms',
-    certified: 'Every farm held this certificate on its harvest day',
+    certified: 'Every farm held this certificate on its harvest date',
   },
   product: {
     title: 'About this lot',
     photo: 'Product photo %{number}',
     species: 'Species',
-    productForm: 'Form',
+    productForm: 'Product form',
     netKg: 'Lot weight',
     processedOn: 'Processed on',
     packedOn: 'Packed on',
@@ -181,9 +181,9 @@ export default {
     pondAreaM2: 'Pond area (m²)',
     sentQty: 'Quantity sent',
     receivedQty: 'Quantity received',
-    scheme: 'Certificate',
-    number: 'Number',
-    issuer: 'Issuer',
+    scheme: 'Scheme',
+    number: 'Certificate number',
+    issuer: 'Issued by',
     validFrom: 'Valid from',
     validUntil: 'Valid until',
   },

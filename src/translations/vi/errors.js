@@ -12,7 +12,7 @@ export default {
   share_failed: 'Không mở được mục chia sẻ. Hãy thử lại.',
 
   // Any request
-  unauthorized: 'Phiên đăng nhập đã hết. Hãy đăng nhập lại.',
+  unauthorized: 'Phiên đăng nhập đã hết hạn. Hãy đăng nhập lại.',
   forbidden: 'Bạn không có quyền làm việc này.',
   not_found: 'Không tìm thấy mục này.',
   method_not_allowed: 'Hãy cập nhật ứng dụng để làm việc này.',
@@ -26,29 +26,29 @@ export default {
   idempotency_key_reused: 'Mục này đã được gửi với nội dung khác. Hãy tải lại để xem.',
 
   // Fields
-  required: 'Cần nhập thông tin này',
+  required: 'Hãy điền mục này',
   invalid: 'Giá trị không hợp lệ',
   unknown_field: 'Hãy cập nhật ứng dụng để gửi thông tin này',
   too_short: 'Quá ngắn: tối thiểu %{limit}',
   too_long: 'Quá dài: tối đa %{limit}',
-  below_minimum: 'Phải từ %{limit} trở lên',
+  below_minimum: 'Không được dưới %{limit}',
   not_above_minimum: 'Phải lớn hơn %{limit}',
   above_maximum: 'Không được quá %{limit}',
-  too_many_decimals: 'Tối đa %{limit} chữ số thập phân',
+  too_many_decimals: 'Chỉ nhập tối đa %{limit} chữ số lẻ',
 
   // Sign-in
   code_invalid: 'Mã không đúng. Hãy xem lại email rồi nhập lại.',
-  code_expired: 'Mã đã hết hạn. Hãy yêu cầu mã mới.',
-  code_attempts_exceeded: 'Bạn đã nhập sai quá nhiều lần. Hãy yêu cầu mã mới.',
+  code_expired: 'Mã đã hết hạn. Hãy lấy mã mới.',
+  code_attempts_exceeded: 'Bạn đã nhập sai quá nhiều lần. Hãy lấy mã mới.',
   mail_unavailable: 'Hiện chưa gửi được email. Hãy thử lại sau ít phút.',
   email_rejected: 'Địa chỉ này không nhận được email. Hãy kiểm tra lại.',
 
   // Facilities
   membership_required: 'Hãy đăng ký hoặc tham gia một cơ sở trước.',
-  owner_required: 'Chỉ chủ cơ sở mới làm được việc này.',
+  owner_required: 'Chỉ người phụ trách mới làm được việc này.',
   inspector_required: 'Chỉ cán bộ của cơ quan đã được duyệt mới làm được việc này.',
   operator_required: 'Chỉ đơn vị vận hành hệ thống mới được duyệt hoặc đình chỉ cơ quan quản lý.',
-  wrong_role: 'Loại hình cơ sở của bạn không làm được việc này.',
+  wrong_role: 'Loại cơ sở của bạn không làm được việc này.',
   facility_not_found: 'Không tìm thấy cơ sở này.',
   facility_not_approved: 'Cơ sở chưa được duyệt',
   facility_suspended: 'Cơ sở đang bị đình chỉ nên chỉ xem được ghi chép.',
@@ -57,10 +57,10 @@ export default {
   already_suspended: 'Cơ sở này đã bị đình chỉ rồi.',
   already_member: 'Bạn đã là thành viên của một cơ sở.',
   member_not_found: 'Người này không còn là nhân viên của cơ sở.',
-  owner_cannot_leave: 'Chủ cơ sở không thể rời khỏi cơ sở.',
-  invite_not_found: 'Không có mã mời này. Hãy hỏi lại chủ cơ sở.',
-  invite_expired: 'Mã mời đã hết hạn. Hãy xin chủ cơ sở mã mới.',
-  invite_used: 'Mã mời đã được dùng. Hãy xin chủ cơ sở mã mới.',
+  owner_cannot_leave: 'Người phụ trách không thể rời khỏi cơ sở.',
+  invite_not_found: 'Không có mã mời này. Hãy hỏi lại người phụ trách.',
+  invite_expired: 'Mã mời đã hết hạn. Hãy xin mã mới từ người phụ trách.',
+  invite_used: 'Mã mời đã được dùng. Hãy xin mã mới từ người phụ trách.',
   pond_not_found: 'Không tìm thấy vuông tôm này.',
 
   // Photos
@@ -70,14 +70,14 @@ export default {
   photo_hash_mismatch: 'Có ảnh bị lỗi khi gửi. Hãy niêm phong lại hoặc thay ảnh khác.',
   photo_format_unsupported: 'Có ảnh thuộc định dạng không được hỗ trợ. Hãy chụp lại bằng máy ảnh.',
   photo_too_large: 'Mỗi ảnh không được quá 5 MB.',
-  photo_too_many_pixels: 'Có ảnh có độ phân giải quá lớn. Hãy chọn ảnh nhỏ hơn.',
+  photo_too_many_pixels: 'Độ phân giải của ảnh quá lớn. Hãy chọn ảnh nhỏ hơn.',
   photo_storage_unavailable: 'Máy chủ tạm thời chưa lưu được ảnh. Hãy thử lại sau ít phút.',
   too_many_photos: 'Mỗi ghi chép có tối đa 6 ảnh.',
 
   // Records
   record_not_found: 'Không tìm thấy ghi chép này.',
   record_sealed: 'Ghi chép này đã niêm phong. Muốn sửa, hãy dùng đính chính.',
-  record_archived: 'Bản nháp này đã được lưu trữ.',
+  record_archived: 'Bản nháp này đã bị bỏ.',
   record_not_sealed: 'Hãy niêm phong ghi chép này trước.',
   record_recalled: 'Lô hàng đang bị thu hồi, không được sử dụng hay chuyển đi.',
   draft_changed: 'Đồng nghiệp vừa sửa bản nháp này. Hãy kiểm tra rồi niêm phong lại.',
@@ -87,13 +87,14 @@ export default {
   source_not_sealed: 'Lô giống, đợt thả hoặc lô tôm đã chọn chưa được niêm phong.',
   duplicate_source: 'Có một nguồn được chọn hai lần.',
   batch_code_taken: 'Bạn đã có lô giống mang mã này.',
-  batch_closed: 'Lô tôm giống này đã đóng.',
+  batch_closed: 'Lô giống này đã đóng.',
   batch_in_handover: 'Lô giống còn phiếu bàn giao chưa xong. Hãy chờ bên nhận hoặc hủy phiếu.',
   seed_test_failed: 'Lô giống xét nghiệm không đạt thì không được bàn giao.',
   exceeds_available: 'Chỉ còn %{available}',
   exceeds_inputs: 'Không được vượt quá %{available} kg nguyên liệu',
   below_used: 'Không được thấp hơn %{minimum} đã dùng hoặc đã giao',
-  weight_locked: 'Lô đã bàn giao nên không sửa được khối lượng.',
+  weight_locked:
+    'Lô đã bàn giao nên không sửa được khối lượng. Nếu bên kia chưa nhận, hãy hủy phiếu trước.',
   lot_not_held: 'Cơ sở của bạn không còn giữ lô này.',
   lot_in_handover: 'Lô này đang nằm trong phiếu bàn giao chưa xong.',
   mixed_species: 'Các nguồn phải cùng một loài tôm.',
@@ -108,7 +109,7 @@ export default {
   no_changes: 'Hãy sửa ít nhất một giá trị.',
   field_not_correctable: 'Không đính chính được thông tin này.',
   product_not_released: 'Hãy phát hành lô thành phẩm trước.',
-  product_not_found: 'Không tìm thấy sản phẩm nào có mã này',
+  product_not_found: 'Không tìm thấy sản phẩm với mã này',
   chain_mismatch:
     'Có ghi chép trong chuỗi không còn khớp với niêm phong. Hãy xuất bảng tính để biết ghi chép nào.',
 

@@ -7,7 +7,7 @@ export default {
     producedOn: 'Ngày sản xuất',
     testResult: 'Kết quả xét nghiệm',
     pondId: 'Vuông tôm',
-    seedBatchId: 'Lô tôm giống',
+    seedBatchId: 'Lô giống',
     stockedQty: 'Số lượng thả',
     stockedOn: 'Ngày thả giống',
     cycleId: 'Đợt thả',
@@ -77,7 +77,7 @@ export default {
   errors: {
     required: 'Hãy điền mục này',
     not_selected: 'Hãy chọn mục này',
-    not_a_number: 'Hãy nhập số, ví dụ 12,5',
+    not_a_number: 'Chỉ nhập số, không kèm chữ hay đơn vị',
     not_whole: 'Hãy nhập số nguyên, không có phần lẻ',
     too_many_decimals: { other: 'Chỉ nhập tối đa %{count} chữ số lẻ' },
     ambiguous_number: 'Số này có thể hiểu theo hai cách',
@@ -100,7 +100,7 @@ export default {
     exceeds_inputs: 'Không được quá tổng nguyên liệu (%{limit})',
     mixed_species: 'Chỉ chọn cùng một loài tôm',
     source_unavailable: 'Mục đã chọn không còn dùng được. Hãy chọn lại',
-    batch_code_taken: 'Trại đã có lô giống mang mã này',
+    batch_code_taken: 'Bạn đã có lô giống mang mã này',
     pond_name_taken: 'Bạn đã có một vuông mang tên này',
   },
 };

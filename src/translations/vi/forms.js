@@ -1,11 +1,11 @@
 export default {
   titles: {
-    seed_batch: 'Lô giống mới',
+    seed_batch: 'Ghi lô giống',
     farm_cycle: 'Ghi thả giống',
     pond_log: 'Ghi nhật ký',
     harvest_lot: 'Ghi thu hoạch',
     buyer_lot: 'Gộp, tách lô',
-    trip: 'Chuyến mới',
+    trip: 'Ghi chuyến',
     product_lot: 'Ghi thành phẩm',
   },
   steps: { details: 'Thông tin', photos: 'Hình ảnh', review: 'Xem lại' },
@@ -25,7 +25,7 @@ export default {
     discard: 'Nhập lại từ đầu',
   },
   suspended: {
-    title: 'Cơ sở đang bị tạm đình chỉ',
+    title: 'Cơ sở đang bị đình chỉ',
     message: 'Bạn chỉ xem được ghi chép cho đến khi cơ sở được khôi phục. Bản nháp vẫn còn nguyên.',
   },
   missing: {
@@ -37,18 +37,18 @@ export default {
     },
     seedBalances: {
       title: 'Chưa có tôm giống để thả',
-      message: 'Hãy nhờ trại giống bàn giao một lô, rồi nhận lô đó trong mục Bàn giao.',
-      action: 'Xem bàn giao',
+      message: 'Hãy nhờ trại giống bàn giao một lô, rồi nhận lô đó trong mục Phiếu bàn giao.',
+      action: 'Xem phiếu bàn giao',
     },
     cycles: {
-      title: 'Chưa có vuông nào thả giống',
+      title: 'Chưa thả giống',
       message: 'Hãy ghi một đợt thả giống trước, rồi mới ghi nhật ký và thu hoạch.',
       action: 'Ghi thả giống',
     },
     lots: {
       title: 'Chưa có tôm trong kho',
       message: 'Các lô tôm sẽ hiện ở đây sau khi bạn nhận bàn giao.',
-      action: 'Xem bàn giao',
+      action: 'Xem phiếu bàn giao',
     },
   },
   cycles: {
@@ -102,8 +102,8 @@ export default {
       duplicate_photo: 'Ảnh này đã được thêm rồi.',
       photo_too_large: 'Ảnh này quá lớn. Hãy chụp lại bằng máy ảnh.',
       photo_unreadable: 'Không đọc được tệp ảnh này. Hãy chọn ảnh khác hoặc chụp mới.',
-      photo_storage_failed: 'Không lưu được ảnh. Hãy dọn bớt bộ nhớ điện thoại rồi thử lại.',
-      camera_denied: 'Máy ảnh chưa được cấp quyền. Hãy bật trong Cài đặt, hoặc chọn từ thư viện.',
+      photo_storage_failed: 'Không lưu được ảnh. Hãy giải phóng bộ nhớ rồi thử lại.',
+      camera_denied: 'Chưa cho phép dùng máy ảnh. Hãy bật trong Cài đặt, hoặc chọn từ thư viện.',
       camera_unavailable: 'Không mở được máy ảnh. Hãy thử lại, hoặc chọn từ thư viện.',
       gallery_unavailable: 'Không mở được thư viện. Hãy thử lại, hoặc chụp ảnh mới.',
     },
@@ -114,7 +114,7 @@ export default {
     finalTitle: 'Đã niêm phong thì không sửa được.',
     finalMessage: 'Nếu ghi nhầm, bạn phải đính chính và lịch sử sẽ lưu lại.',
     sources: {
-      seedBalances: { other: 'Lô tôm giống' },
+      seedBalances: { other: 'Lô giống' },
       cycles: { other: 'Đợt thả' },
       lots: { other: '%{count} lô' },
     },
@@ -135,7 +135,7 @@ export default {
       handOver: 'Bàn giao',
       addPondLog: 'Ghi nhật ký vuông',
       addTrip: 'Ghi chuyến vận chuyển',
-      release: 'Tiếp tục để phát hành',
+      release: 'Xem và phát hành',
       openDraft: 'Mở bản nháp',
     },
   },

@@ -42,7 +42,7 @@ export default {
       title: 'Bàn giao tôm',
       emptyMessage: 'Hãy niêm phong hoặc nhận một lô tôm trước. Lô đang giao không hiện ở đây.',
     },
-    emptyTitle: 'Chưa có gì để bàn giao',
+    emptyTitle: 'Chưa có gì để giao',
     viewSent: 'Xem các phiếu đã giao',
     lots: 'Lô cần giao',
     totalWeight: 'Tổng khối lượng',
@@ -63,7 +63,7 @@ export default {
   decision: {
     title: 'Nhận bàn giao',
     received: { seed: 'Số lượng thực nhận', lot: 'Khối lượng thực nhận' },
-    shortfallRule: 'Thiếu trên %{limit}% thì cần ghi chú.',
+    shortfallRule: 'Hao hụt trên %{limit}% thì cần ghi chú.',
     noteRequired: { seed: 'Hãy ghi lý do thiếu giống', lot: 'Hãy ghi lý do hụt cân' },
     accept: 'Nhận %{quantity}',
     reject: 'Từ chối',
@@ -88,10 +88,10 @@ export default {
   },
   returned: 'Tôm vẫn thuộc về %{name}.',
   queued: {
-    sent: 'Phiếu đã lưu trong điện thoại và sẽ tự gửi ngay khi có sóng.',
-    accepted: 'Việc nhận hàng đã lưu trong điện thoại và sẽ tự gửi ngay khi có sóng.',
-    rejected: 'Việc từ chối đã lưu trong điện thoại và sẽ tự gửi ngay khi có sóng.',
-    cancelled: 'Việc hủy phiếu đã lưu trong điện thoại và sẽ tự gửi ngay khi có sóng.',
+    sent: 'Phiếu đã lưu trên điện thoại và sẽ tự gửi ngay khi có sóng.',
+    accepted: 'Việc nhận hàng đã lưu trên điện thoại và sẽ tự gửi ngay khi có sóng.',
+    rejected: 'Việc từ chối đã lưu trên điện thoại và sẽ tự gửi ngay khi có sóng.',
+    cancelled: 'Việc hủy phiếu đã lưu trên điện thoại và sẽ tự gửi ngay khi có sóng.',
   },
   refusals: {
     send: 'Chưa gửi được phiếu.',
@@ -101,6 +101,6 @@ export default {
   },
   viewSubject: { seed: 'Xem lô giống', lot: 'Xem lô tôm' },
   batchRemainder: 'Lô này còn lại',
-  nextFarm: 'Giao tiếp cho hộ khác',
+  nextFarm: 'Giao cho hộ khác',
   nextHandover: { other: 'Phiếu tiếp theo (còn %{count})' },
 };

@@ -31,7 +31,7 @@ export default {
     findLot: 'Tìm lô',
     trace: 'Quét mã',
     flags: 'Cảnh báo',
-    audit: 'Đối soát sổ cái',
+    audit: 'Đối soát',
   },
   pendingTitle: 'Cơ sở đang chờ duyệt.',
   pendingMessage: 'Bạn có thể lưu bản nháp và niêm phong sau khi được duyệt.',

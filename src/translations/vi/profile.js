@@ -53,7 +53,7 @@ export default {
     title: 'Đăng xuất?',
     message: 'Bạn sẽ cần mã mới qua email để đăng nhập lại.',
     unsentWarning:
-      'Các mục này được giữ trên máy cho đến khi bạn đăng nhập lại bằng đúng email này.',
+      'Các mục này được giữ trên điện thoại cho đến khi bạn đăng nhập lại bằng đúng email này.',
     confirm: 'Đăng xuất ngay',
   },
   leave: {
@@ -68,7 +68,7 @@ export default {
     title: 'Xóa tài khoản của bạn?',
     message:
       'Email và tên của bạn sẽ bị xóa vĩnh viễn. Ghi chép đã niêm phong vẫn nằm trong sổ cái và không chứa hai thông tin này.',
-    unsentWarning: 'Các mục này cũng sẽ bị xóa khỏi máy.',
+    unsentWarning: 'Các mục này cũng sẽ bị xóa khỏi điện thoại.',
     ownerNotice:
       'Nhân viên lâu năm nhất sẽ trở thành người phụ trách. Nếu không có nhân viên, sẽ không còn ai quản lý được cơ sở này.',
     confirm: 'Xóa vĩnh viễn',

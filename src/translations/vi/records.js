@@ -32,7 +32,7 @@ export default {
       plant: 'Các lô bạn nhận sẽ hiện ở đây để đưa vào chế biến.',
     },
     createFirst: 'Tạo ghi chép đầu tiên',
-    noMatchTitle: 'Không có ghi chép phù hợp',
+    noMatchTitle: 'Không tìm thấy ghi chép',
     noMatchMessage: 'Hãy thử mã, tên hoặc trạng thái khác.',
     noMatchOffline: 'Khi không có mạng, chỉ tìm được trong các ghi chép gần đây.',
     clearFilters: 'Bỏ bộ lọc',

@@ -24,7 +24,7 @@ export default {
       },
       shortfall: {
         name: 'Hao hụt',
-        title: 'Giao thiếu %{value}%',
+        title: 'Hao hụt %{value}%',
         message: 'Lô %{label} hao hụt vượt ngưỡng %{threshold}% khi bàn giao.',
       },
       test_result_reversed: {
@@ -164,7 +164,7 @@ export default {
     download: 'Tải sổ cái',
   },
   checkpoint: {
-    title: 'Mốc đối chiếu trên máy này',
+    title: 'Mốc đối chiếu trên điện thoại',
     explanation:
       'Điện thoại giữ dấu niêm phong mới nhất của sổ cái và chỉ đổi mốc khi máy chủ vẫn còn mốc cũ. Thỉnh thoảng hãy chia sẻ để lưu thêm một bản ở nơi khác.',
     comparing: 'Đang đối chiếu với máy chủ…',

@@ -51,7 +51,7 @@ export default {
     shareMessage: '%{title}: xem nguồn gốc con tôm tại đây. %{url}',
   },
   recall: {
-    title: 'Đã thu hồi. Không sử dụng.',
+    title: 'Bị thu hồi. Không\u00a0sử\u00a0dụng.',
     agency: 'Cơ quan quản lý thu hồi ngày %{date}. Hãy trả lại nơi bán.',
     plant: 'Nhà máy thu hồi ngày %{date}. Hãy trả lại nơi bán.',
   },
@@ -86,10 +86,10 @@ export default {
   stages: {
     hatchery: {
       title: 'Ương giống',
-      name: 'Sản xuất giống',
+      name: 'Ương giống',
       facilityCount: { other: '%{count} trại giống' },
     },
-    farm: { title: 'Nuôi', name: 'Nuôi tôm', facilityCount: { other: '%{count} hộ nuôi' } },
+    farm: { title: 'Nuôi tôm', name: 'Nuôi tôm', facilityCount: { other: '%{count} hộ nuôi' } },
     transport: {
       title: 'Vận chuyển',
       name: 'Thu mua, vận chuyển',
@@ -119,9 +119,9 @@ export default {
   origin: {
     title: 'Nơi tôm lớn lên',
     farms: { other: 'Hộ nuôi' },
-    harvests: { other: 'Đợt thu' },
+    harvests: { other: 'Lần thu' },
     kilograms: { other: 'kg tôm' },
-    mangroveCover: 'Tỷ lệ rừng ngập mặn',
+    mangroveCover: 'Tỷ lệ rừng che phủ',
     coverBadge: '%{percent} rừng, tự khai',
     declared: 'Trên diện tích vuông, do hộ nuôi tự khai',
     declaredRange: 'Trung bình các vuông (%{min}–%{max}), do hộ nuôi tự khai',
@@ -130,7 +130,7 @@ export default {
   product: {
     title: 'Thông tin lô hàng',
     photo: 'Ảnh sản phẩm %{number}',
-    species: 'Loài',
+    species: 'Loài tôm',
     productForm: 'Dạng sản phẩm',
     netKg: 'Khối lượng cả lô',
     processedOn: 'Ngày chế biến',
@@ -145,7 +145,7 @@ export default {
     noFacilities: 'Khâu này không có cơ sở nào',
   },
   failures: {
-    sealed: '%{field} đã niêm phong',
+    sealed: '%{field} khi niêm phong',
     stored: 'Hiện đang lưu',
     unknownRecord: 'Ghi chép',
     unknownField: 'Giá trị',
@@ -166,10 +166,10 @@ export default {
     status: 'Trạng thái',
     pondAreaM2: 'Diện tích vuông (m²)',
     sentQty: 'Số lượng giao',
-    receivedQty: 'Số lượng nhận',
-    scheme: 'Chứng nhận',
-    number: 'Số',
-    issuer: 'Nơi cấp',
+    receivedQty: 'Số lượng thực nhận',
+    scheme: 'Tiêu chuẩn',
+    number: 'Số chứng nhận',
+    issuer: 'Tổ chức cấp',
     validFrom: 'Hiệu lực từ',
     validUntil: 'Hiệu lực đến',
   },
