@@ -235,6 +235,9 @@ test('ponds', async ({ openApp, capture, clickButton, fillField, waitForHeading 
   await capture('empty');
   await clickButton('forms.ponds.add');
   await fillField('pondName', 'Vuông Đông');
+  await fillField('areaM2', '5');
+  await clickButton('forms.ponds.save');
+  await capture('hectares');
   await fillField('areaM2', '35.000');
   await capture('form');
   await openApp(await signInAsDemo('farm'));

@@ -14,6 +14,10 @@ export const getCorrectionFields = (record) => [
   REASON_FIELD,
 ];
 
+/** The server refuses a new weight for a lot that is in a handover or has another holder. */
+export const isWeightLocked = ({ status, facility, holder }) =>
+  status === 'in_transit' || Boolean(holder && holder.id !== facility.id);
+
 export const validateCorrection = (record, formValues) => {
   const { lotIds } = formValues;
   const weightFields = (record.inputs ?? []).map(({ lotId }) => createInputWeightField(lotId));

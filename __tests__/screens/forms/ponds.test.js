@@ -45,6 +45,26 @@ test('the area is shown in hectares while it is typed', async () => {
   expect(screen.getByText('= 3.5 ha')).toBeOnTheScreen();
 });
 
+test('an area typed in hectares is not saved as square metres', async () => {
+  const { backend } = await renderFormRoute('PondForm');
+  await fillPond('West pond');
+
+  await fillField('Area', '5');
+  await savePond();
+
+  expect(screen.getByText('Too small for a pond. Enter m², not hectares')).toBeOnTheScreen();
+  expect(backend.getRequests('PUT /ponds/:id')).toEqual([]);
+});
+
+test('an area typed in hectares converts with one tap', async () => {
+  await renderFormRoute('PondForm');
+  await fillField('Area', '3,5');
+
+  await pressButton('I mean 3.5 ha (35,000 m²)');
+
+  expect(screen.getByLabelText('Area')).toHaveDisplayValue('35000');
+});
+
 test('a pond without a pin is not saved', async () => {
   const { backend } = await renderFormRoute('PondForm');
   await fillField('Pond name', 'West pond');

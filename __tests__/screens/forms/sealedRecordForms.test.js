@@ -57,6 +57,12 @@ const listBodies = (backend, route) => backend.getRequests(route).map(({ body })
 setUpFakeClock();
 
 describe('correction', () => {
+  test('says at once that the weight of a lot in a handover cannot change', async () => {
+    await renderForRecord('RecordCorrection', { ...BUYER_LOT, status: 'in_transit' });
+
+    expect(screen.getByText(/^The weight cannot change once/)).toBeOnTheScreen();
+  });
+
   test('sends the changed test result and the reason, and nothing else', async () => {
     const { backend, navigation } = await renderForRecord('RecordCorrection', SEED_BATCH);
 

@@ -10,7 +10,7 @@ import {
   PLANT,
   serveHandovers,
 } from '../../support/handoverFactories';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/syncApp';
 
@@ -131,4 +131,17 @@ test('a failed load can be retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
+test('the count of open trips lists them, also after the filter was removed', async () => {
+  backend.reply('GET /home', { ...EMPTY_HOME, counts: { openTripCount: 2 } });
+  await renderHome(COLLECTOR);
+  await pressButton(/Open trips/);
+  await pressButton('Clear filters');
+  await pressControl('tab', 'Home');
+
+  await pressButton(/Open trips/);
+
+  expect(await screen.findByText('Trips only')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Sealed' })).toBeChecked();
 });

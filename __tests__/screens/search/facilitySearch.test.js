@@ -86,3 +86,13 @@ test('the card of a selected pin opens Facility detail', async () => {
 
   expect(navigations).toEqual([{ name: 'FacilityDetail', params: { facilityId: 'farm-1' } }]);
 });
+
+test('a trace code that matches no facility can be traced', async () => {
+  const { backend, navigations } = await renderSearch();
+  backend.reply('GET /facilities', buildPage([]));
+
+  typeSearch('k7m2q 9xw4a');
+  fireEvent.press(await screen.findByRole('button', { name: 'Trace this code' }));
+
+  expect(navigations).toEqual([{ name: 'TraceResult', params: { code: 'K7M2Q9XW4A' } }]);
+});

@@ -151,3 +151,12 @@ test('a camera error is explained', async () => {
 
   expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
 });
+
+test('a typed code is erased with one tap', async () => {
+  await renderScanner();
+  fireEvent.changeText(screen.getByLabelText('Trace code'), 'K7M2Q');
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Erase the code' })));
+
+  expect(screen.getByLabelText('Trace code')).toHaveDisplayValue('');
+});

@@ -39,8 +39,8 @@ const FacilityRecordRow = ({ record, subtitle, details = [] }) => {
         </AppText>
       )}
       <View style={styles.statusLine}>
-        <StatusBadge status={getRecordStatus(record)} />
         <AppText variant='rowTitle'>{value}</AppText>
+        <StatusBadge status={getRecordStatus(record)} />
       </View>
     </ListRow>
   );

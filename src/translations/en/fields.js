@@ -104,6 +104,7 @@ export default {
     mixed_species: 'Choose one species only',
     source_unavailable: 'This is no longer available. Choose again',
     batch_code_taken: 'You already have a batch with this code',
+    area_in_hectares: 'Too small for a pond. Enter m², not hectares',
     pond_name_taken: 'You already have a pond with this name',
   },
 };

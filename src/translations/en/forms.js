@@ -168,6 +168,7 @@ export default {
     totalArea: 'Total area',
     mangroveCover: '%{percent} mangrove',
     areaHint: '1 ha is 10,000 m²',
+    convertArea: 'I mean %{hectares} (%{area})',
     coverHint: 'The share of the pond under trees, 0 to 100%',
     position: 'Pond location',
     privacy: 'Customers never see where a pond is.',

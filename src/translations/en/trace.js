@@ -13,6 +13,7 @@ export default {
       other: 'A code has 10 characters. This has %{count}',
     },
     codeCharacters: 'A code has only digits and letters without accents, and never a U',
+    clearCode: 'Erase the code',
     submit: 'Trace this code',
     foreignTitle: 'This is not a Gốc Tôm code.',
     foreignMessage: 'Scan the QR code on the Gốc Tôm label, or type the code printed under it.',

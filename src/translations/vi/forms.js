@@ -168,6 +168,7 @@ export default {
     totalArea: 'Tổng diện tích',
     mangroveCover: 'Rừng che phủ %{percent}',
     areaHint: '1 ha là 10.000 m²',
+    convertArea: 'Ý tôi là %{hectares} (%{area})',
     coverHint: 'Phần diện tích có rừng, từ 0 đến 100%',
     position: 'Vị trí vuông',
     privacy: 'Khách hàng không thấy vị trí vuông của bạn.',

@@ -10,6 +10,7 @@ export default {
     codeRequired: 'Hãy nhập 10 ký tự in dưới mã QR',
     codeLength: { other: 'Mã gồm 10 ký tự. Bạn đã nhập %{count}' },
     codeCharacters: 'Mã chỉ gồm chữ số và chữ cái không dấu, không có chữ U',
+    clearCode: 'Xóa mã đã nhập',
     submit: 'Tra cứu mã',
     foreignTitle: 'Đây không phải mã Gốc Tôm.',
     foreignMessage: 'Hãy quét mã QR trên tem Gốc Tôm hoặc nhập mã in bên dưới.',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
 import SubmitButton from '../../../components/buttons/submitButton';
@@ -9,8 +8,7 @@ import FormScreen from '../../../components/forms/formScreen';
 import PlainHeader from '../../../components/headers/plainHeader';
 import PositionField from '../../../components/inputs/facilityFields/PositionField';
 import { showToast } from '../../../components/modals/toast';
-import { parseNumber } from '../../../domain/numbers';
-import { formatHectares, toPondRequest, toPondValues, validatePond } from '../../../domain/ponds';
+import { toPondRequest, toPondValues, validatePond } from '../../../domain/ponds';
 import { findField } from '../../../domain/recordKinds';
 import { toResolver } from '../../../domain/validation';
 import useFormSubmit from '../../../hooks/useFormSubmit';
@@ -19,14 +17,7 @@ import useOutbox from '../../../hooks/useOutbox';
 import useRestorableForm from '../../../hooks/useRestorableForm';
 import { useTranslation } from '../../../translations';
 import RestoredNotice from '../RestoredNotice';
-
-/** Farmers think in hectares, so the hint converts the square metres as they are typed. */
-const AreaField = () => {
-  const { t, locale } = useTranslation();
-  const { value: areaM2 } = parseNumber(useWatch({ name: 'areaM2' }));
-  const hint = areaM2 > 0 ? `= ${formatHectares(areaM2, locale)}` : t('forms.ponds.areaHint');
-  return <FormField field={findField('areaM2')} hint={hint} enterKeyHint='done' />;
-};
+import AreaField from './AreaField';
 
 const PondEditor = ({ title, facility, pond, otherPonds }) => {
   const { t } = useTranslation();

@@ -11,7 +11,12 @@ import FormScreen from '../../../components/forms/formScreen';
 import PlainHeader from '../../../components/headers/plainHeader';
 import ConfirmationSheet from '../../../components/modals/confirmationSheet';
 import { showToast } from '../../../components/modals/toast';
-import { getChanges, getCorrectionFields, validateCorrection } from '../../../domain/corrections';
+import {
+  getChanges,
+  getCorrectionFields,
+  isWeightLocked,
+  validateCorrection,
+} from '../../../domain/corrections';
 import { createInputWeightField, toFormValues } from '../../../domain/recordValues';
 import { toResolver } from '../../../domain/validation';
 import useDevice from '../../../hooks/useDevice';
@@ -87,7 +92,11 @@ const CorrectionForm = ({ record }) => {
           label={t('forms.lots.weightFrom', { code: getLotCode(lotId, index) })}
         />
       ))}
-      <FieldList fields={fields} DatePicker={DatePicker} />
+      <FieldList
+        fields={fields}
+        hints={isWeightLocked(record) ? { weightKg: t('errors.weight_locked') } : {}}
+        DatePicker={DatePicker}
+      />
       <ConfirmationSheet
         isVisible={isReviewOpen}
         title={t('forms.correction.sheetTitle')}

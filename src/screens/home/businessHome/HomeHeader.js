@@ -18,6 +18,15 @@ import SyncIndicator from '../../sync/SyncIndicator';
 import { countStock, formatCount } from './controller';
 import { createStyles } from './styles';
 
+// A count of unfinished work opens its list.
+const COUNT_ROUTES = {
+  sentHandoverCount: ['HandoverInbox', { direction: 'sent' }],
+  openTripCount: ['Records', { kind: 'trip', status: 'sealed' }],
+  unreleasedProductCount: ['Records', { kind: 'product_lot', status: 'sealed' }],
+  pendingFacilityCount: ['PendingFacilityList'],
+  activeRecallCount: ['RecallList'],
+};
+
 const HomeHeader = ({ facility, countNames, serverCounts }) => {
   const { t, locale } = useTranslation();
   const styles = useStyles(createStyles);
@@ -25,6 +34,12 @@ const HomeHeader = ({ facility, countNames, serverCounts }) => {
   const { isOnline } = useSyncStatus();
   const { data: stock } = useStock();
   const counts = { ...serverCounts, ...(stock && countStock(stock)) };
+
+  const openCount = (name) => {
+    const [routeName, params] = COUNT_ROUTES[name];
+    // Records applies its params when their identity changes, so each press needs a new object.
+    navigation.navigate(routeName, { ...params });
+  };
 
   const connection = (
     <View aria-live='polite' style={styles.connection}>
@@ -58,6 +73,7 @@ const HomeHeader = ({ facility, countNames, serverCounts }) => {
         items={countNames.map((name) => ({
           label: t(`home.counts.${name}`),
           value: formatCount(counts[name], { t, locale }),
+          onPress: counts[name] > 0 && COUNT_ROUTES[name] && (() => openCount(name)),
         }))}
       />
     </HeaderBand>

@@ -23,7 +23,7 @@ export const createStyles = ({ colors, radius, spacing }) =>
       flex: 1,
       alignItems: 'center',
       gap: spacing.xs,
-      paddingHorizontal: 2,
+      paddingHorizontal: spacing.xs,
       paddingVertical: spacing.md,
     },
     inbox: { gap: spacing.sm, paddingHorizontal: spacing.gutter },

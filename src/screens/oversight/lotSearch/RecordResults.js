@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { useListRecordsInfiniteQuery } from '../../../api/records';
-import LinkButton from '../../../components/buttons/linkButton';
 import EmptyState from '../../../components/states/emptyState';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDay } from '../../../utils/dates';
@@ -18,9 +17,9 @@ const RecordResults = ({ filters, onClearFilters }) => {
         icon={SearchX}
         title={t('records.list.noMatchTitle')}
         message={t('inspection.lots.noMatch')}
-      >
-        <LinkButton label={t('records.list.clearFilters')} onPress={onClearFilters} />
-      </EmptyState>
+        actionLabel={t('records.list.clearFilters')}
+        onAction={onClearFilters}
+      />
     ) : (
       <EmptyState title={t('records.list.emptyTitle')} message={t('inspection.lots.empty')} />
     );

@@ -28,13 +28,19 @@ import { NoMatch, NoRecords } from './EmptyList';
 import Filters from './Filters';
 import { createStyles } from './styles';
 
-const RecordList = ({ navigation }) => {
+/** `route.params` are filters that replace the current ones. */
+const RecordList = ({ navigation, route }) => {
   const { t, locale } = useTranslation();
   const styles = useStyles(createStyles);
   const { facility } = useSession();
   const openRecord = useOpenRecord();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isKindSheetVisible, setIsKindSheetVisible] = useState(false);
+  const [appliedParams, setAppliedParams] = useState();
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setFilters({ ...DEFAULT_FILTERS, ...route.params });
+  }
 
   const q = useDebouncedValue(filters.q.trim());
   const query = useRecords({ ...filters, q });

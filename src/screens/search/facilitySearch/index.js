@@ -1,7 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import Button from '../../../components/buttons/button';
 import Screen from '../../../components/layout/screen';
 import EmptyState from '../../../components/states/emptyState';
+import { parseTraceCode } from '../../../domain/traceCode';
 import useDebouncedValue from '../../../hooks/useDebouncedValue';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
@@ -19,6 +21,9 @@ const FacilitySearch = ({ navigation }) => {
   const params = buildSearchParams({ ...filters, q: useDebouncedValue(text) });
   const Results = view === 'list' ? FacilityList : FacilityMap;
 
+  // Without a digit, any name of ten letters would count as a trace code.
+  const traceCode = /\d/.test(text) && parseTraceCode(text);
+
   const clearSearch = () => {
     setText('');
     setFilters(NO_FILTERS);
@@ -32,7 +37,15 @@ const FacilitySearch = ({ navigation }) => {
         message={t('search.noMatchMessage')}
         actionLabel={t('search.showAll')}
         onAction={clearSearch}
-      />
+      >
+        {traceCode && (
+          <Button
+            variant='secondary'
+            label={t('trace.scanner.submit')}
+            onPress={() => navigation.navigate('TraceResult', { code: traceCode })}
+          />
+        )}
+      </EmptyState>
     ) : (
       <EmptyState title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
     );

@@ -1,7 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useController, useForm } from 'react-hook-form';
 
 import Button from '../../../components/buttons/button';
+import IconButton from '../../../components/buttons/iconButton';
 import { ASCII_KEYBOARD } from '../../../components/inputs/asciiKeyboard';
 import TextField from '../../../components/inputs/textField';
 import { parseTraceCode } from '../../../domain/traceCode';
@@ -10,13 +12,21 @@ import { describeCodeError } from './controller';
 
 const CodeForm = ({ onSubmit }) => {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
+  const { control, handleSubmit, reset } = useForm({ defaultValues: { code: '' } });
   const { field, fieldState } = useController({
     control,
     name: 'code',
     rules: { validate: (text) => parseTraceCode(text) !== null || describeCodeError(text, t) },
   });
   const submitCode = handleSubmit(({ code }) => onSubmit(parseTraceCode(code)));
+  const clearButton = field.value !== '' && (
+    <IconButton
+      icon={X}
+      label={t('trace.scanner.clearCode')}
+      color='textSecondary'
+      onPress={() => reset()}
+    />
+  );
 
   return (
     <>
@@ -26,6 +36,7 @@ const CodeForm = ({ onSubmit }) => {
         hint={t('trace.scanner.codeHint')}
         error={fieldState.error?.message}
         value={field.value}
+        right={clearButton}
         onChangeText={field.onChange}
         onSubmitEditing={submitCode}
         autoCapitalize='characters'
