@@ -16,6 +16,7 @@ from goctom.auth.router import router as auth_router
 from goctom.auth.sign_in import CodeGenerator, generate_sign_in_code
 from goctom.core.database import create_session_factory, get_engine
 from goctom.core.http.body_limit import BodyLimitMiddleware
+from goctom.core.http.empty_parameters import EmptyParameterMiddleware
 from goctom.core.http.exception_handlers import add_exception_handlers
 from goctom.core.http.health import router as health_router
 from goctom.core.http.openapi import ERROR_RESPONSES, GocTomApi
@@ -74,6 +75,7 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     add_exception_handlers(app)
+    app.add_middleware(EmptyParameterMiddleware)
     app.add_middleware(
         BodyLimitMiddleware,
         max_bytes=MAX_JSON_BYTES,

@@ -39,6 +39,6 @@ def build_code_message(sender: str, recipient: str, code: str, locale: Locale) -
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(plain_text)
+    message.set_content(plain_text, cte="quoted-printable")
     message.add_alternative(html, subtype="html")
     return message

@@ -26,6 +26,8 @@ MAX_YEAR = 2100
 MAX_COUNT = 2_000_000_000
 MAX_WEIGHT_KG = 10_000_000
 COORDINATE_PLACES = 6
+# The precision of the widest NUMERIC column.
+MAX_SIGNIFICANT_DIGITS = 13
 SHA256_PATTERN = r"^[0-9a-fA-F]{64}$"
 
 DateT = TypeVar("DateT", bound=date)
@@ -63,14 +65,15 @@ class DecimalRange:
     def __get_pydantic_core_schema__(
         self, source: type, handler: GetCoreSchemaHandler
     ) -> CoreSchema:
+        bounded_decimal = core_schema.decimal_schema(
+            gt=Decimal(self.minimum) if self.exclusive_minimum else None,
+            ge=None if self.exclusive_minimum else Decimal(self.minimum),
+            le=Decimal(self.maximum),
+            decimal_places=None if self.rounds else self.places,
+        )
         return core_schema.no_info_after_validator_function(
             self._set_scale,
-            core_schema.decimal_schema(
-                gt=Decimal(self.minimum) if self.exclusive_minimum else None,
-                ge=None if self.exclusive_minimum else Decimal(self.minimum),
-                le=Decimal(self.maximum),
-                decimal_places=None if self.rounds else self.places,
-            ),
+            core_schema.no_info_before_validator_function(_remove_float_error, bounded_decimal),
             serialization=core_schema.plain_serializer_function_ser_schema(float, when_used="json"),
         )
 
@@ -94,9 +97,15 @@ def round_decimal(value: Decimal, places: int) -> Decimal:
     return round(value, places) + 0
 
 
-def _refuse_boolean(value: object) -> object:
-    if isinstance(value, bool):
-        raise ValueError("Input should be a number, not a boolean")
+def _remove_float_error(value: object) -> object:
+    """Read a client's sum 0.1 + 0.2, which is 0.30000000000000004, as 0.3."""
+    return f"{value:.{MAX_SIGNIFICANT_DIGITS}g}" if isinstance(value, float) else value
+
+
+def require_json_number(value: object) -> object:
+    """Refuse true, and text such as "100.000", which Pydantic would read as 1 and 100."""
+    if isinstance(value, bool | str):
+        raise ValueError("Input should be a JSON number")
     return value
 
 
@@ -114,12 +123,16 @@ def _check_year(value: DateT) -> DateT:
 
 
 Name = Annotated[str, Text(min_length=1, max_length=MAX_NAME_LENGTH)]
+OptionalName = Annotated[
+    Annotated[str, Text(max_length=MAX_NAME_LENGTH)] | None,
+    AfterValidator(lambda name: name or None),
+]
 Note = Annotated[str, Text(max_length=MAX_NOTE_LENGTH)]
 OptionalNote = Annotated[Note | None, AfterValidator(lambda note: note or None)]
 RequiredNote = Annotated[str, Text(min_length=1, max_length=MAX_NOTE_LENGTH)]
 SearchText = Annotated[str, Text(max_length=MAX_NAME_LENGTH)]
 
-Count = Annotated[int, Field(gt=0, le=MAX_COUNT), BeforeValidator(_refuse_boolean)]
+Count = Annotated[int, Field(gt=0, le=MAX_COUNT), BeforeValidator(require_json_number)]
 WeightKg = Annotated[Decimal, DecimalRange(0, MAX_WEIGHT_KG, places=3, exclusive_minimum=True)]
 Percentage = Annotated[Decimal, DecimalRange(0, 100, places=2)]
 Latitude = Annotated[Decimal, DecimalRange(-90, 90, places=COORDINATE_PLACES, rounds=True)]

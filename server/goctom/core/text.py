@@ -15,6 +15,11 @@ def normalize_text(text: str) -> str:
     return unicodedata.normalize("NFC", text).strip()
 
 
+def to_upper_case(text: str) -> str:
+    """`str.upper` can leave NFC, and a stored value must equal its sealed NFC form."""
+    return unicodedata.normalize("NFC", text.upper())
+
+
 def fold_text(text: str) -> str:
     """Return `text` in lower case without diacritics or repeated spaces: "Đầm Dơi" -> "dam doi"."""
     # "đ" has no Unicode decomposition, and some keyboards type the look-alike "ð" for it.

@@ -2,7 +2,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
-from pydantic import BeforeValidator
 
 from goctom.auth.dependencies import CurrentCaller, CurrentOwner, Idempotency, OptionalMember
 from goctom.core.dependencies import DatabaseSession, PageQuery
@@ -22,16 +21,12 @@ router.include_router(account_router.router)
 router.include_router(staff_router.router)
 router.include_router(pond_router.router)
 
-# An empty parameter, as in `?q=&role=&status=`, applies no filter.
-RoleList = Annotated[list[FacilityRole], BeforeValidator(lambda roles: list(filter(None, roles)))]
-OptionalStatus = Annotated[FacilityStatus | None, BeforeValidator(lambda status: status or None)]
-
 
 async def get_facility_filter(
-    role: Annotated[RoleList, Query(default_factory=list)],
+    role: Annotated[list[FacilityRole], Query(default_factory=list)],
     q: SearchText = "",
     district: SearchText = "",
-    status: OptionalStatus = None,
+    status: FacilityStatus | None = None,
 ) -> search.FacilityFilter:
     return search.FacilityFilter(query=q, roles=role, district=district, status=status)
 

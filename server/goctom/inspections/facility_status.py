@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Actor
+from goctom.core.codes import normalize_code
 from goctom.core.errors import ConflictError, NotFoundError
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.facilities.access import get_facility
@@ -60,7 +61,7 @@ def seal_suspension(
 def _lock_agency(session: Session, code: str) -> Facility:
     agency_id = session.scalar(
         select(Facility.id).where(
-            Facility.code == code.strip().upper(), Facility.role == FacilityRole.AGENCY
+            Facility.code == normalize_code(code), Facility.role == FacilityRole.AGENCY
         )
     )
     if agency_id is None:

@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field
 
 from goctom.core.fields import (
     CalendarDate,
@@ -16,17 +16,20 @@ from goctom.core.fields import (
     Text,
     Timestamp,
     WeightKg,
+    require_json_number,
 )
 from goctom.core.limits import MAX_PHOTOS_PER_RECORD
 from goctom.core.schemas import RequestModel
+from goctom.core.text import to_upper_case
 from goctom.models.product_lot import ProductForm
 from goctom.models.record import RecordKind, Species
 from goctom.models.seed_batch import SeedTestResult
 
 MAX_SOURCE_COUNT = 1000
 
-BatchCode = Annotated[str, Text(min_length=1, max_length=40), AfterValidator(str.upper)]
-VehiclePlate = Annotated[str, Text(min_length=1, max_length=20), AfterValidator(str.upper)]
+BatchCode = Annotated[str, Text(min_length=1, max_length=40), AfterValidator(to_upper_case)]
+VehiclePlate = Annotated[str, Text(min_length=1, max_length=20), AfterValidator(to_upper_case)]
+SizeCount = Annotated[int, Field(ge=1, le=1000), BeforeValidator(require_json_number)]
 Temperature = Annotated[Decimal, DecimalRange(-30, 40, places=1)]
 
 
@@ -78,7 +81,7 @@ class HarvestLotDraft(Draft):
     ]
     harvested_on: CalendarDate
     weight_kg: WeightKg
-    size_count: Annotated[int, Field(strict=True, ge=1, le=1000)] | None = None
+    size_count: SizeCount | None = None
 
 
 class BuyerLotDraft(Draft):

@@ -11,6 +11,7 @@ from goctom.core.fields import (
     Count,
     DecimalNumber,
     Name,
+    OptionalName,
     RequiredNote,
     Timestamp,
     WeightKg,
@@ -42,7 +43,7 @@ class DispatchRequest(RequestModel):
     buyer_name: Name
     dispatched_on: CalendarDate
     weight_kg: WeightKg
-    document_number: Name | None = None
+    document_number: OptionalName = None
 
 
 class DispatchReply(ApiModel):

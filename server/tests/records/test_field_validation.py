@@ -10,6 +10,7 @@ from tests.factories.records import (
     build_seed_batch,
     build_trip,
     create_draft,
+    get_record,
     list_records,
     put_draft,
     seal_record,
@@ -109,3 +110,11 @@ def test_two_facilities_can_use_the_same_batch_code(chain, accounts):
     body = build_seed_batch(batchCode=chain.seed_batch["batchCode"])
 
     assert put_draft(accounts.create_member("hatchery"), body).status_code == 200
+
+
+def test_batch_code_that_composes_in_upper_case_verifies(chain):
+    batch = seal_record(chain.hatchery, build_seed_batch(batchCode="i\u0307-1"))
+
+    detail = get_record(chain.hatchery, batch)
+
+    assert (detail["batchCode"], detail["badge"]) == ("\u0130-1", "verified")

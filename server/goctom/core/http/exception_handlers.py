@@ -40,9 +40,14 @@ async def _handle_validation_error(request: Request, error: RequestValidationErr
     details: list[ErrorDetails] = list(error.errors())
     if details[0]["type"] == "json_invalid":
         return _build_malformed_body_response()
-    # A location starts with its source: "body", "query", "path" or "header".
-    details = [{**detail, "loc": detail["loc"][1:]} for detail in details]
+    details = [{**detail, "loc": _get_field_location(detail)} for detail in details]
     return build_error_response(convert_error_details(details, error.body))
+
+
+def _get_field_location(detail: ErrorDetails) -> tuple[int | str, ...]:
+    """Drop the source, such as "body" or "query", and the index of a repeated parameter."""
+    location = detail["loc"]
+    return location[1:] if location[0] == "body" else location[1:2]
 
 
 async def _handle_body_too_large(request: Request, error: BodyTooLargeError) -> Response:
