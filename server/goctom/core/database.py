@@ -23,6 +23,9 @@ _SESSION_SETTINGS = {
     "tcp_keepalives_interval": "5s",
     # Overestimated recursive queries would be compiled although they read few rows.
     "jit": "off",
+    # Verification compares columns as text, whatever the database's own defaults are.
+    "datestyle": "ISO",
+    "client_encoding": "UTF8",
 }
 
 # libpq parameters that turn an unreachable server into an error within seconds.
