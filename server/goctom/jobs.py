@@ -12,6 +12,7 @@ from goctom.auth.idempotency import KEY_LIFETIME
 from goctom.core.calendar import VIETNAM_TIME_ZONE, get_current_time
 from goctom.models.account import IdempotencyKey, RateLimitCounter, SignInCode, UserSession
 from goctom.models.facility import Invite
+from goctom.photos.cleanup import delete_removed_files
 
 # Until its row is deleted, an expired code is reported as expired and not as unknown.
 EXPIRED_CODE_RETENTION = timedelta(hours=1)
@@ -25,6 +26,7 @@ def start_scheduler(session_factory: sessionmaker[Session]) -> BackgroundSchedul
     scheduler.add_job(run_job, "cron", args=(session_factory, delete_expired_rows), minute="*/10")
     # In the early afternoon, because farms harvest at night.
     scheduler.add_job(run_job, "cron", args=(session_factory, run_scheduled_audit), hour=13)
+    scheduler.add_job(run_job, "cron", args=(session_factory, delete_removed_files), hour=14)
     scheduler.start()
     return scheduler
 

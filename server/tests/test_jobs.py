@@ -45,7 +45,7 @@ def test_job_is_skipped_while_another_connection_runs_it(session_factory):
     assert len(sessions) == 1
 
 
-def test_scheduler_runs_expiry_and_daily_audit(session_factory):
+def test_scheduler_runs_expiry_and_the_daily_jobs(session_factory):
     scheduler = start_scheduler(session_factory)
     schedule = {job.args[1].__name__: str(job.trigger) for job in scheduler.get_jobs()}
     scheduler.shutdown()
@@ -53,4 +53,5 @@ def test_scheduler_runs_expiry_and_daily_audit(session_factory):
     assert schedule == {
         "delete_expired_rows": "cron[minute='*/10']",
         "run_scheduled_audit": "cron[hour='13']",
+        "delete_removed_files": "cron[hour='14']",
     }

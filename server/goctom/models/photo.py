@@ -22,3 +22,12 @@ class Photo(Base):
     sha256: Mapped[str]
     taken_at: Mapped[datetime]
     created_at: Mapped[CreatedAt]
+
+
+class RemovedPhoto(Base):
+    """The file of a photo that was removed from a draft, until a job deletes or keeps it."""
+
+    __tablename__ = "removed_photo"
+
+    sha256: Mapped[str] = mapped_column(primary_key=True)
+    removed_at: Mapped[datetime]

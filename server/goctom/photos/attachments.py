@@ -13,6 +13,7 @@ from goctom.core.errors import RuleError
 from goctom.core.limits import MAX_PHOTOS_PER_RECORD
 from goctom.core.urls import build_photo_uri
 from goctom.models.photo import Photo
+from goctom.photos.cleanup import mark_file_removed, unmark_file_removed
 from goctom.photos.encoding import EncodedPhoto
 from goctom.photos.errors import PhotoErrorCode
 from goctom.photos.schemas import PhotoReply, PhotoSize
@@ -39,6 +40,7 @@ def add_photo(
             field="file",
             params={"limit": MAX_PHOTOS_PER_RECORD},
         )
+    unmark_file_removed(session, encoded.sha256)
     store_photo(get_settings(session).photo_directory, encoded)
     photo = Photo(
         facility_id=facility_id, subject_id=subject_id, sha256=encoded.sha256, taken_at=taken_at
@@ -46,6 +48,11 @@ def add_photo(
     session.add(photo)
     session.flush()
     return photo
+
+
+def remove_photo(session: Session, photo: Photo) -> None:
+    session.delete(photo)
+    mark_file_removed(session, photo.sha256)
 
 
 def retain_photos(
@@ -63,7 +70,7 @@ def retain_photos(
         )
     for photo in photos:
         if photo.id not in retained_ids:
-            session.delete(photo)
+            remove_photo(session, photo)
 
 
 def load_photo_replies(

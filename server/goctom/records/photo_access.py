@@ -13,7 +13,7 @@ from goctom.core.errors import NotFoundError
 from goctom.facilities.access import require_writable
 from goctom.models.photo import Photo
 from goctom.models.record import Record, RecordStatus
-from goctom.photos.attachments import add_photo, build_photo_reply
+from goctom.photos.attachments import add_photo, build_photo_reply, remove_photo
 from goctom.photos.encoding import EncodedPhoto, encode_thumbnail
 from goctom.photos.errors import PhotoErrorCode
 from goctom.photos.schemas import PhotoReply, PhotoSize
@@ -59,7 +59,7 @@ def delete_photo(session: Session, member: Member, photo_id: UUID) -> None:
         raise PhotoNotFoundError(photo_id)
     require_writable(member)
     _mark_draft_changed(lock_own_record(session, member, photo.subject_id))
-    session.delete(photo)
+    remove_photo(session, photo)
 
 
 def get_photo_content(
