@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, select
+from sqlalchemy import ColumnElement, Executable, and_, select
 from sqlalchemy.orm import Session
 
 from goctom.core.pagination import PageRequest, fetch_page
@@ -31,6 +31,12 @@ def list_events(session: Session, statement: Executable, **parameters: object) -
     return sorted(map(StoredEvent._make, rows), key=attrgetter("seq"))
 
 
+def list_subject_events(
+    session: Session, subject_id: UUID, actions: Iterable[str]
+) -> list[StoredEvent]:
+    return list_events(session, select_events(_match_actions(subject_id, actions)))
+
+
 def list_event_batch(session: Session, after_seq: int | None) -> list[StoredEvent]:
     """Return the next batch of a scan of the whole ledger. `after_seq` is None for the first."""
     conditions = () if after_seq is None else (LedgerEvent.seq > after_seq,)
@@ -42,12 +48,16 @@ def fetch_intact_events(
     session: Session, subject_id: UUID, actions: Iterable[str], page: PageRequest
 ) -> tuple[list[IntactEvent], str | None]:
     """Return a page of a subject's events, newest first, without those that fail verification."""
-    statement = _SELECT_EVENTS.where(
-        LedgerEvent.subject_id == subject_id, LedgerEvent.action.in_(list(actions))
-    )
+    statement = _SELECT_EVENTS.where(_match_actions(subject_id, actions))
     rows, next_cursor = fetch_page(session, statement, page, order_by=(LedgerEvent.seq,))
-    events = (verify_event(StoredEvent._make(row), get_ledger_key(session)) for row in rows)
-    return [event for event in events if event], next_cursor
+    return _keep_intact_events(session, map(StoredEvent._make, rows)), next_cursor
+
+
+def list_intact_events(
+    session: Session, subject_id: UUID, actions: Iterable[str]
+) -> list[IntactEvent]:
+    """Return a subject's events in `seq` order, without those that fail verification."""
+    return _keep_intact_events(session, list_subject_events(session, subject_id, actions))
 
 
 def find_latest_event_id(
@@ -56,7 +66,16 @@ def find_latest_event_id(
     """Return the id of the latest event on `subject_id` whose action is in `actions`."""
     return session.scalar(
         select(LedgerEvent.id)
-        .where(LedgerEvent.subject_id == subject_id, LedgerEvent.action.in_(actions))
+        .where(_match_actions(subject_id, actions))
         .order_by(LedgerEvent.seq.desc())
         .limit(1)
     )
+
+
+def _match_actions(subject_id: UUID, actions: Iterable[str]) -> ColumnElement[bool]:
+    return and_(LedgerEvent.subject_id == subject_id, LedgerEvent.action.in_(list(actions)))
+
+
+def _keep_intact_events(session: Session, events: Iterable[StoredEvent]) -> list[IntactEvent]:
+    ledger_key = get_ledger_key(session)
+    return list(filter(None, (verify_event(event, ledger_key) for event in events)))

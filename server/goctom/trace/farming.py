@@ -2,6 +2,7 @@
 
 from decimal import Decimal
 
+from goctom.facilities.certificates import fold_certificate_text, list_current_certificates
 from goctom.models.ledger import EventAction, SubjectType
 from goctom.records.verification.subject import Subject
 from goctom.trace.path_index import PathIndex
@@ -43,9 +44,10 @@ def compute_mangrove_cover(index: PathIndex) -> MangroveCover | None:
 def _list_held_schemes(index: PathIndex, harvest: Subject) -> dict[str, str]:
     """Map each scheme that covers `harvest`, folded in case and spacing, to its name."""
     farm = index.subjects[harvest.events[0].stored.facility_id]
-    certificates = [event.data for event in farm.list_events(EventAction.CERTIFY)]
+    events = list_current_certificates(farm.list_events(EventAction.CERTIFY))
+    certificates = [event.data for event in events]
     return {
-        "".join(certificate["scheme"].casefold().split()): " ".join(certificate["scheme"].split())
+        fold_certificate_text(certificate["scheme"]): " ".join(certificate["scheme"].split())
         for certificate in certificates
         if certificate["validFrom"] <= harvest.sealed["harvestedOn"] <= certificate["validUntil"]
     }

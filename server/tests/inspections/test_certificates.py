@@ -20,6 +20,22 @@ def test_certificate_has_the_submitted_values(chain):
     assert (certificate["scheme"], certificate["validUntil"]) == ("Naturland", "2025-12-31")
 
 
+def test_later_certificate_supersedes_one_with_the_same_scheme_and_number(client, chain):
+    get_body(post_certificate(chain.inspector, chain.farm, number="NL 0412"))
+    later = get_body(post_certificate(chain.inspector, chain.farm, number="nl0412"))
+
+    assert list_certificates(client, chain.farm) == [later]
+
+
+def test_certificate_of_a_suspended_facility_can_be_ended(client, accounts, chain):
+    get_body(post_certificate(chain.inspector, chain.farm))
+    accounts.suspend_facility(chain.farm)
+
+    ended = get_body(post_certificate(chain.inspector, chain.farm, validUntil="2025-06-30"))
+
+    assert list_certificates(client, chain.farm) == [ended]
+
+
 def test_validity_cannot_end_before_it_starts(chain):
     response = post_certificate(chain.inspector, chain.farm, validUntil="2024-12-31")
 

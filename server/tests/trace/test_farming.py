@@ -43,6 +43,16 @@ def test_scheme_is_shown_only_if_every_farm_held_it_on_its_harvest_date(
     assert get_trace(client, mixed_product)["certificateSchemes"] == expected_schemes
 
 
+@pytest.mark.parametrize(("number", "expected_schemes"), [("NL-1", []), ("NL-2", ["Naturland"])])
+def test_later_certificate_replaces_the_validity_only_of_its_own_number(
+    client, chain, product, number, expected_schemes
+):
+    get_body(post_certificate(chain.inspector, chain.farm, number="NL-1"))
+    get_body(post_certificate(chain.inspector, chain.farm, number=number, validUntil="2025-06-30"))
+
+    assert get_trace(client, product)["certificateSchemes"] == expected_schemes
+
+
 def test_deleting_the_uncertified_harvest_does_not_reveal_a_scheme(
     client, other_chain, mixed_product, owner_connection
 ):

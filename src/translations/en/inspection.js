@@ -82,7 +82,7 @@ export default {
   certificate: {
     title: 'Record a certificate',
     notice:
-      'Certificates are public. A product shows a scheme only if every source farm held it on its harvest date, so name the scheme the same way each time.',
+      'Certificates are public. A product shows a scheme only if every source farm held it on its harvest date, so name the scheme the same way each time. To correct, end or extend a certificate, record its scheme and number again with the whole validity period.',
     confirm: 'Seal certificate',
     done: 'The certificate is sealed',
   },

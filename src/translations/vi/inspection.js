@@ -82,7 +82,7 @@ export default {
   certificate: {
     title: 'Thêm chứng nhận',
     notice:
-      'Chứng nhận được công khai. Sản phẩm chỉ mang một tiêu chuẩn khi mọi cơ sở nuôi đều có chứng nhận đó vào ngày thu hoạch, nên hãy ghi tên tiêu chuẩn thống nhất.',
+      'Chứng nhận được công khai. Sản phẩm chỉ mang một tiêu chuẩn khi mọi cơ sở nuôi đều có chứng nhận đó vào ngày thu hoạch, nên hãy ghi tên tiêu chuẩn thống nhất. Muốn sửa, chấm dứt hoặc gia hạn, hãy ghi lại cùng tiêu chuẩn và số chứng nhận với toàn bộ thời gian hiệu lực.',
     confirm: 'Niêm phong chứng nhận',
     done: 'Đã niêm phong chứng nhận',
   },

@@ -26,7 +26,7 @@ const OversightLinks = ({ facility }) => {
         hasChevron
         onPress={() => navigate('MassBalance', { facilityId })}
       />
-      {facility.status === 'approved' && (
+      {facility.status !== 'pending' && (
         <ListRow
           icon={Award}
           title={t('inspection.certificate.title')}
