@@ -12,7 +12,12 @@ from goctom.core.schemas import ApiModel
 from goctom.core.sql import AnySelect
 from goctom.facilities.schemas import FacilitySummary
 from goctom.home.schemas import BalancesReply, HeldLot, OpenSeedBatch, SeedBalance, StockedCycle
-from goctom.home.stock import match_held_lots, select_open_seed_batches, select_seed_balances
+from goctom.home.stock import (
+    match_held_lots,
+    match_idle_cycles,
+    select_open_seed_batches,
+    select_seed_balances,
+)
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus
 from goctom.models.handover import Handover
 from goctom.models.pond import Pond
@@ -52,6 +57,7 @@ def _select_cycles(farm_id: UUID) -> AnySelect:
             *SEED_BATCH.c["batch_code", "species"],
             Pond.name.label("pond_name"),
             match_recalled(FARM_CYCLE.c.id).label("is_recalled"),
+            match_idle_cycles().label("is_idle"),
         )
         .join_from(FARM_CYCLE, SEED_BATCH, SEED_BATCH.c.id == FARM_CYCLE.c.seed_batch_id)
         .join(Pond, Pond.id == FARM_CYCLE.c.pond_id)

@@ -9,7 +9,12 @@ from sqlalchemy.orm import Session
 from goctom.auth.caller import Member
 from goctom.core.sql import AnySelect
 from goctom.home.schemas import HomeCounts
-from goctom.home.stock import match_held_lots, select_open_seed_batches, select_seed_balances
+from goctom.home.stock import (
+    match_held_lots,
+    match_idle_cycles,
+    select_open_seed_batches,
+    select_seed_balances,
+)
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.recall import Recall
@@ -62,9 +67,10 @@ def _build_role_queries(member: Member) -> dict[str, AnySelect]:
             return {
                 **_build_lot_queries(facility_id),
                 "seed_available_qty": _select_sum(balances.c.available_qty),
-                # A cycle keeps growing between harvests, so every sealed status counts.
                 "growing_cycle_count": _select_count(
-                    FARM_CYCLE.c.facility_id == facility_id, match_sealed(FARM_CYCLE)
+                    FARM_CYCLE.c.facility_id == facility_id,
+                    match_sealed(FARM_CYCLE),
+                    ~match_idle_cycles(),
                 ),
             }
         case FacilityRole.TRANSPORT:

@@ -85,6 +85,7 @@ class StockedCycle(ApiModel):
     stocked_qty: int
     status: RecordStatus
     is_recalled: bool
+    is_idle: bool
 
 
 class HeldLot(ApiModel):

@@ -1,16 +1,22 @@
 """Queries for what a facility holds, shared by the balances and the Home counts."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, exists, select
 
+from goctom.core.calendar import get_vietnam_today
 from goctom.core.sql import AnySelect
 from goctom.models.facility import Facility
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.record import RecordStatus
 from goctom.records.storage.balances import SEED_BATCH_UNSENT_QTY, select_seed_balance
+from goctom.records.storage.lineage import IS_HARVEST_OF_CYCLE
 from goctom.records.storage.recall_guard import match_recalled
-from goctom.records.storage.tables import LOT, SEED_BATCH
+from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, SEED_BATCH, match_sealed
+
+# A cycle has no end: it keeps growing between harvests, until the farm stops recording it.
+CYCLE_IDLE_PERIOD = timedelta(days=365)
 
 _HELD_STATUSES = (RecordStatus.SEALED, RecordStatus.RECEIVED, RecordStatus.IN_TRANSIT)
 _SELECT_SEED = select(
@@ -47,3 +53,15 @@ def select_seed_balances(farm_id: UUID) -> AnySelect:
 def match_held_lots(facility_id: UUID) -> ColumnElement[bool]:
     """Match the lots with weight left at `facility_id`, including those it is handing over."""
     return and_(LOT.c.holder_facility_id == facility_id, LOT.c.status.in_(_HELD_STATUSES))
+
+
+def match_idle_cycles() -> ColumnElement[bool]:
+    """Match the cycles that were not stocked, logged or harvested within CYCLE_IDLE_PERIOD."""
+    cutoff_date = get_vietnam_today() - CYCLE_IDLE_PERIOD
+    has_recent_log = exists().where(
+        POND_LOG.c.cycle_id == FARM_CYCLE.c.id,
+        match_sealed(POND_LOG),
+        POND_LOG.c.date > cutoff_date,
+    )
+    has_recent_harvest = exists().where(IS_HARVEST_OF_CYCLE, LOT.c.harvested_on > cutoff_date)
+    return and_(FARM_CYCLE.c.stocked_on <= cutoff_date, ~has_recent_log, ~has_recent_harvest)

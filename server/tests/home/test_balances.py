@@ -35,6 +35,12 @@ def test_cycle_stays_available_after_its_harvests_have_left(packed_chain):
     assert (cycle["pondName"], cycle["status"]) == ("Vuông Đông", "handed_over")
 
 
+def test_cycle_without_an_entry_for_a_year_is_listed_as_idle(packed_chain):
+    [cycle] = get_balances(packed_chain.farm)["cycles"]
+
+    assert cycle["isIdle"] is True
+
+
 def test_held_lot_carries_its_balance_and_date_bounds(chain):
     lot = chain.delivered_lot
 

@@ -1,3 +1,8 @@
+from datetime import timedelta
+
+import pytest
+
+from goctom.core.calendar import get_vietnam_today
 from tests.factories.handovers import send_handover, transfer_record
 from tests.factories.records import (
     build_harvest_lot,
@@ -38,7 +43,8 @@ def test_hatchery_counts_drafts_open_batches_and_unsent_seed(chain):
 
 
 def test_farm_counts_cycles_lots_and_unstocked_seed(chain):
-    seal_record(chain.farm, build_harvest_lot(chain.cycle, weightKg=18.5))
+    today = get_vietnam_today().isoformat()
+    seal_record(chain.farm, build_harvest_lot(chain.cycle, weightKg=18.5, harvestedOn=today))
 
     assert get_nonzero_counts(chain.farm) == {
         "growingCycleCount": 1,
@@ -46,6 +52,14 @@ def test_farm_counts_cycles_lots_and_unstocked_seed(chain):
         "stockKg": 18.5,
         "seedAvailableQty": 40_000,
     }
+
+
+@pytest.mark.parametrize(("days_ago", "expected_count"), [(364, 1), (365, 0)])
+def test_cycle_counts_as_growing_for_a_year_after_its_last_entry(chain, days_ago, expected_count):
+    log_date = get_vietnam_today() - timedelta(days=days_ago)
+    seal_record(chain.farm, build_pond_log(chain.cycle, date=log_date.isoformat()))
+
+    assert get_home(chain.farm)["counts"]["growingCycleCount"] == expected_count
 
 
 def test_collector_counts_lots_and_open_trips(chain):

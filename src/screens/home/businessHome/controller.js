@@ -72,7 +72,7 @@ export const countStock = ({ seedBatches, seedBalances, cycles, lots }) => {
   const openLots = lots.filter((lot) => lot.status !== 'in_transit');
   return {
     openBatchCount: seedBatches.length,
-    growingCycleCount: cycles.length,
+    growingCycleCount: cycles.filter((cycle) => !cycle.isIdle).length,
     seedAvailableQty: [...seedBatches, ...seedBalances].reduce(
       (total, seed) => total + seed.availableQty,
       0,
