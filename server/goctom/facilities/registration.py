@@ -16,7 +16,7 @@ from goctom.facilities.errors import FacilityErrorCode
 from goctom.facilities.members import AlreadyMemberError, add_member
 from goctom.facilities.schemas import FacilityRegistration, FacilityReply, FacilityUpdate
 from goctom.facilities.seals import append_facility_event, build_facility_profile
-from goctom.ledger.queries import find_latest_event_id
+from goctom.ledger.amendments import get_amendable_event, merge_changed_data
 from goctom.models.facility import Facility, FacilityRole, FacilityStatus
 from goctom.models.ledger import EventAction, EventType
 
@@ -58,7 +58,7 @@ def update_facility(
     notify_facilities(session, [facility.id], Topic.FACILITY)
     is_sealed = facility.status == FacilityStatus.APPROVED
     if is_sealed and build_facility_profile(facility) != previous_profile:
-        _seal_profile_correction(session, owner, facility, update.reason)
+        _seal_profile_correction(session, owner, facility, previous_profile, update.reason)
     return FacilityReply.model_validate(facility)
 
 
@@ -80,7 +80,11 @@ def _insert_facility(session: Session, facility: Facility) -> None:
 
 
 def _seal_profile_correction(
-    session: Session, owner: Member, facility: Facility, reason: str | None
+    session: Session,
+    owner: Member,
+    facility: Facility,
+    previous_profile: dict[str, object],
+    reason: str | None,
 ) -> None:
     if not reason:
         raise RuleError(
@@ -88,14 +92,17 @@ def _seal_profile_correction(
             "A reason is required to change an approved facility's name, district or public pin",
             field="reason",
         )
+    previous_seal = get_amendable_event(
+        session, facility.id, [EventAction.APPROVE, EventAction.CORRECT]
+    )
+    data = merge_changed_data(previous_seal, previous_profile, build_facility_profile(facility))
+    data.pop("note", None)
     append_facility_event(
         session,
         owner,
         facility,
         EventAction.CORRECT,
-        {**build_facility_profile(facility), "reason": reason},
+        {**data, "reason": reason},
         event_type=EventType.CORRECTION,
-        ref_event_id=find_latest_event_id(
-            session, facility.id, [EventAction.APPROVE, EventAction.CORRECT]
-        ),
+        ref_event_id=UUID(previous_seal.stored.id),
     )

@@ -15,11 +15,12 @@ from goctom.handovers.queries import get_readable_handover
 from goctom.handovers.rules import check_received_qty, lock_approved_party, require_transferable
 from goctom.handovers.schemas import AcceptanceRequest, RejectionRequest
 from goctom.handovers.sealing import seal_handover
+from goctom.ledger.amendments import merge_changed_data
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.lot import HarvestLot, Lot
 from goctom.models.record import Record
 from goctom.records.sealed_data import build_row_data
-from goctom.records.seals import get_latest_seal, merge_changed_data
+from goctom.records.seals import get_latest_seal
 from goctom.records.storage.listings import add_listing
 from goctom.records.storage.repository import get_record, lock_records
 from goctom.records.storage.status_updates import update_cycle_statuses
@@ -128,4 +129,4 @@ def _seal_decision(
     handover.reason = decision.reason
     handover.decided_at = get_current_time()
     data = merge_changed_data(send_seal, previous_data, build_row_data(handover))
-    return seal_handover(session, member, handover, subject, data, send_seal.id)
+    return seal_handover(session, member, handover, subject, data, UUID(send_seal.stored.id))

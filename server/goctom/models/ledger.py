@@ -10,10 +10,15 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from goctom.models.base import Base
 
-# A query must repeat these verbatim to use ix_ledger_event_trace_code. A regular expression,
+# A query must repeat these verbatim to use the indexes on `payload`. A regular expression,
 # unlike a cast to json, also accepts a payload that was tampered with.
 SEALED_TRACE_CODE_SQL = """"substring"(payload, '"traceCode":"([0-9A-Z]{10})"')"""
 IS_PRODUCT_EVENT_SQL = "subject_type = 'product_lot'"
+# The first key that matches is a pond log's cycleId, a trip's lotId or a handover's subjectId.
+SEALED_PARENT_ID_SQL = """"substring"(payload, '"[a-z]+Id":"([^"]+)"')"""
+IS_CHILD_EVENT_SQL = (
+    "subject_type IN ('pond_log', 'trip', 'handover') AND action IN ('commit', 'send')"
+)
 
 
 class EventType(StrEnum):
@@ -67,6 +72,11 @@ class LedgerEvent(Base):
             "ix_ledger_event_trace_code",
             text(SEALED_TRACE_CODE_SQL),
             postgresql_where=text(IS_PRODUCT_EVENT_SQL),
+        ),
+        Index(
+            "ix_ledger_event_parent_id",
+            text(SEALED_PARENT_ID_SQL),
+            postgresql_where=text(IS_CHILD_EVENT_SQL),
         ),
     )
 

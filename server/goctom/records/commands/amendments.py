@@ -5,15 +5,15 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import ValidationError
-from pydantic.alias_generators import to_camel
+from pydantic.alias_generators import to_camel, to_snake
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
-from goctom.core.errors import ConflictError, RuleError
+from goctom.core.errors import ConflictError, FieldErrorCode, RuleError
 from goctom.core.notifications import Topic, notify_facilities
 from goctom.core.validation import convert_validation_error
-from goctom.ledger.payload import parse_payload
+from goctom.ledger.amendments import merge_changed_data
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover
 from goctom.models.ledger import EventAction, EventType
 from goctom.models.record import Record
@@ -32,11 +32,7 @@ from goctom.records.kinds.registry import AnyRules
 from goctom.records.replies import build_reply_fields, list_record_photos, load_record_reply
 from goctom.records.schemas import ArrivalRequest, CorrectionRequest, RecordReply
 from goctom.records.sealed_data import build_record_data
-from goctom.records.seals import (
-    append_record_event,
-    get_latest_seal,
-    merge_changed_data,
-)
+from goctom.records.seals import append_record_event, get_latest_seal
 
 _LINK_FIELDS = {"pondId", "seedBatchId", "cycleId", "sourceCycleIds", "lotId"}
 
@@ -89,6 +85,10 @@ def _apply_changes(rules: AnyRules, changes: Mapping[str, Any]) -> Draft:
         draft: Draft = rules.draft_schema.model_validate(values)
     except ValidationError as error:
         raise convert_validation_error(error, values) from error
+    for field, value in changes.items():
+        # In a correction, null clears a field. It must not stand for a default such as a species.
+        if value is None and getattr(draft, to_snake(field)) is not None:
+            raise RuleError(FieldErrorCode.REQUIRED, f"{field} cannot be null", field=field)
     return draft
 
 
@@ -117,8 +117,8 @@ def _seal_amendment(
         EventAction.CORRECT if reason else EventAction.ARRIVE,
         {**data, "reason": reason} if reason else data,
         event_type=EventType.CORRECTION if reason else EventType.SEAL,
-        photos=parse_payload(previous_seal.payload).get("photos", []),
-        ref_event_id=previous_seal.id,
+        photos=previous_seal.photos,
+        ref_event_id=UUID(previous_seal.stored.id),
     )
     return RecordReply(**build_reply_fields(record, photos, event))
 

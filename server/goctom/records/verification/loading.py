@@ -1,14 +1,16 @@
 """Loads subjects in bulk. The number of queries does not depend on the number of subjects."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterable
 
-from sqlalchemy import Executable
+from sqlalchemy import Executable, Text, literal_column, select, text
 from sqlalchemy.orm import Session
 
 from goctom.core.sql import match_any
+from goctom.ledger.columns import format_column
 from goctom.ledger.key import get_ledger_key
 from goctom.ledger.queries import list_events, select_events
-from goctom.models.ledger import LedgerEvent, SubjectType
+from goctom.models.ledger import IS_CHILD_EVENT_SQL, SEALED_PARENT_ID_SQL, LedgerEvent, SubjectType
 from goctom.records.verification.rows import (
     SELECT_DISPATCHES,
     SELECT_INPUTS,
@@ -19,6 +21,9 @@ from goctom.records.verification.rows import (
 from goctom.records.verification.subject import RECALLABLE_TYPES, Subject, Values
 
 _SELECT_SUBJECT_EVENTS = select_events(match_any(LedgerEvent.subject_id))
+_SELECT_CHILDREN = select(
+    LedgerEvent.subject_type, format_column(LedgerEvent.__table__.c.subject_id)
+).where(text(IS_CHILD_EVENT_SQL), match_any(literal_column(SEALED_PARENT_ID_SQL, Text)))
 
 # The table name, its statement, and the subject types that can have rows in it.
 _ATTACHMENT_TABLES = (
@@ -43,6 +48,21 @@ def load_subjects_by_id(session: Session, subject_type: str, ids: Collection[str
     rows = [] if statement is None else _list_rows(session, statement, {"ids": ids})
     rows_by_id = {row["id"]: row for row in rows}
     return [Subject(subject_type, subject_id, rows_by_id.get(subject_id)) for subject_id in ids]
+
+
+def list_sealed_child_ids(
+    session: Session, parent_ids: Iterable[str]
+) -> defaultdict[str, set[str]]:
+    """Return the pond logs, trips and handovers that the ledger links to `parent_ids`, by type.
+
+    Unlike a query of their tables, this finds those whose row was deleted or linked elsewhere.
+    """
+    ids_by_type = defaultdict(set)
+    for subject_type, subject_id in session.connection().execute(
+        _SELECT_CHILDREN, {"ids": parent_ids}
+    ):
+        ids_by_type[subject_type].add(subject_id)
+    return ids_by_type
 
 
 def load_events_and_attachments(session: Session, subjects: Iterable[Subject]) -> None:

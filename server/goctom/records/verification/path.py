@@ -12,6 +12,7 @@ from goctom.core.sql import match_any, match_selected
 from goctom.ledger.queries import list_events, select_events
 from goctom.models.handover import HandoverStatus
 from goctom.models.ledger import EventAction, LedgerEvent, SubjectType
+from goctom.models.record import RecordStatus
 from goctom.records.storage.tables import (
     FARM_CYCLE,
     HANDOVER,
@@ -22,6 +23,7 @@ from goctom.records.storage.tables import (
     TRIP,
 )
 from goctom.records.verification.loading import (
+    list_sealed_child_ids,
     load_events_and_attachments,
     load_subjects,
     load_subjects_by_id,
@@ -69,6 +71,7 @@ class ProductPath:
 def load_product_path(session: Session, product_lot_id: str) -> ProductPath:
     [product] = load_subjects_by_id(session, SubjectType.PRODUCT_LOT, [product_lot_id])
     linked_subjects = [*_load_sources(session, product_lot_id), product]
+    linked_subjects += _load_unlinked_children(session, product, linked_subjects)
     load_events_and_attachments(session, linked_subjects)
     relevant_subjects = select_relevant_subjects(product, linked_subjects)
     subjects = {subject.id: subject for subject in [*relevant_subjects, product]}
@@ -119,6 +122,23 @@ def _load_sources(session: Session, product_lot_id: str) -> list[Subject]:
         *load_subjects(session, SubjectType.TRIP, _SELECT_TRIPS, ids=lot_ids),
         *handovers,
     ]
+
+
+def _load_unlinked_children(
+    session: Session, product: Subject, linked_subjects: list[Subject]
+) -> list[Subject]:
+    """Load the subjects that events link to `linked_subjects` and that the rows did not reach."""
+    parent_types = {SubjectType.LOT}
+    # After the release, its `pathSeqs` list every pond log and seed handover of the path.
+    if (product.row or {}).get("status") != RecordStatus.RELEASED:
+        parent_types |= {SubjectType.FARM_CYCLE, SubjectType.SEED_BATCH}
+    parent_ids = [subject.id for subject in linked_subjects if subject.type in parent_types]
+    linked_ids = {subject.id for subject in linked_subjects}
+    children = []
+    for subject_type, child_ids in list_sealed_child_ids(session, parent_ids).items():
+        if unlinked_ids := child_ids - linked_ids:
+            children += load_subjects_by_id(session, subject_type, unlinked_ids)
+    return children
 
 
 def _list_stored_values(subjects: Iterable[Subject], key: str) -> list[Any]:
