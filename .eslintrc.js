@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 // Each layer imports only the layers after it.
 const LAYERS = ['navigation', 'screens', 'hooks', 'sync', 'redux', 'api', 'db', 'domain', 'utils'];
 const STATEFUL_LAYERS = LAYERS.slice(0, LAYERS.indexOf('domain'));
@@ -25,6 +28,34 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: getSourcePaths(LAYERS.slice(0, index + 1)),
 }));
 
+const listDirectories = (parent) =>
+  readdirSync(path.join(__dirname, parent), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => `${parent}/${name}`);
+
+/** Forbids imports into each of `directories` from the others and from `extraTargets`. */
+const isolateDirectories = (directories, extraTargets) =>
+  directories.map((directory) => ({
+    target: [...directories.filter((other) => other !== directory), ...extraTargets],
+    from: directory,
+    message: 'Move what two screens use to their area, src/screens/shared or src/components.',
+  }));
+
+// A screen imports its own files, the files directly in its area, and src/screens/shared.
+const SHARED_SCREEN_PARTS = './src/screens/shared';
+const screenAreas = listDirectories('./src/screens').filter((area) => area !== SHARED_SCREEN_PARTS);
+const screenZones = [
+  ...isolateDirectories(screenAreas, [SHARED_SCREEN_PARTS]),
+  ...screenAreas.flatMap((area) => isolateDirectories(listDirectories(area), [`${area}/*.js`])),
+];
+
+// Unlike airbnb's list, this allows for...of, which Hermes runs natively.
+const RESTRICTED_SYNTAX = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
+const NON_RELEASE_SYNTAX = {
+  selector: "Identifier[name='__DEV__'], Literal[value='web'], Property[key.name='web']",
+  message: 'Shipping code has no development or browser branch. Pass a stand-in from dev/.',
+};
+
 module.exports = {
   root: true,
   extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime', 'prettier'],
@@ -41,20 +72,24 @@ module.exports = {
       {
         zones: [
           ...layerZones,
+          ...screenZones,
           { target: './src/api', from: './src/db' },
           {
             target: getSourcePaths(['components', 'themes', 'translations', 'assets', 'device']),
             from: getSourcePaths(STATEFUL_LAYERS),
           },
           {
-            target: getSourcePaths([...LAYERS, 'components']),
+            target: getSourcePaths([...LAYERS, 'components', 'themes', 'translations', 'assets']),
             from: './src/device',
             message: 'Get device adapters from useDevice().',
           },
           {
-            target: './src/screens',
-            from: './src/screens/*/*/index.js',
-            message: 'Only navigation imports a screen.',
+            target: getSourcePaths(['sync', 'redux', 'api', 'db', 'domain', 'utils', 'device']),
+            from: getSourcePaths(['components', 'themes', 'translations']),
+          },
+          {
+            target: getSourcePaths(['themes', 'translations', 'assets']),
+            from: './src/components',
           },
           { target: ['./src', './App.js', './index.js'], from: ['./dev', './__tests__'] },
         ],
@@ -74,8 +109,8 @@ module.exports = {
       { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
       ...DEVICE_LIBRARIES.map((name) => ({ name, message: 'Only src/device imports it.' })),
     ],
-    // Hermes runs for...of natively, and the sync queue sends requests in sequence.
-    'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+    'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    // The sync queue sends requests in sequence.
     'no-await-in-loop': 'off',
     'react/function-component-definition': [
       'error',
@@ -86,6 +121,10 @@ module.exports = {
     'react/prop-types': 'off',
   },
   overrides: [
+    {
+      files: ['src/**', './App.js', './index.js'],
+      rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, NON_RELEASE_SYNTAX] },
+    },
     {
       files: ['src/device/**', '__tests__/unit/device/**'],
       rules: { 'no-restricted-imports': ['error', 'lucide-react-native'] },

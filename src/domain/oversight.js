@@ -59,3 +59,9 @@ export const checkDispatchRules = ({ packedOn, availableQty }, { dispatchedOn, w
   dispatchedOn: checkDateOrder(packedOn, dispatchedOn, 'before_packing'),
   weightKg: weightKg > availableQty && createError('exceeds_available', { limit: availableQty }),
 });
+
+/** Returns 'upcoming', 'valid' or 'expired'. All dates are YYYY-MM-DD, and both limits count. */
+export const getCertificateValidity = ({ validFrom, validUntil }, today) => {
+  if (today < validFrom) return 'upcoming';
+  return today > validUntil ? 'expired' : 'valid';
+};

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
-import SyncIndicator from '../../../src/screens/sync/SyncIndicator';
+import SyncIndicator from '../../../src/screens/shared/syncIndicator';
 import { buildHandover, FARM } from '../../support/handoverFactories';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';

@@ -1,7 +1,5 @@
-import {
-  getCertificateValidity,
-  getProductStatus,
-} from '../../../src/screens/search/facilityDetail/controller';
+import { getCertificateValidity } from '../../../src/domain/oversight';
+import { getProductStatus } from '../../../src/screens/search/facilityDetail/controller';
 import {
   buildSearchParams,
   filterDistricts,

@@ -5,10 +5,10 @@ import ListRow from '../../components/lists/listRow';
 import { describeRecord, getRecordStatus } from '../../components/lists/recordRow/recordText';
 import AppText from '../../components/text/appText';
 import { RECORD_KINDS } from '../../domain/recordKinds';
+import useOpenRecord from '../../hooks/useOpenRecord';
 import { useStyles } from '../../themes';
 import { useTranslation } from '../../translations';
 import { formatTraceCode, joinDetails } from '../../utils/text';
-import useOpenRecord from '../records/useOpenRecord';
 import { createStyles } from './styles';
 
 /** A record whose `subtitle` names its author or holder. Long names get the row's full width. */

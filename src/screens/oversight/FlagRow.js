@@ -5,11 +5,11 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import { TYPE_ICONS } from '../../components/icons/typeIcons';
 import ListRow from '../../components/lists/listRow';
 import AppText from '../../components/text/appText';
+import useOpenRecord from '../../hooks/useOpenRecord';
 import { useTranslation } from '../../translations';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import useOpenRecord from '../records/useOpenRecord';
 
 const ICONS = {
   pond_yield: TYPE_ICONS.pond,

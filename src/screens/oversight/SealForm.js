@@ -18,7 +18,7 @@ import useDevice from '../../hooks/useDevice';
 import useFormSubmit from '../../hooks/useFormSubmit';
 import useRestorableForm from '../../hooks/useRestorableForm';
 import { useTranslation } from '../../translations';
-import RestoredNotice from '../forms/RestoredNotice';
+import RestoredNotice from '../shared/RestoredNotice';
 
 const ValueList = ({ fields, values }) => {
   const translation = useTranslation();

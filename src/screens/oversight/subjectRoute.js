@@ -1,4 +1,4 @@
-import { getEventRoute } from '../home/businessHome/controller';
+import { getEventRoute } from '../shared/eventRoute';
 
 /** Returns the route at which an inspector sees the subject of a ledger event. */
 export const getSubjectRoute = ({ subjectType, subjectId }) =>

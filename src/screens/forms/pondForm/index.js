@@ -2,8 +2,8 @@ import QueryState from '../../../components/states/queryState';
 import usePonds from '../../../hooks/usePonds';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
-import FormPlaceholder from '../FormPlaceholder';
-import SuspendedScreen from '../SuspendedScreen';
+import FormPlaceholder from '../../shared/FormPlaceholder';
+import SuspendedScreen from '../../shared/SuspendedScreen';
 import PondEditor from './PondEditor';
 
 const PondFormScreen = ({ route }) => {

@@ -14,7 +14,7 @@ import usePonds from '../../../hooks/usePonds';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
 import { formatPercent } from '../../../utils/numbers';
-import SyncIndicator from '../../sync/SyncIndicator';
+import SyncIndicator from '../../shared/syncIndicator';
 
 const PondListScreen = ({ navigation }) => {
   const { t, locale } = useTranslation();

@@ -24,7 +24,7 @@ import useFormSubmit from '../../../hooks/useFormSubmit';
 import useIdempotencyKey from '../../../hooks/useIdempotencyKey';
 import useRestorableForm from '../../../hooks/useRestorableForm';
 import { useTranslation } from '../../../translations';
-import RestoredNotice from '../RestoredNotice';
+import RestoredNotice from '../../shared/RestoredNotice';
 import ChangeList from './ChangeList';
 
 const CorrectionForm = ({ record }) => {

@@ -1,5 +1,5 @@
 import { useTranslation } from '../../../translations';
-import RecordLoader from '../RecordLoader';
+import RecordLoader from '../../shared/RecordLoader';
 import CorrectionForm from './CorrectionForm';
 
 const RecordCorrectionScreen = ({ route }) => {

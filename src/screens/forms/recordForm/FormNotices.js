@@ -2,9 +2,9 @@ import NoticeBanner from '../../../components/cards/noticeBanner';
 import useErrorText from '../../../hooks/useErrorText';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
-import Notices from '../../home/businessHome/Notices';
+import FacilityNotices from '../../shared/FacilityNotices';
+import RestoredNotice from '../../shared/RestoredNotice';
 import RefusalNotice from '../RefusalNotice';
-import RestoredNotice from '../RestoredNotice';
 
 const FormNotices = ({ draft, editor }) => {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ const FormNotices = ({ draft, editor }) => {
         />
       )}
       {draft.refusal && <RefusalNotice title={t('forms.refusedNotice')} error={draft.refusal} />}
-      <Notices facility={facility} />
+      <FacilityNotices facility={facility} />
       {draft.isResumed && (
         <RestoredNotice
           actionLabel={t('forms.restored.startNew')}

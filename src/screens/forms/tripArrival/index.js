@@ -1,5 +1,5 @@
 import { useTranslation } from '../../../translations';
-import RecordLoader from '../RecordLoader';
+import RecordLoader from '../../shared/RecordLoader';
 import ArrivalForm from './ArrivalForm';
 
 const TripArrivalScreen = ({ route }) => {

@@ -4,10 +4,6 @@ import Scale from 'lucide-react-native/icons/scale';
 import Send from 'lucide-react-native/icons/send';
 
 import { TYPE_ICONS } from '../../../components/icons/typeIcons';
-import { sumKilograms } from '../../../domain/quantities';
-import { formatNumber } from '../../../utils/numbers';
-
-const MILLION = 1_000_000;
 
 const createRecordLink = (kind) => ({
   name: kind,
@@ -65,31 +61,4 @@ export const getLayout = ({ id, role, status }) => {
     actions: actions.filter(isAllowed),
     shortcuts: [...shortcuts, massBalance].filter(isAllowed),
   };
-};
-
-/** Counts the stock from the balances, which include queued work. */
-export const countStock = ({ seedBatches, seedBalances, cycles, lots }) => {
-  const openLots = lots.filter((lot) => lot.status !== 'in_transit');
-  return {
-    openBatchCount: seedBatches.length,
-    growingCycleCount: cycles.filter((cycle) => !cycle.isIdle).length,
-    seedAvailableQty: [...seedBatches, ...seedBalances].reduce(
-      (total, seed) => total + seed.availableQty,
-      0,
-    ),
-    openLotCount: openLots.length,
-    stockKg: sumKilograms(openLots.map((lot) => lot.availableKg)),
-  };
-};
-
-/** Seed comes in millions, which would not fit a narrow screen in full. */
-export const formatCount = (count, { t, locale }) => {
-  if (count === undefined) return '–';
-  if (count < MILLION) return formatNumber(count, locale, 1);
-  return t('home.millions', { value: formatNumber(count / MILLION, locale, 2) });
-};
-
-export const getEventRoute = ({ subjectType, subjectId, recordId }) => {
-  if (subjectType === 'handover') return ['HandoverDetail', { handoverId: subjectId }];
-  return recordId ? ['RecordDetail', { recordId }] : undefined;
 };

@@ -13,12 +13,13 @@ import useHome from '../../../hooks/useHome';
 import useSession from '../../../hooks/useSession';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { getEventRoute, getLayout } from './controller';
-import HomeHeader from './HomeHeader';
+import { getEventRoute } from '../../shared/eventRoute';
+import FacilityNotices from '../../shared/FacilityNotices';
+import HomeHeader from '../../shared/homeHeader';
+import HomeLinks from '../../shared/homeLinks';
+import { createStyles } from '../../shared/homeStyles';
+import { getLayout } from './controller';
 import InboxSection from './InboxSection';
-import Links from './Links';
-import Notices from './Notices';
-import { createStyles } from './styles';
 
 const LinkedEventRow = memo(({ event }) => {
   const navigation = useNavigation();
@@ -44,8 +45,8 @@ const BusinessHome = () => {
     >
       <LastUpdated query={home} />
       <View style={styles.actions}>
-        <Notices facility={facility} recalls={home.data?.recalls} />
-        <Links actions={actions} shortcuts={shortcuts} />
+        <FacilityNotices facility={facility} recalls={home.data?.recalls} />
+        <HomeLinks actions={actions} shortcuts={shortcuts} />
       </View>
       {facility.status !== 'pending' && listDirections(facility.role).includes('incoming') && (
         <InboxSection facilityId={facility.id} />

@@ -18,9 +18,9 @@ import useCheckpoint from '../../../hooks/useCheckpoint';
 import useHome from '../../../hooks/useHome';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import HomeHeader from '../../home/businessHome/HomeHeader';
-import Links from '../../home/businessHome/Links';
-import { createStyles } from '../../home/businessHome/styles';
+import HomeHeader from '../../shared/homeHeader';
+import HomeLinks from '../../shared/homeLinks';
+import { createStyles } from '../../shared/homeStyles';
 import { getSubjectRoute } from '../subjectRoute';
 import PendingSection from './PendingSection';
 
@@ -83,7 +83,7 @@ const InspectorHome = ({ agency }) => {
             onAction={() => navigation.navigate('LedgerAudit')}
           />
         )}
-        <Links actions={ACTIONS} shortcuts={SHORTCUTS} />
+        <HomeLinks actions={ACTIONS} shortcuts={SHORTCUTS} />
       </View>
       <QueryState query={home}>
         {({ counts, pendingFacilities, events }) => (

@@ -1,13 +1,13 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 
 import { STATUS_APPEARANCES } from '../../../components/badges/statusBadge/appearances';
+import ExpandableList from '../../../components/lists/expandableList';
 import ListRow from '../../../components/lists/listRow';
 import AppText from '../../../components/text/appText';
+import { formatEventNumber } from '../../../domain/eventFormat';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDateTime } from '../../../utils/dates';
 import { abbreviateHash, joinDetails } from '../../../utils/text';
-import Section from '../../records/recordDetail/Section';
-import { formatEventNumber } from '../../trace/eventText';
 
 const APPEARANCES = {
   approve: STATUS_APPEARANCES.approved,
@@ -35,7 +35,7 @@ const DecisionHistory = ({ inspections, onShowMore }) => {
   );
 
   return (
-    <Section
+    <ExpandableList
       title={t('inspection.review.history')}
       items={inspections}
       renderItem={renderInspection}

@@ -1,9 +1,9 @@
 import { STATUS_APPEARANCES } from '../../../components/badges/statusBadge/appearances';
+import FacilityProfile from '../../../components/cards/facilityProfile';
 import NoticeBanner from '../../../components/cards/noticeBanner';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import FacilityProfile from '../../search/facilityDetail/FacilityProfile';
 import RetryNotice from '../RetryNotice';
 import { createStyles } from '../styles';
 

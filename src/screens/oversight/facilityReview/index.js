@@ -7,16 +7,16 @@ import { getPageItems, getPagingControls } from '../../../api/paging';
 import { useListFlagsInfiniteQuery } from '../../../api/reports';
 import HeaderBand from '../../../components/headers/headerBand';
 import Screen from '../../../components/layout/screen';
+import CertificateSection from '../../../components/lists/certificateSection';
 import QueryState from '../../../components/states/queryState';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import CertificateSection from '../../search/facilityDetail/CertificateSection';
-import { createStyles } from '../../search/facilityDetail/styles';
 import DecisionHistory from './DecisionHistory';
 import Decisions from './Decisions';
 import FacilityFacts from './FacilityFacts';
 import FlagSection from './FlagSection';
 import OversightLinks from './OversightLinks';
+import { createStyles } from './styles';
 
 const FacilityReview = ({ navigation, route }) => {
   const { facilityId } = route.params;
@@ -45,12 +45,12 @@ const FacilityReview = ({ navigation, route }) => {
     >
       <QueryState query={query} skeleton='detail'>
         {({ facility, certificates, flags, inspections }) => (
-          <View style={styles.content}>
+          <View>
             <FacilityFacts facility={facility} query={query} />
             <FlagSection facilityId={facilityId} flags={getPageItems(flags)} />
             <CertificateSection certificates={certificates} />
             {facility.status !== 'pending' && <OversightLinks facility={facility} />}
-            <View style={[styles.inset, styles.facts]}>
+            <View style={styles.history}>
               <DecisionHistory
                 inspections={getPageItems(inspections)}
                 onShowMore={getPagingControls(inspectionsQuery).loadMore}

@@ -12,13 +12,13 @@ import EmptyState from '../../../components/states/emptyState';
 import QueryState from '../../../components/states/queryState';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import Notices from '../../records/recordDetail/Notices';
+import RecordNotices from '../../shared/RecordNotices';
 import QueryList from '../QueryList';
-import { createStyles } from './styles';
 import DescendantRow from './DescendantRow';
 import DispatchList from './DispatchList';
 import RecallSheet from './RecallSheet';
 import SourceCard from './SourceCard';
+import { createStyles } from './styles';
 
 const ForwardTrace = ({ navigation, route }) => {
   const { recordId } = route.params;
@@ -58,7 +58,7 @@ const ForwardTrace = ({ navigation, route }) => {
         onRefresh={query.refetch}
         header={
           <View style={styles.summary}>
-            <Notices record={record} />
+            <RecordNotices record={record} />
             <SourceCard record={record} totals={items.length > 0 ? totals : undefined} />
           </View>
         }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { STATUS_APPEARANCES } from '../../../components/badges/statusBadge/appearances';
 import ListRow from '../../../components/lists/listRow';
+import { formatEventNumber } from '../../../domain/eventFormat';
 import { useTranslation } from '../../../translations';
 import { joinDetails } from '../../../utils/text';
-import { formatEventNumber } from '../../trace/eventText';
 import { getSubjectRoute } from '../subjectRoute';
 
 const AuditFailureRow = ({ failure }) => {

@@ -1,13 +1,13 @@
 import { STATUS_APPEARANCES } from '../../../components/badges/statusBadge/appearances';
 import NoticeBanner from '../../../components/cards/noticeBanner';
 import SummaryCard from '../../../components/cards/summaryCard';
+import ExpandableList from '../../../components/lists/expandableList';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import SectionHeader from '../../../components/lists/sectionHeader';
 import Skeleton from '../../../components/states/skeleton';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDateTime } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import Section from '../../records/recordDetail/Section';
 import RetryNotice from '../RetryNotice';
 import AuditFailureRow from './AuditFailureRow';
 
@@ -35,7 +35,7 @@ const AuditResult = ({ run }) => {
           />
         ))}
       </SummaryCard>
-      <Section
+      <ExpandableList
         title={
           failureCount > failures.length
             ? t('reports.audit.firstFailures', { count: failures.length })

@@ -6,12 +6,12 @@ import HashCard from '../../../components/cards/hashCard';
 import NoticeBanner from '../../../components/cards/noticeBanner';
 import SectionHeader from '../../../components/lists/sectionHeader';
 import AppText from '../../../components/text/appText';
+import { formatEventNumber } from '../../../domain/eventFormat';
 import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import ActionConfirmation from '../../profile/ActionConfirmation';
-import { formatEventNumber } from '../../trace/eventText';
+import ActionConfirmation from '../../shared/ActionConfirmation';
 import RetryNotice from '../RetryNotice';
 
 /** `comparison` is the result of useCheckpoint. */

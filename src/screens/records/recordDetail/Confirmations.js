@@ -6,7 +6,7 @@ import useIdempotencyKey from '../../../hooks/useIdempotencyKey';
 import useOutbox from '../../../hooks/useOutbox';
 import { useTranslation } from '../../../translations';
 import { formatNumber } from '../../../utils/numbers';
-import ActionConfirmation from '../../profile/ActionConfirmation';
+import ActionConfirmation from '../../shared/ActionConfirmation';
 import { ACTIONS } from './actions';
 
 /** The sheets of the actions that cannot be undone. `visibleName` names the open one. */

@@ -6,6 +6,7 @@ import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import RecordNotices from '../../shared/RecordNotices';
 import {
   getHeading,
   getSeedBalance,
@@ -17,7 +18,6 @@ import CycleSections from './cycle/CycleSections';
 import FieldRow from './FieldRow';
 import History from './history/History';
 import { Dispatches, Handovers, Sources, Trips } from './LinkedSections';
-import Notices from './Notices';
 import Photos from './Photos';
 import SeedBalance from './SeedBalance';
 import TraceCodeCard from './TraceCodeCard';
@@ -45,7 +45,7 @@ const Content = ({ record }) => {
 
   return (
     <>
-      <Notices record={record} />
+      <RecordNotices record={record} />
       {traceUrl && <TraceCodeCard traceCode={traceCode} traceUrl={traceUrl} />}
       {seedBalance && <SeedBalance {...seedBalance} />}
       <View>

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
+import ExpandableList from '../../../components/lists/expandableList';
 import HandoverRow from '../../../components/lists/handoverRow';
 import ListRow from '../../../components/lists/listRow';
+import useOpenRecord from '../../../hooks/useOpenRecord';
 import useRecords from '../../../hooks/useRecords';
 import { useTranslation } from '../../../translations';
 import { formatDate, formatRelativeDay } from '../../../utils/dates';
 import { formatKg } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
-import useOpenRecord from '../useOpenRecord';
 import RecordSection from './RecordSection';
-import Section from './Section';
 
 export const Sources = ({ sources }) => {
   const { t, locale } = useTranslation();
@@ -34,7 +34,9 @@ export const Sources = ({ sources }) => {
     );
   };
 
-  return <Section title={t('records.detail.sources')} items={sources} renderItem={renderSource} />;
+  return (
+    <ExpandableList title={t('records.detail.sources')} items={sources} renderItem={renderSource} />
+  );
 };
 
 export const Trips = ({ lotId }) => {
@@ -58,7 +60,11 @@ export const Handovers = ({ handovers, facilityId }) => {
   );
 
   return (
-    <Section title={t('records.detail.handovers')} items={handovers} renderItem={renderHandover} />
+    <ExpandableList
+      title={t('records.detail.handovers')}
+      items={handovers}
+      renderItem={renderHandover}
+    />
   );
 };
 
@@ -76,7 +82,7 @@ export const Dispatches = ({ dispatches }) => {
   );
 
   return (
-    <Section
+    <ExpandableList
       title={t('records.detail.dispatches')}
       items={dispatches}
       renderItem={renderDispatch}

@@ -1,11 +1,11 @@
 import NoticeBanner from '../../../components/cards/noticeBanner';
+import ExpandableList from '../../../components/lists/expandableList';
 import RecordRow from '../../../components/lists/recordRow';
 import useErrorText from '../../../hooks/useErrorText';
+import useOpenRecord from '../../../hooks/useOpenRecord';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDay } from '../../../utils/dates';
 import { sortByRecordDate } from '../recordOrder';
-import useOpenRecord from '../useOpenRecord';
-import Section from './Section';
 
 /** Lists the records of `query`, a result of useRecords, newest first. */
 const RecordSection = ({ title, query }) => {
@@ -25,7 +25,7 @@ const RecordSection = ({ title, query }) => {
     );
   }
   return (
-    <Section
+    <ExpandableList
       title={title}
       items={sortByRecordDate(query.data ?? [])}
       onShowMore={query.loadMore}

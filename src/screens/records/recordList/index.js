@@ -14,15 +14,15 @@ import LastUpdated from '../../../components/states/lastUpdated';
 import QueryState from '../../../components/states/queryState';
 import { getKindsForRole } from '../../../domain/recordKinds';
 import useDebouncedValue from '../../../hooks/useDebouncedValue';
+import useOpenRecord from '../../../hooks/useOpenRecord';
 import useRecords from '../../../hooks/useRecords';
 import useSession from '../../../hooks/useSession';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatRelativeDay } from '../../../utils/dates';
-import Notices from '../../home/businessHome/Notices';
-import SyncIndicator from '../../sync/SyncIndicator';
+import FacilityNotices from '../../shared/FacilityNotices';
+import SyncIndicator from '../../shared/syncIndicator';
 import { sortByRecordDate } from '../recordOrder';
-import useOpenRecord from '../useOpenRecord';
 import { DEFAULT_FILTERS, hasActiveFilter } from './controller';
 import { NoMatch, NoRecords } from './EmptyList';
 import Filters from './Filters';
@@ -85,7 +85,7 @@ const RecordList = ({ navigation, route }) => {
       <LastUpdated query={query} />
       {facility.status !== 'approved' && (
         <View style={styles.notice}>
-          <Notices facility={facility} />
+          <FacilityNotices facility={facility} />
         </View>
       )}
       {filters.kind && (

@@ -1,5 +1,6 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { View } from 'react-native';
+
 import { combineQueries } from '../../../api/combineQueries';
 import {
   useGetFacilityQuery,
@@ -7,14 +8,14 @@ import {
   useListFacilityProductsQuery,
 } from '../../../api/facilities';
 import Button from '../../../components/buttons/button';
+import FacilityProfile from '../../../components/cards/facilityProfile';
 import HeaderBand from '../../../components/headers/headerBand';
 import Screen from '../../../components/layout/screen';
+import CertificateSection from '../../../components/lists/certificateSection';
 import QueryState from '../../../components/states/queryState';
 import useSession from '../../../hooks/useSession';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import CertificateSection from './CertificateSection';
-import FacilityProfile from './FacilityProfile';
 import ProductLotSection from './ProductLotSection';
 import { createStyles } from './styles';
 

@@ -1,12 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing }) =>
+export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     content: { paddingBottom: spacing.xl },
     inset: { paddingHorizontal: spacing.gutter },
-    band: { gap: spacing.sm, paddingBottom: spacing.lg, backgroundColor: colors.header },
-    summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-    map: { height: 200 },
-    facts: { paddingTop: spacing.md },
-    pinNote: { marginBottom: spacing.sm },
   });

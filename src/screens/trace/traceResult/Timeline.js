@@ -2,14 +2,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { Pressable, View } from 'react-native';
+
 import LinkButton from '../../../components/buttons/linkButton';
+import FailureCard from '../../../components/cards/failureCard';
 import Icon from '../../../components/icons/icon';
 import IconAvatar from '../../../components/icons/iconAvatar';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { joinDetails } from '../../../utils/text';
-import FailureCard from '../FailureCard';
 import { getStagePeriod, getStageSummary, getStageTitle, listStageFailures } from '../stages';
 import { createStyles, STAGE_AVATAR_SIZE } from './styles';
 

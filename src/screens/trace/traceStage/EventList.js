@@ -1,13 +1,14 @@
 import { View } from 'react-native';
+
 import { getPageItems, getPagingControls } from '../../../api/paging';
 import { useListTraceEventsInfiniteQuery } from '../../../api/trace';
+import FailureCard from '../../../components/cards/failureCard';
 import PagedList from '../../../components/lists/pagedList';
 import EmptyState from '../../../components/states/emptyState';
 import QueryState from '../../../components/states/queryState';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatDate } from '../../../utils/dates';
-import FailureCard from '../FailureCard';
 import EventRow from './EventRow';
 import { createStyles } from './styles';
 

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
+
 import StatusBadge from '../../../components/badges/statusBadge';
 import Touchable from '../../../components/buttons/touchable';
 import HashCard from '../../../components/cards/hashCard';
@@ -9,10 +10,14 @@ import Icon from '../../../components/icons/icon';
 import IconAvatar from '../../../components/icons/iconAvatar';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import AppText from '../../../components/text/appText';
+import {
+  formatEventNumber,
+  formatPublicValue,
+  getPublicFieldLabel,
+} from '../../../domain/eventFormat';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { abbreviateHash, joinDetails } from '../../../utils/text';
-import { formatEventNumber, formatPublicValue, getFieldLabel } from '../eventText';
 import { getEventSummary, getEventTitle } from './controller';
 import { createStyles } from './styles';
 
@@ -51,7 +56,7 @@ const EventRow = ({ event }) => {
             {event.fields.map(({ field, value }) => (
               <KeyValueRow
                 key={field}
-                label={getFieldLabel(field, t)}
+                label={getPublicFieldLabel(field, t)}
                 value={formatPublicValue(field, value, { t, locale })}
               />
             ))}

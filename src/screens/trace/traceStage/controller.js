@@ -1,5 +1,5 @@
+import { formatPublicValue, getRecordTitle } from '../../../domain/eventFormat';
 import { joinDetails } from '../../../utils/text';
-import { formatPublicValue, getRecordTitle } from '../eventText';
 
 const SUMMARY_FIELDS = [
   'quantity',

@@ -1,12 +1,12 @@
+import ExpandableList from '../../../../components/lists/expandableList';
 import { useTranslation } from '../../../../translations';
-import Section from '../Section';
 import { listHistoryEntries } from './controller';
 import HistoryEntry from './HistoryEntry';
 
 const History = ({ record }) => {
   const { t } = useTranslation();
   return (
-    <Section
+    <ExpandableList
       title={t('records.history.title')}
       items={listHistoryEntries(record)}
       initialCount={6}

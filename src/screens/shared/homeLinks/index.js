@@ -10,7 +10,7 @@ import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { createStyles } from './styles';
 
-const Links = ({ actions, shortcuts }) => {
+const HomeLinks = ({ actions, shortcuts }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -48,4 +48,4 @@ const Links = ({ actions, shortcuts }) => {
   );
 };
 
-export default Links;
+export default HomeLinks;

@@ -3,17 +3,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
-import { isConnectionError } from '../../api/errors';
-import LinkButton from '../../components/buttons/linkButton';
-import EventRow from '../../components/lists/eventRow';
-import { getEventSubtitle, getEventTitle } from '../../components/lists/eventRow/eventText';
-import AppText from '../../components/text/appText';
-import useAsyncAction from '../../hooks/useAsyncAction';
-import useErrorText from '../../hooks/useErrorText';
-import useOutbox from '../../hooks/useOutbox';
-import { useStyles } from '../../themes';
-import { useTranslation } from '../../translations';
-import { joinDetails } from '../../utils/text';
+import { isConnectionError } from '../../../api/errors';
+import LinkButton from '../../../components/buttons/linkButton';
+import EventRow from '../../../components/lists/eventRow';
+import { getEventSubtitle, getEventTitle } from '../../../components/lists/eventRow/eventText';
+import AppText from '../../../components/text/appText';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import useErrorText from '../../../hooks/useErrorText';
+import useOutbox from '../../../hooks/useOutbox';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import { joinDetails } from '../../../utils/text';
 import { createStyles } from './styles';
 
 const RefusalActions = ({ operation, onOpenDraft }) => {

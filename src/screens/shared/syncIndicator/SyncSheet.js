@@ -3,15 +3,15 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import Button from '../../components/buttons/button';
-import NoticeBanner from '../../components/cards/noticeBanner';
-import PagedList from '../../components/lists/pagedList';
-import BottomSheet from '../../components/modals/bottomSheet';
-import EmptyState from '../../components/states/emptyState';
-import useOperations from '../../hooks/useOperations';
-import useOutbox from '../../hooks/useOutbox';
-import { useStyles } from '../../themes';
-import { useTranslation } from '../../translations';
+import Button from '../../../components/buttons/button';
+import NoticeBanner from '../../../components/cards/noticeBanner';
+import PagedList from '../../../components/lists/pagedList';
+import BottomSheet from '../../../components/modals/bottomSheet';
+import EmptyState from '../../../components/states/emptyState';
+import useOperations from '../../../hooks/useOperations';
+import useOutbox from '../../../hooks/useOutbox';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
 import OperationRow from './OperationRow';
 import { createStyles } from './styles';
 

@@ -14,7 +14,7 @@ import useSyncStatus from '../../../hooks/useSyncStatus';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { joinDetails } from '../../../utils/text';
-import SyncIndicator from '../../sync/SyncIndicator';
+import SyncIndicator from '../syncIndicator';
 import { countStock, formatCount } from './controller';
 import { createStyles } from './styles';
 

@@ -1,18 +1,18 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import Card from '../../components/cards/card';
-import KeyValueRow from '../../components/lists/keyValueRow';
-import AppText from '../../components/text/appText';
-import { useTranslation } from '../../translations';
-import { joinDetails } from '../../utils/text';
 import {
   formatEventNumber,
   formatPublicValue,
-  getFieldLabel,
+  getPublicFieldLabel,
   getRecordTitle,
   isReadableField,
-} from './eventText';
+} from '../../../domain/eventFormat';
+import { useTranslation } from '../../../translations';
+import { joinDetails } from '../../../utils/text';
+import KeyValueRow from '../../lists/keyValueRow';
+import AppText from '../../text/appText';
+import Card from '../card';
 
 const FailureCard = ({ failure }) => {
   const translation = useTranslation();
@@ -34,7 +34,7 @@ const FailureCard = ({ failure }) => {
       {differences.map(({ field, sealed, stored }) => (
         <Fragment key={field}>
           <KeyValueRow
-            label={t('trace.failures.sealed', { field: getFieldLabel(field, t) })}
+            label={t('trace.failures.sealed', { field: getPublicFieldLabel(field, t) })}
             value={formatPublicValue(field, sealed, translation)}
           />
           <KeyValueRow

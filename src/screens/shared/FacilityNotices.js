@@ -3,10 +3,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 
-import NoticeBanner from '../../../components/cards/noticeBanner';
-import { useTranslation } from '../../../translations';
+import NoticeBanner from '../../components/cards/noticeBanner';
+import { useTranslation } from '../../translations';
 
-const Notices = ({ facility, recalls = [] }) => {
+const FacilityNotices = ({ facility, recalls = [] }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -41,4 +41,4 @@ const Notices = ({ facility, recalls = [] }) => {
   );
 };
 
-export default Notices;
+export default FacilityNotices;

@@ -2,14 +2,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
-import LinkButton from '../../../components/buttons/linkButton';
-import SectionHeader from '../../../components/lists/sectionHeader';
 import { useTranslation } from '../../../translations';
+import LinkButton from '../../buttons/linkButton';
+import SectionHeader from '../sectionHeader';
 
 const COUNT_INCREMENT = 25;
 
 /** A titled list that starts with `initialCount` items. It renders nothing without items. */
-const Section = ({ title, items = [], renderItem, initialCount = 3, onShowMore }) => {
+const ExpandableList = ({ title, items = [], renderItem, initialCount = 3, onShowMore }) => {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(initialCount);
   if (items.length === 0) return null;
@@ -34,4 +34,4 @@ const Section = ({ title, items = [], renderItem, initialCount = 3, onShowMore }
   );
 };
 
-export default Section;
+export default ExpandableList;

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import StatusBadge from '../../../components/badges/statusBadge';
-import KeyValueRow from '../../../components/lists/keyValueRow';
-import SiteMap from '../../../components/maps/siteMap';
-import AppText from '../../../components/text/appText';
+
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatMonth } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import StatusBadge from '../../badges/statusBadge';
+import KeyValueRow from '../../lists/keyValueRow';
+import SiteMap from '../../maps/siteMap';
+import AppText from '../../text/appText';
 import { createStyles } from './styles';
 
 const FacilityProfile = ({ facility, children }) => {

@@ -1,9 +1,9 @@
-import { STATUS_APPEARANCES } from '../../../components/badges/statusBadge/appearances';
-import NoticeBanner from '../../../components/cards/noticeBanner';
-import useErrorText from '../../../hooks/useErrorText';
-import { useTranslation } from '../../../translations';
-import { formatDate } from '../../../utils/dates';
-import FailureCard from '../../trace/FailureCard';
+import { STATUS_APPEARANCES } from '../../components/badges/statusBadge/appearances';
+import FailureCard from '../../components/cards/failureCard';
+import NoticeBanner from '../../components/cards/noticeBanner';
+import useErrorText from '../../hooks/useErrorText';
+import { useTranslation } from '../../translations';
+import { formatDate } from '../../utils/dates';
 
 const APPEARANCES = {
   draft: { icon: STATUS_APPEARANCES.draft.icon },
@@ -32,7 +32,7 @@ const nameFailure = (failure, record) =>
       };
 
 /** Explains the record's state, each verification failure and each recall that reaches it. */
-const Notices = ({ record }) => {
+const RecordNotices = ({ record }) => {
   const { t, locale } = useTranslation();
   const { getErrorText } = useErrorText();
   const { failures = [], recalls = [], lastError } = record;
@@ -68,4 +68,4 @@ const Notices = ({ record }) => {
   );
 };
 
-export default Notices;
+export default RecordNotices;

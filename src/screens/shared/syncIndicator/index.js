@@ -5,13 +5,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import IconButton from '../../components/buttons/iconButton';
-import Touchable from '../../components/buttons/touchable';
-import Icon from '../../components/icons/icon';
-import AppText from '../../components/text/appText';
-import useSyncStatus from '../../hooks/useSyncStatus';
-import { useStyles } from '../../themes';
-import { useTranslation } from '../../translations';
+import IconButton from '../../../components/buttons/iconButton';
+import Touchable from '../../../components/buttons/touchable';
+import Icon from '../../../components/icons/icon';
+import AppText from '../../../components/text/appText';
+import useSyncStatus from '../../../hooks/useSyncStatus';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
 import { createStyles } from './styles';
 import SyncSheet from './SyncSheet';
 

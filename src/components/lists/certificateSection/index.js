@@ -1,12 +1,13 @@
 import Award from 'lucide-react-native/icons/award';
 import { View } from 'react-native';
-import ListRow from '../../../components/lists/listRow';
-import SectionHeader from '../../../components/lists/sectionHeader';
-import AppText from '../../../components/text/appText';
+
+import { getCertificateValidity } from '../../../domain/oversight';
 import { useTranslation } from '../../../translations';
 import { formatDate, getToday } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { getCertificateValidity } from './controller';
+import AppText from '../../text/appText';
+import ListRow from '../listRow';
+import SectionHeader from '../sectionHeader';
 
 const CertificateRow = ({ certificate }) => {
   const { t, locale } = useTranslation();

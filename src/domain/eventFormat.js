@@ -1,6 +1,6 @@
-import { formatFieldValue } from '../../domain/fieldFormat';
-import { findField } from '../../domain/recordKinds';
-import { formatNumber } from '../../utils/numbers';
+import { formatNumber } from '../utils/numbers';
+import { formatFieldValue } from './fieldFormat';
+import { findField } from './recordKinds';
 
 const ENUM_SCOPES = { role: 'common.roles', status: 'common.statuses' };
 const NUMBER_FIELDS = ['sentQty', 'receivedQty', 'pondAreaM2'];
@@ -15,7 +15,7 @@ export const getRecordTitle = ({ kind, label }, t) =>
 export const formatEventNumber = (seq, { t, locale }) =>
   t('trace.eventNumber', { seq: formatNumber(seq, locale) });
 
-export const getFieldLabel = (field, t) =>
+export const getPublicFieldLabel = (field, t) =>
   t(`trace.fields.${field}`, {
     defaults: [{ scope: `fields.labels.${field}` }, { scope: 'trace.failures.unknownField' }],
   });
@@ -31,4 +31,4 @@ export const formatPublicValue = (field, value, { t, locale }) => {
 
 /** Whether the sealed text of `field` means something to a reader. Ids and lists of them do not. */
 export const isReadableField = (field, t) =>
-  !findField(field)?.source && getFieldLabel(field, t) !== t('trace.failures.unknownField');
+  !findField(field)?.source && getPublicFieldLabel(field, t) !== t('trace.failures.unknownField');
