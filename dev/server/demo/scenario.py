@@ -109,7 +109,7 @@ class DemoScenario:
         )
         release_product(self.plant, product)
 
-    def add_open_seed_work(self) -> None:
+    def add_recent_seed_batches(self) -> None:
         """The newest batch's corrected test result raises a flag."""
         hatchery, farm = self.hatcheries[0], self.certified_ponds[0].farm
         stocked_batch = create_seed_batch(hatchery, "NC-PL15-02", days_ago=35, test_result="pass")
@@ -123,7 +123,7 @@ class DemoScenario:
         )
         hatchery.send_handover(new_batch, farm, 100_000)
 
-    def add_open_plant_work(self) -> None:
+    def add_recent_plant_deliveries(self) -> None:
         """The plant gets an unreleased product, a lot with a flagged shortfall, and a handover."""
         collector, ponds = self.collectors[1], self.uncertified_ponds
         packed_lot = deliver_harvests(collector, self.plant, ponds[:3], days_ago=2)
@@ -138,7 +138,7 @@ class DemoScenario:
         sent_lot = collect_harvests(collector, ponds[6:], days_ago=1)
         collector.send_handover(sent_lot, self.plant, sent_lot["weightKg"])
 
-    def add_open_harvest_work(self) -> None:
+    def add_recent_harvests(self) -> None:
         """The first collector gets lots to merge and handovers to accept; a farm keeps a lot."""
         collector = self.collectors[0]
         for pond in self.certified_ponds[:-3]:
@@ -161,9 +161,9 @@ def seed_demo_data(app: FastAPI) -> None:
         scenario.add_product_of_all_farms()
         scenario.add_certified_product()
         scenario.add_recalled_product()
-        scenario.add_open_seed_work()
-        scenario.add_open_plant_work()
-        scenario.add_open_harvest_work()
+        scenario.add_recent_seed_batches()
+        scenario.add_recent_plant_deliveries()
+        scenario.add_recent_harvests()
         scenario.add_pending_farm()
         with app.state.session_factory.begin() as session:
             run_audit(session)

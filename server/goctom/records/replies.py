@@ -34,8 +34,8 @@ def build_reply_fields(
         "facility_id": record.facility_id,
         "created_at": record.created_at,
         "photos": photos,
-        "hash": seal and seal.hash,
-        "sealed_at": seal and seal.created_at,
+        "hash": seal.hash if seal else None,
+        "sealed_at": seal.created_at if seal else None,
     }
 
 

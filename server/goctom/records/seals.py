@@ -16,18 +16,17 @@ from goctom.ledger.verifier import IntactEvent
 from goctom.models.ledger import EventAction, EventType, LedgerEvent, SubjectType
 from goctom.models.record import Record
 
-# The events whose `data` holds every value of their subject.
-_VALUE_ACTIONS = (EventAction.COMMIT, EventAction.ARRIVE, EventAction.CORRECT, EventAction.SEND)
+# The events that a correction, an arrival or a handover decision can amend.
+_AMENDABLE_ACTIONS = (EventAction.COMMIT, EventAction.ARRIVE, EventAction.CORRECT, EventAction.SEND)
 _SELECT_SEALS = (
-    select(*LedgerEvent.__table__.c["subject_id", "id", "hash", "created_at"])
-    .where(match_any(LedgerEvent.subject_id), LedgerEvent.action.in_(_VALUE_ACTIONS))
+    select(*LedgerEvent.__table__.c["subject_id", "hash", "created_at"])
+    .where(match_any(LedgerEvent.subject_id), LedgerEvent.action.in_(_AMENDABLE_ACTIONS))
     .order_by(LedgerEvent.seq)
 )
 
 
 @dataclass(frozen=True)
 class Seal:
-    id: UUID
     hash: str
     created_at: datetime
 
@@ -39,11 +38,11 @@ def get_subject_type(record: Record) -> SubjectType:
 def load_latest_seals(session: Session, subject_ids: Iterable[UUID]) -> dict[UUID, Seal]:
     """Return the latest event that sealed the values of each of `subject_ids`."""
     rows = session.connection().execute(_SELECT_SEALS, {"ids": subject_ids})
-    return {row.subject_id: Seal(row.id, row.hash, row.created_at) for row in rows}
+    return {row.subject_id: Seal(row.hash, row.created_at) for row in rows}
 
 
 def get_latest_seal(session: Session, subject_id: UUID) -> IntactEvent:
-    return get_amendable_event(session, subject_id, _VALUE_ACTIONS)
+    return get_amendable_event(session, subject_id, _AMENDABLE_ACTIONS)
 
 
 def append_record_event(

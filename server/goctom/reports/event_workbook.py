@@ -23,8 +23,18 @@ from goctom.trace.privacy import PUBLIC_FIELDS, get_public_values
 Cells = dict[str, Cell]
 
 _LEADING_COLUMNS = (
-    *("seq", "sealed_at", "badge", "kind", "action", "code"),
-    *("facility", "facility_code", "role", "district", "sources", "receiver"),
+    "seq",
+    "sealed_at",
+    "badge",
+    "kind",
+    "action",
+    "code",
+    "facility",
+    "facility_code",
+    "role",
+    "district",
+    "sources",
+    "receiver",
 )
 _TRAILING_COLUMNS = ("details", "hash")
 _CODE_FIELDS = ("batchCode", "code", "traceCode")

@@ -109,14 +109,20 @@ def _seal_amendment(
     _notify_readers(session, record)
 
     data = merge_changed_data(previous_seal, previous_data, build_record_data(record))
-    data.pop("reason", None)
+    if reason is None:
+        event_type, action = EventType.SEAL, EventAction.ARRIVE
+        # The previous seal has a reason if it was a correction.
+        data.pop("reason", None)
+    else:
+        event_type, action = EventType.CORRECTION, EventAction.CORRECT
+        data["reason"] = reason
     event = append_record_event(
         session,
         member,
         record,
-        EventAction.CORRECT if reason else EventAction.ARRIVE,
-        {**data, "reason": reason} if reason else data,
-        event_type=EventType.CORRECTION if reason else EventType.SEAL,
+        action,
+        data,
+        event_type=event_type,
         photos=previous_seal.photos,
         ref_event_id=UUID(previous_seal.stored.id),
     )

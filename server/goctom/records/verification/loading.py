@@ -50,7 +50,7 @@ def load_subjects_by_id(session: Session, subject_type: str, ids: Collection[str
     return [Subject(subject_type, subject_id, rows_by_id.get(subject_id)) for subject_id in ids]
 
 
-def list_sealed_child_ids(
+def load_sealed_child_ids(
     session: Session, parent_ids: Iterable[str]
 ) -> defaultdict[str, set[str]]:
     """Return the pond logs, trips and handovers that the ledger links to `parent_ids`, by type.

@@ -23,8 +23,8 @@ from goctom.records.storage.tables import (
     TRIP,
 )
 from goctom.records.verification.loading import (
-    list_sealed_child_ids,
     load_events_and_attachments,
+    load_sealed_child_ids,
     load_subjects,
     load_subjects_by_id,
 )
@@ -135,7 +135,7 @@ def _load_unlinked_children(
     parent_ids = [subject.id for subject in linked_subjects if subject.type in parent_types]
     linked_ids = {subject.id for subject in linked_subjects}
     children = []
-    for subject_type, child_ids in list_sealed_child_ids(session, parent_ids).items():
+    for subject_type, child_ids in load_sealed_child_ids(session, parent_ids).items():
         if unlinked_ids := child_ids - linked_ids:
             children += load_subjects_by_id(session, subject_type, unlinked_ids)
     return children

@@ -10,8 +10,8 @@ from goctom.models.ledger import SubjectType
 from goctom.records.storage.tables import HANDOVER
 from goctom.records.verification.checks import sort_failures, verify_subject
 from goctom.records.verification.loading import (
-    list_sealed_child_ids,
     load_events_and_attachments,
+    load_sealed_child_ids,
     load_subjects,
     load_subjects_by_id,
 )
@@ -35,7 +35,7 @@ def verify_record(
     ids = [str(subject_id)]
     [record] = load_subjects_by_id(session, subject_type, ids)
     handovers = load_subjects(session, SubjectType.HANDOVER, _SELECT_RECORD_HANDOVERS, ids=ids)
-    sealed_ids = list_sealed_child_ids(session, ids)[SubjectType.HANDOVER]
+    sealed_ids = load_sealed_child_ids(session, ids)[SubjectType.HANDOVER]
     if unlinked_ids := sealed_ids - {handover.id for handover in handovers}:
         handovers += load_subjects_by_id(session, SubjectType.HANDOVER, unlinked_ids)
     load_events_and_attachments(session, [record, *handovers])
