@@ -55,6 +55,9 @@ test('inspector-review', async ({ page, openApp, t, capture }) => {
   await openFacilityReview(page, facility, t);
   await scrollToText(page, t('inspection.review.history'));
   await capture('approved');
+  await clickButton(page, t('inspection.decisions.suspend.label'));
+  await capture('suspension');
+  await clickButton(page, t('common.actions.cancel'));
 
   await clickButton(page, t('inspection.certificate.title'));
   await fillField(page, t('fields.labels.scheme'), 'Tôm rừng sinh thái');
@@ -74,6 +77,8 @@ test('inspector-review-suspended', async ({ page, openApp, t, capture }) => {
   await openFacilityReview(page, facility, t);
   await waitForText(page, t('inspection.review.position'));
   await capture();
+  await clickButton(page, t('inspection.decisions.reinstate.label'));
+  await capture('reinstatement');
 });
 
 test('inspector-records', async ({ page, openApp, t, capture }) => {

@@ -62,3 +62,12 @@ test('profile-staff', async ({ page, openProfile, t, capture }) => {
   await clickButton(page, t('profile.staff.remove', { name: staff.email }));
   await capture('remove');
 });
+
+test('profile-leave', async ({ page, openProfile, t, capture }) => {
+  const owner = await createMember('farm');
+  const staff = await signIn(createEmail());
+  await staff.post(`/invites/${(await owner.post('/invites')).code}/use`);
+  await openProfile(staff);
+  await clickRow(page, t('profile.leave.action'));
+  await capture();
+});

@@ -3,7 +3,7 @@ import {
   disconnectFarm,
   stockRemainingSeed,
 } from '../e2e/support/handoverSteps';
-import { clickButton, fillField, findText } from '../e2e/support/pageSteps';
+import { clickButton, clickRow, fillField, findText, openTab } from '../e2e/support/pageSteps';
 import { test } from './fixtures';
 
 const queueStockingAndLog = async (page, t) => {
@@ -42,4 +42,9 @@ test('sync-queue', async ({ page, context, openApp, t, capture }) => {
   await context.setOffline(false);
   await findText(page, t('sync.openDraft')).waitFor();
   await capture('refused');
+
+  await clickButton(page, t('common.actions.close'));
+  await openTab(page, t('common.tabs.profile'));
+  await clickRow(page, t('profile.signOut.action'));
+  await capture('sign-out');
 });

@@ -2,7 +2,7 @@ export default {
   notRefreshed: 'Chưa cập nhật được.',
   listIncomplete: 'Chưa tải được phần còn lại của danh sách.',
   seal: {
-    title: 'Xem lại trước khi niêm phong',
+    title: 'Kiểm tra lần cuối',
     message: 'Đã niêm phong thì không thể sửa hay xóa.',
   },
   agency: {
@@ -12,7 +12,7 @@ export default {
         'Hãy gửi mã này cho đơn vị vận hành Gốc Tôm. Cơ quan được duyệt là bạn có thể bắt đầu kiểm tra.',
     },
     suspended: {
-      title: 'Cơ quan đang bị tạm đình chỉ',
+      title: 'Cơ quan đang bị đình chỉ',
       message:
         'Bạn chưa thể kiểm tra cho đến khi đơn vị vận hành Gốc Tôm khôi phục quyền. Hãy nêu mã này khi liên hệ.',
     },
@@ -57,11 +57,11 @@ export default {
     },
     suspend: {
       label: 'Đình chỉ',
-      title: 'Tạm đình chỉ cơ sở này?',
+      title: 'Đình chỉ cơ sở này?',
       message:
         '%{name} sẽ không thể niêm phong, giao hay nhận hàng, và sẽ thấy lý do bạn ghi. Đình chỉ không kèm thu hồi hàng.',
-      confirm: 'Tạm đình chỉ cơ sở',
-      done: 'Đã tạm đình chỉ cơ sở',
+      confirm: 'Đình chỉ cơ sở',
+      done: 'Đã đình chỉ cơ sở',
     },
     note: {
       label: 'Ghi chú',
@@ -82,7 +82,7 @@ export default {
   certificate: {
     title: 'Thêm chứng nhận',
     notice:
-      'Chứng nhận được công khai. Sản phẩm chỉ mang một tiêu chuẩn khi mọi cơ sở nuôi đều có chứng nhận đó vào ngày thu hoạch, nên hãy ghi tên tiêu chuẩn thống nhất. Muốn sửa, chấm dứt hoặc gia hạn, hãy ghi lại cùng tiêu chuẩn và số chứng nhận với toàn bộ thời gian hiệu lực.',
+      'Chứng nhận được công khai. Sản phẩm chỉ mang một tiêu chuẩn khi mọi hộ nuôi đều có chứng nhận đó vào ngày thu hoạch, nên hãy ghi tên tiêu chuẩn thống nhất. Muốn sửa, chấm dứt hoặc gia hạn, hãy ghi lại cùng tiêu chuẩn và số chứng nhận với toàn bộ thời gian hiệu lực.',
     confirm: 'Niêm phong chứng nhận',
     done: 'Đã niêm phong chứng nhận',
   },

@@ -11,7 +11,7 @@ export const createStyles = ({ colors, spacing }) =>
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colors.inputBorder,
     },
-    label: { flexShrink: 1, maxWidth: '55%' },
+    label: { flexShrink: 1, maxWidth: '66%' },
     value: { flex: 1, alignItems: 'flex-end' },
     // Wide enough for a badge on one line.
     elementValue: { minWidth: '48%' },

@@ -27,7 +27,8 @@ const ConversionButton = ({ hectares }) => {
 /** Farmers think in hectares, so the field converts in both directions. */
 const AreaField = () => {
   const { t, locale } = useTranslation();
-  const { value: area } = parseNumber(useWatch({ name: 'areaM2' }));
+  const text = useWatch({ name: 'areaM2' });
+  const area = parseNumber(text).value ?? parseNumber(text, { decimals: 2 }).value;
   const hint = area > 0 ? `= ${formatHectares(area, locale)}` : t('forms.ponds.areaHint');
   return (
     <>
