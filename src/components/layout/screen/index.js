@@ -32,7 +32,12 @@ const Screen = ({
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      {!isHeaderInScrollView && header}
+      {/* The scroll view starts below the status bar, which would hide its refresh indicator. */}
+      {isHeaderInScrollView ? (
+        <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      ) : (
+        header
+      )}
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
@@ -41,14 +46,15 @@ const Screen = ({
           refreshControl={refreshControl}
           contentContainerStyle={styles.scrollContent}
         >
-          {isHeaderInScrollView && header}
+          {isHeaderInScrollView && (
+            <View style={styles.headerClip}>
+              <View style={{ marginTop: -insets.top }}>{header}</View>
+            </View>
+          )}
           <View style={[styles.scrollContent, isPadded && styles.padded]}>{children}</View>
         </ScrollView>
       ) : (
         <View style={[styles.fixedContent, isPadded && styles.padded]}>{children}</View>
-      )}
-      {isHeaderInScrollView && (
-        <View style={[styles.statusBarBackground, { height: insets.top }]} />
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
       <View style={{ height: bottomInset }} />

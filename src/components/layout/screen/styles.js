@@ -11,13 +11,9 @@ export const createStyles = ({ colors, spacing }) =>
       paddingTop: spacing.sm,
       paddingBottom: spacing.xl,
     },
-    statusBarBackground: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      right: 0,
-      backgroundColor: colors.header,
-    },
+    statusBarBackground: { backgroundColor: colors.header },
+    // Cuts off the space that the header reserves for the status bar.
+    headerClip: { overflow: 'hidden' },
     footer: {
       gap: spacing.md,
       paddingHorizontal: spacing.gutter,
