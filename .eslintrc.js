@@ -70,6 +70,7 @@ module.exports = {
     'import/no-restricted-paths': [
       'error',
       {
+        basePath: __dirname,
         zones: [
           ...layerZones,
           ...screenZones,
