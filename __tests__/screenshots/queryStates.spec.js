@@ -35,7 +35,10 @@ const SCREENS = {
 
 for (const [name, { url, openScreen }] of Object.entries(SCREENS)) {
   test(`${name}-unavailable`, async ({ page, openApp, t, capture }) => {
-    const { promise: disconnection, resolve: disconnect } = Promise.withResolvers();
+    let disconnect;
+    const disconnection = new Promise((resolve) => {
+      disconnect = resolve;
+    });
     await page.route(url, (route) => disconnection.then(() => route.abort()));
     await openApp(await signInAsDemo('farm'));
     await openScreen(page, t);
