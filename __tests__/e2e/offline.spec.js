@@ -1,4 +1,4 @@
-import { createStockedFarm } from './support/factories';
+import { createStockedFarm, getDateFromToday, inspectFacility } from './support/factories';
 import { expect, test } from './support/fixtures';
 import {
   COLLECTOR_NAME,
@@ -48,7 +48,7 @@ test('acceptance 10: an offline pond log seals within 30 s of reconnecting', asy
 
 test('a commit whose reply is lost seals once', async ({ page, openApp }) => {
   const { farm } = await createStockedFarm();
-  await page.route('**/commit', (route) => route.fetch().then(() => route.abort()));
+  await page.route('**/commit', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await openApp(farm);
 
   await clickButton(page, 'Pond log');
@@ -58,6 +58,51 @@ test('a commit whose reply is lost seals once', async ({ page, openApp }) => {
   const { items: logs } = await farm.get('/records?kind=pond_log');
   expect(logs).toHaveLength(1);
   expect((await farm.get(`/records/${logs[0].id}`)).events).toHaveLength(1);
+});
+
+/** Commits a pond log, and closes the app after the server has sealed it but before any reply. */
+const commitWithoutReply = async (page) => {
+  await page.route('**/commit', (route) => route.fetch().then(() => route.abort()));
+  const lostReply = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await clickButton(page, 'Pond log');
+  await commitPondLog(page);
+  await lostReply;
+  await page.goto('/blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+};
+
+test('a commit whose reply is lost ends as sent after a correction and a suspension', async ({
+  page,
+  openApp,
+}) => {
+  const { farm } = await createStockedFarm();
+  await openApp(farm);
+  await commitWithoutReply(page);
+  const { items: logs } = await farm.get('/records?kind=pond_log');
+  const correction = { reason: 'Misread', changes: { salinityPpt: 25 } };
+  await farm.post(`/records/${logs[0].id}/corrections`, correction);
+  await inspectFacility(farm.facility, 'suspend', 'Residue test');
+
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'Everything is sent' })).toBeVisible();
+});
+
+test("a phone whose clock is two days slow seals a log with today's date", async ({
+  page,
+  openApp,
+}) => {
+  const { farm } = await createStockedFarm();
+  await page.clock.setSystemTime(Date.now() - 2 * 86_400_000);
+  await openApp(farm);
+
+  await clickButton(page, 'Pond log');
+  await commitPondLog(page);
+
+  await expect(findHeading(page, 'Sealed')).toBeVisible();
+  expect((await farm.get('/records?kind=pond_log')).items).toMatchObject([
+    { date: getDateFromToday(0) },
+  ]);
 });
 
 test('two photos attached offline are sealed after a restart', async ({ page, openApp }) => {

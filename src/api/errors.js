@@ -31,8 +31,8 @@ export const convertAxiosError = ({ code, message, response }) => {
   }
   const { status, data, headers } = response;
   const details = { status, retryAfterSeconds: Number(headers['retry-after']) || undefined };
-  // A body without a code comes from a proxy or a captive portal, not from the API.
-  return data?.code
+  // A body without a string code comes from a proxy or a captive portal, not from the API.
+  return typeof data?.code === 'string'
     ? createApiError(data.code, { ...data, ...details })
     : createApiError('unexpected_reply', { message, ...details });
 };

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { clockOffsetChanged } from '../api/client';
+
 /** Small settings of this phone, such as the language. They outlive a session. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -9,6 +11,10 @@ export const preferencesSlice = createSlice({
       state[name] = value;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(clockOffsetChanged, (state, { payload: offsetMs }) => {
+      state.clockOffsetMs = offsetMs;
+    }),
   selectors: {
     selectPreference: (state, name) => state[name],
   },

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectDraft, selectDrafts, selectOperations } from '../redux/userData';
+import { getCurrentInstant } from '../utils/clock';
 import { updateDatabase } from './localDatabase';
 
 export const listFileNames = (drafts) =>
@@ -34,7 +35,7 @@ export const selectEditableDrafts = createSelector(
 
 export const writeDraft = async (database, draft) => {
   const previousDraft = selectDraft(database.getState(), draft.id);
-  const updatedAt = new Date().toISOString();
+  const updatedAt = getCurrentInstant();
   await database.saveItems('drafts', [
     { isListed: true, fields: {}, photos: [], ...draft, updatedAt },
   ]);

@@ -7,7 +7,7 @@ import { selectFacility } from '../redux/userData';
 import { connectLiveUpdates } from './liveUpdates';
 import { requestSending } from './outbox';
 import { createQueue } from './queue';
-import { maintainSnapshot, SNAPSHOT_NAMES_BY_ROLE } from './snapshots';
+import { maintainSnapshot, refreshFailedSnapshots, SNAPSHOT_NAMES_BY_ROLE } from './snapshots';
 
 const REFRESH_DELAY_MS = 300;
 
@@ -66,6 +66,7 @@ export const startFacilitySync = (store, device, transport) => {
     openSocket: transport.openSocket,
     onMessage: (message) => {
       if (message.type === 'ready') queue.start();
+      if (message.type === 'heartbeat') dispatch(refreshFailedSnapshots());
       refresher.markStale(listChangedTags(message));
     },
     onRefused: () => refresher.markStale(['Me']),

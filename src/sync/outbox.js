@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { getPageItems } from '../api/paging';
 import { selectDraft, selectFacility, selectOperations, selectSnapshot } from '../redux/userData';
+import { getCurrentInstant } from '../utils/clock';
 import { isDraftEditable, removeDraft, writeDraft } from './drafts';
 import { updateDatabase } from './localDatabase';
 import { findOperation, listDependants } from './operations';
@@ -18,6 +19,14 @@ const updateOutbox = (update) => async (dispatch) => {
 const findRefusal = (operations, subjectId) =>
   operations.find(({ status, body }) => status === 'refused' && body.id === subjectId);
 
+/** An older edit of the same pond takes the new body, which it would otherwise overwrite. */
+const replaceRefusal = (operations, refusal, operation) => [
+  { ...operation, id: refusal.id },
+  ...listDependants(operations, refusal).map((dependant) =>
+    dependant.kind === 'pond' ? { ...dependant, body: operation.body } : dependant,
+  ),
+];
+
 /**
  * Appends one operation per body, in one write. An operation replaces the refused one on the same
  * subject, whose dependants move behind it.
@@ -30,14 +39,14 @@ const appendOperations = async ({ getState, saveItems }, kind, bodies) => {
     status: 'waiting',
     attempts: 0,
     lastError: null,
-    createdAt: new Date().toISOString(),
+    createdAt: getCurrentInstant(),
   };
   const appendedOperations = bodies.flatMap((body) => {
     const operation = { ...initialFields, kind, body };
     const refusal = findRefusal(operations, body.id);
     // A rejection also replaces a refused acceptance, and the reverse.
     return refusal && (refusal.kind === kind || ['accept', 'reject'].includes(refusal.kind))
-      ? [{ ...operation, id: refusal.id }, ...listDependants(operations, refusal)]
+      ? replaceRefusal(operations, refusal, operation)
       : [{ ...operation, id: createUuid() }];
   });
   const nextSequence = (operations.at(-1)?.sequence ?? 0) + 1;
@@ -101,12 +110,12 @@ export const sendHandovers = (handovers) =>
     handovers.map((handover) => ({
       ...handover,
       status: 'sent',
-      sentAt: new Date().toISOString(),
+      sentAt: getCurrentInstant(),
     })),
   );
 
 const enqueueDecision = (kind, { localState, refusal, ...handover }, decision) =>
-  enqueueOnce(kind, [{ ...handover, ...decision, decidedAt: new Date().toISOString() }]);
+  enqueueOnce(kind, [{ ...handover, ...decision, decidedAt: getCurrentInstant() }]);
 
 export const acceptHandover = (handover, { receivedQty, note }) =>
   enqueueDecision('accept', handover, { status: 'accepted', receivedQty, note });
@@ -118,10 +127,11 @@ export const cancelHandover = (handover) =>
   enqueueDecision('cancel', handover, { status: 'cancelled' });
 
 /** Sends a refused operation again, unchanged. */
-export const retryOperation = ({ kind, body }) =>
-  updateOutbox(async (database) => {
-    const isRefused = findRefusal(selectOperations(database.getState()), body.id);
-    if (isRefused) await appendOperations(database, kind, [body]);
+export const retryOperation = ({ id }) =>
+  updateOutbox(async ({ getState, saveItems }) => {
+    const operation = selectOperations(getState()).find((candidate) => candidate.id === id);
+    if (operation?.status !== 'refused') return;
+    await saveItems('operations', [{ ...operation, status: 'waiting', lastError: null }]);
   });
 
 /** Removes a refused operation. A handover that was never created takes its cancellation along. */

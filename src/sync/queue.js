@@ -41,6 +41,13 @@ export const createQueue = ({ store, token, facilityId, photoFiles, onPassFinish
     );
   };
 
+  /** Every reply to queued work has an `id`. Any other success comes from a captive portal. */
+  const sendQueuedRequest = async (config) => {
+    const reply = await dispatch(sendRequest(config, token));
+    if (reply?.id) return reply;
+    throw createApiError('unexpected_reply', { message: `The reply of ${config.url} has no id` });
+  };
+
   /** Stores the outcome of one attempt, and rejects if the operation has to be retried. */
   const sendOperation = async (operation) => {
     const saveChanges = (changes) => dispatch(updateOperation(operation.id, changes));
@@ -49,7 +56,7 @@ export const createQueue = ({ store, token, facilityId, photoFiles, onPassFinish
         throw createApiError('facility_changed');
       }
       const result = await SENDERS[operation.kind](operation, {
-        request: (config) => dispatch(sendRequest(config, token)),
+        request: sendQueuedRequest,
         saveBody: (body) => saveChanges({ body }),
         photoFiles,
       });

@@ -27,7 +27,7 @@ const uploadPhoto = async (draft, photoIndex, { request, photoFiles }) => {
 };
 
 /** Every step can be repeated: the server answers a repeated step with its first result. */
-const sendCommit = async ({ id: idempotencyKey, body: draft }, context) => {
+const uploadDraft = async (draft, context) => {
   const { request, saveBody } = context;
   const url = `/records/${draft.id}`;
   const photos = [...draft.photos];
@@ -47,10 +47,18 @@ const sendCommit = async ({ id: idempotencyKey, body: draft }, context) => {
     }
     record = await putDraft();
   }
-  if (record.hash) return record;
+  await saveBody({ ...draft, photos, version: record.version });
+  return record.version;
+};
 
-  const data = { version: record.version };
-  return request({ method: 'POST', url: `${url}/commit`, data, idempotencyKey });
+/**
+ * Once `version` is stored, a retry only replays the commit. The record may be sealed by then, and
+ * after a correction or a suspension the server would refuse its draft.
+ */
+const sendCommit = async ({ id: idempotencyKey, body: draft }, context) => {
+  const data = { version: draft.version ?? (await uploadDraft(draft, context)) };
+  const url = `/records/${draft.id}/commit`;
+  return context.request({ method: 'POST', url, data, idempotencyKey });
 };
 
 const sendPond = ({ body: { id, ...data } }, { request }) =>

@@ -62,15 +62,25 @@ const listObsoleteOperations = (state) => {
   );
 };
 
+/** Returns the snapshots of a facility that, according to `snapshot`, the user has left. */
+const listRevokedSnapshotNames = (state, snapshot) => {
+  const facility = selectFacility(state);
+  const hasLeft = snapshot.id === 'me' && facility && snapshot.data.facility?.id !== facility.id;
+  return hasLeft ? SNAPSHOT_NAMES_BY_ROLE[facility.role] : [];
+};
+
 const saveSnapshot =
   (snapshot) =>
   (dispatch, getState, { device, runExclusive }) => {
+    const revokedNames = listRevokedSnapshotNames(getState(), snapshot);
+    dispatch(itemsDeleted({ collection: 'snapshots', ids: revokedNames }));
     dispatch(itemsSaved({ collection: 'snapshots', items: [snapshot] }));
     const obsoleteIds = listObsoleteOperations(getState()).map((operation) => operation.id);
     dispatch(itemsDeleted({ collection: 'operations', ids: obsoleteIds }));
 
     const { snapshots, operations } = openUserDatabase(device.storage, selectUserId(getState()));
     const write = runExclusive(async () => {
+      if (revokedNames.length > 0) await snapshots.deleteItems(revokedNames);
       const isStorable = JSON.stringify(snapshot).length <= MAX_SNAPSHOT_LENGTH;
       await (isStorable ? snapshots.writeItems([snapshot]) : snapshots.deleteItems([snapshot.id]));
       if (obsoleteIds.length > 0) await operations.deleteItems(obsoleteIds);
@@ -111,7 +121,14 @@ export const refreshSnapshot = (name) => (dispatch) => {
   return dispatch(endpoint.initiate(argument, { subscribe: false, forceRefetch: true }));
 };
 
-export const refreshAllSnapshots = () => (dispatch, getState) => {
-  const names = ['me', ...SNAPSHOT_NAMES_BY_ROLE[selectFacility(getState()).role]];
-  return Promise.all(names.map((name) => dispatch(refreshSnapshot(name))));
+const listSnapshotNames = (state) => ['me', ...SNAPSHOT_NAMES_BY_ROLE[selectFacility(state).role]];
+
+export const refreshAllSnapshots = () => (dispatch, getState) =>
+  Promise.all(listSnapshotNames(getState()).map((name) => dispatch(refreshSnapshot(name))));
+
+export const refreshFailedSnapshots = () => (dispatch, getState) => {
+  for (const name of listSnapshotNames(getState())) {
+    const { endpoint, argument } = SNAPSHOT_QUERIES[name];
+    if (endpoint.select(argument)(getState()).isError) dispatch(refreshSnapshot(name));
+  }
 };

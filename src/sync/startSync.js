@@ -3,9 +3,11 @@ import { AppState } from 'react-native';
 
 import { ALL_TAGS, baseApi } from '../api/baseApi';
 import { connectionChanged } from '../api/client';
+import { selectPreference } from '../redux/preferences';
 import { selectToken } from '../redux/session';
 import { restorePreferences } from '../redux/store';
 import { selectFacility } from '../redux/userData';
+import { setClockOffset } from '../utils/clock';
 import { restoreSession } from './auth';
 import { startFacilitySync, syncResumed } from './facilitySync';
 import { retryDatabaseLoad } from './localDatabase';
@@ -37,6 +39,12 @@ const selectMembershipKey = (state) => {
   const token = selectToken(state);
   const facility = selectFacility(state);
   return token && facility ? `${facility.id} ${token}` : null;
+};
+
+const restoreState = async (store) => {
+  await restorePreferences(store);
+  setClockOffset(selectPreference(store.getState(), 'clockOffsetMs') ?? 0);
+  await store.dispatch(restoreSession());
 };
 
 /** Restores the stored state and keeps it in step with the server until `stop` is called. */
@@ -73,7 +81,7 @@ export const startSync = (store, device, transport) => {
     () => dispatch(baseApi.util.resetApiState()),
   ];
   return {
-    restored: restorePreferences(store).then(() => dispatch(restoreSession())),
+    restored: restoreState(store),
     stop: () => stopFunctions.forEach((stop) => stop()),
   };
 };

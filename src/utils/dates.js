@@ -3,6 +3,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { getCurrentTime } from './clock';
+
 dayjs.extend(utc);
 
 // Asia/Ho_Chi_Minh has no daylight saving time.
@@ -33,7 +35,7 @@ const formatInVietnam = (value, pattern) =>
 
 export const toVietnamDate = (value) => formatInVietnam(value, ISO_DATE_FORMAT);
 
-export const getToday = () => toVietnamDate(Date.now());
+export const getToday = () => toVietnamDate(getCurrentTime());
 
 /** Adds months to a 'YYYY-MM-DD' date. A day that the target month lacks becomes its last day. */
 export const addMonths = (date, monthCount) =>

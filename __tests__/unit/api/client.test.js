@@ -24,7 +24,25 @@ test.each([200, 404, 502])('an HTML page with status %i is a transient error', a
   expect(isTransientError(error)).toBe(true);
 });
 
-test('a reply without a body resolves to null', async () => {
+test.each([
+  [200, ''],
+  [403, '{"code":403,"message":"Sign in to the Wi-Fi"}'],
+])("a captive portal's status %i with the body %j is a transient error", async (status, body) => {
+  const attempt = createStore(status, body).dispatch(sendRequest({ url: '/home' }));
+
+  await expect(attempt).rejects.toMatchObject({ code: 'unexpected_reply' });
+});
+
+test("a captive portal's 401 does not end the session", async () => {
+  const store = createStore(401, '<html>Sign in to the Wi-Fi</html>');
+  store.dispatch(sessionStarted({ userId: 'user-1', token: 'token-1' }));
+
+  await Promise.allSettled([store.dispatch(sendRequest({ url: '/home' }, 'token-1'))]);
+
+  expect(selectSessionStatus(store.getState())).toBe('signedIn');
+});
+
+test('a 204 reply resolves to null', async () => {
   expect(await createStore(204, '').dispatch(sendRequest({ url: '/me' }))).toBeNull();
 });
 

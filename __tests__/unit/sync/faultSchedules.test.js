@@ -47,8 +47,8 @@ const queueFarmWork = async (app) => {
 /** Refuses a request that comes too early. Returns the idempotency keys applied, by route. */
 const trackAppliedRequests = (backend) => {
   const keysByRoute = new Map();
-  backend.reply('POST /handovers', {});
-  backend.reply('POST /handovers/:id/accept', {});
+  backend.reply('POST /handovers', ({ body }) => body);
+  backend.reply('POST /handovers/:id/accept', ({ params }) => params);
   Object.entries(PREREQUISITES).forEach(([route, prerequisite]) =>
     backend.reply(route, ({ headers }, next) => {
       if (prerequisite && !keysByRoute.has(prerequisite))

@@ -46,6 +46,19 @@ test('a heartbeat causes no request', async () => {
   expect(app.backend.getRequests('GET /home')).toHaveLength(1);
 });
 
+test('a heartbeat repeats a refresh that failed', async () => {
+  app.backend.saveUser({ facility: { status: 'suspended' } });
+  app.backend.setOnline(false);
+  app.backend.sendLiveMessage({ type: 'change', topic: 'facility' });
+  await advanceTime(1_000);
+  app.backend.setOnline(true);
+
+  app.backend.sendLiveMessage({ type: 'heartbeat' });
+  await advanceTime();
+
+  expect(app.select(selectFacility).status).toBe('suspended');
+});
+
 test('a closed socket reconnects', async () => {
   socket.onclose({ code: 1006 });
   await advanceTime(1_000);

@@ -45,6 +45,20 @@ describe('sealing once', () => {
     expect(app.findLocalRecord('log-1').hash).toBe(app.backend.events[0].hash);
   });
 
+  test.each([
+    ['a correction', 409, 'record_sealed'],
+    ['a suspension', 422, 'facility_suspended'],
+  ])('a commit whose reply was lost is sealed after %s', async (description, status, code) => {
+    replyOnce(COMMIT_ROUTE, dropReply);
+    await app.dispatch(commitDraft(POND_LOG));
+
+    app.backend.refuse('PUT /records/:id', status, code);
+    await app.restart();
+
+    expect(app.listUnsentOperations()).toEqual([]);
+    expect(app.select(selectDrafts)).toEqual([]);
+  });
+
   test('two taps on Commit queue one operation', async () => {
     await app.setOnline(false);
 
@@ -138,6 +152,14 @@ describe('retries', () => {
     }
 
     expect(attemptCounts).toEqual([1, 2, 2, 3, 3, 4, 4]);
+  });
+
+  test("a captive portal's JSON does not count as the server's acknowledgement", async () => {
+    app.backend.reply('POST /handovers', { login: 'required' });
+
+    await app.dispatch(sendHandovers([buildHandover()]));
+
+    expect(app.listUnsentOperations()).toMatchObject([{ kind: 'send', status: 'waiting' }]);
   });
 
   test('a link that always fails at the last step still backs off', async () => {

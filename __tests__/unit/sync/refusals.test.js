@@ -88,6 +88,21 @@ describe('with a log of the refused stocking and a log of another cycle', () => 
   });
 });
 
+test('the latest edit of a refused pond is not overwritten by an earlier edit', async () => {
+  app.backend.reply('PUT /ponds/:id', ({ body }, next) => {
+    if (body.name !== 'Taken') return next();
+    throw createRefusal(422, 'validation_failed');
+  });
+  await app.setOnline(false);
+  await app.dispatch(savePond({ id: 'pond-1', name: 'Taken' }));
+  await app.dispatch(savePond({ id: 'pond-1', name: 'Earlier' }));
+  await app.setOnline(true);
+
+  await app.dispatch(savePond({ id: 'pond-1', name: 'Latest' }));
+
+  expect(app.backend.getRequests('PUT /ponds/:id').at(-1).body).toEqual({ name: 'Latest' });
+});
+
 describe('archiving', () => {
   test('a draft that never left the phone needs no request', async () => {
     await app.dispatch(saveDraft(buildStocking()));

@@ -3,7 +3,7 @@ import { selectSessionStatus } from '../../../src/redux/session';
 import { selectDrafts, selectFacility } from '../../../src/redux/userData';
 import { eraseAccountData, signIn, signOut } from '../../../src/sync/auth';
 import { saveDraft } from '../../../src/sync/drafts';
-import { commitDraft, commitDrafts } from '../../../src/sync/outbox';
+import { commitDraft, commitDrafts, retryOperation, savePond } from '../../../src/sync/outbox';
 import { selectBalances } from '../../../src/sync/projections/selectors';
 import { refreshSnapshot } from '../../../src/sync/snapshots';
 import { buildHeldLot, COLLECTOR } from '../../support/handoverFactories';
@@ -102,6 +102,26 @@ test('work queued for one facility is not sealed for the next one that the user 
   await app.dispatch(refreshSnapshot('me'));
 
   expect(app.findLocalRecord('log-1').lastError.code).toBe('facility_changed');
+});
+
+test("Retry does not save the previous facility's pond in the next one", async () => {
+  app.backend.refuse('PUT /ponds/:id', 403, 'membership_required');
+  await app.dispatch(savePond({ id: 'pond-1', name: 'East pond' }));
+  app.backend.saveUser({ facility: { id: 'facility-2' } });
+  await app.dispatch(refreshSnapshot('me'));
+
+  await app.dispatch(retryOperation(app.listUnsentOperations()[0]));
+
+  expect(app.backend.getRequests('PUT /ponds/:id')).toHaveLength(1);
+});
+
+test("the phone of removed staff keeps none of the facility's snapshots", async () => {
+  app.backend.saveUser({ facility: null });
+
+  await app.dispatch(refreshSnapshot('me'));
+
+  const keys = await app.device.storage.getAllKeys();
+  expect(keys.filter((key) => key.includes('/snapshots/'))).toEqual(['user/user-1/snapshots/me']);
 });
 
 test('a wrong code is refused and starts no session', async () => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { toMinuteInstant } from '../../../domain/instants';
 import { useStyles, useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
+import { getCurrentTime } from '../../../utils/clock';
 import {
   formatRelativeDateTime,
   formatRelativeDay,
@@ -40,7 +41,7 @@ const DateInput = ({ field, label, binding, hint, DatePicker }) => {
   const { mode, icon, format, toValue } = MODES[field.type];
 
   const openSheet = () => {
-    setPickedDate(new Date(binding.value || Date.now()));
+    setPickedDate(new Date(binding.value || getCurrentTime()));
     setIsOpen(true);
   };
 

@@ -5,6 +5,7 @@ import { getInputKg } from '../../../domain/recordRules';
 import { toApiFields, toFormValues, validateRecord } from '../../../domain/recordValues';
 import { getDefaultCycleValue, listSources, needsSources } from '../../../domain/sources';
 import { isMissingValueError } from '../../../domain/validation';
+import { getCurrentTime } from '../../../utils/clock';
 import { getToday } from '../../../utils/dates';
 
 export const STEPS = ['details', 'photos', 'review'];
@@ -43,7 +44,7 @@ const getDefaultValue = (field, { sources, ponds, lastValues, initialValues }) =
   }
   if (!field.required || field.allowsFuture) return undefined;
   if (field.type === 'date') return getToday();
-  if (field.type === 'dateTime') return Date.now();
+  if (field.type === 'dateTime') return getCurrentTime();
   return lastValues[field.name] ?? field.defaultValue;
 };
 
@@ -55,7 +56,7 @@ const getResumeKey = (kind, initialValues = {}) => JSON.stringify([kind, initial
  */
 export const isResumable = (draft, { kind, initialValues }) =>
   draft.resumeKey === getResumeKey(kind, initialValues) &&
-  (!draft.isListed || Date.now() - Date.parse(draft.updatedAt) < RESUME_TIMEOUT_MS);
+  (!draft.isListed || getCurrentTime() - Date.parse(draft.updatedAt) < RESUME_TIMEOUT_MS);
 
 export const createDraft = (kind, { stock, lastValues, initialValues = {} }) => {
   const sources = listSources(kind, stock);

@@ -21,6 +21,7 @@ import useFormSubmit from '../../../hooks/useFormSubmit';
 import useOutbox from '../../../hooks/useOutbox';
 import useRecords from '../../../hooks/useRecords';
 import { useTranslation } from '../../../translations';
+import { getCurrentTime } from '../../../utils/clock';
 import { formatRelativeDateTime } from '../../../utils/dates';
 import SealNotice from '../SealNotice';
 import { listSiblingTrips, OPEN_TRIP_FILTERS } from './controller';
@@ -33,7 +34,7 @@ const ArrivalForm = ({ trip }) => {
   const { data: openTrips = [] } = useRecords(OPEN_TRIP_FILTERS);
   const siblingTrips = listSiblingTrips(trip, openTrips);
   const [includesSiblings, setIncludesSiblings] = useState(true);
-  const [openedAt] = useState(() => toMinuteInstant(Date.now()));
+  const [openedAt] = useState(() => toMinuteInstant(getCurrentTime()));
   const form = useForm({
     defaultValues: { arriveAt: openedAt, tempC: trip.tempC ?? '' },
     resolver: createResolver(ARRIVAL_FIELDS, (values) => checkArrival({ ...trip, ...values })),

@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import contract from '../../../../domain/apiContract.json';
 import useDevice from '../../../../hooks/useDevice';
+import { getCurrentInstant } from '../../../../utils/clock';
 import { listMissingPhotos } from './missingPhotos';
 
 export const MAX_PHOTO_COUNT = contract.constants.maxPhotosPerRecord;
@@ -40,7 +41,7 @@ const usePhotos = (onImportingChange) => {
       if (duplicate.fileName !== fileName) await photoFiles.deleteFile(fileName);
       return;
     }
-    const takenAt = new Date().toISOString();
+    const takenAt = getCurrentInstant();
     setValue('photos', [...getValues('photos'), { fileName, sha256, takenAt }]);
   };
 
