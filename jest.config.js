@@ -1,3 +1,6 @@
+// Far from Vietnam, so that code which reads the local time zone fails on every machine.
+process.env.TZ = 'America/Los_Angeles';
+
 // These packages publish untranspiled source or ES modules only.
 const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',

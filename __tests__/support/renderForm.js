@@ -1,21 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../dev/fakes/backend';
 import { createMemoryDevice } from '../../dev/fakes/device/memoryDevice';
 import { openUserDatabase } from '../../src/db/userDatabase';
 import { RECORD_KINDS } from '../../src/domain/recordKinds';
 import formRoutes from '../../src/navigation/formRoutes';
+import { advanceTime } from './clock';
 import { fillField, pressButton, pressControl } from './interactions';
 import { renderScreen } from './renderScreen';
 import { createStock } from './stockFactories';
-
-/** Runs the calling file's tests on fake timers, from 05:30 on 8 January 2027 in Vietnam. */
-export const setUpFakeClock = () => {
-  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T05:30:00+07:00') }));
-  afterEach(() => jest.useRealTimers());
-};
-
-export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Opens the form route `name` for a member of `facility`, whose balances and ponds are `stock`. */
 export const renderFormRoute = async (

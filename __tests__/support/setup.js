@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { START_TIME } from './clock';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -16,3 +18,6 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // Animated then applies each end value at once.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+
+// A real timer would fire between two steps of a test, or after its end.
+beforeEach(() => jest.useFakeTimers({ now: new Date(START_TIME) }));

@@ -9,10 +9,9 @@ import { signIn } from '../../src/sync/auth';
 import { isUnsent } from '../../src/sync/operations';
 import { selectLocalRecords } from '../../src/sync/projections/selectors';
 import { startSync } from '../../src/sync/startSync';
+import { advanceTime } from './clock';
 import { createEnvironment } from './environment';
 import { FARM } from './handoverFactories';
-
-export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 const NEVER = new Promise(() => {});
 

@@ -9,8 +9,6 @@ const EMAIL = 'farm@example.test';
 
 const renderCodeScreen = () => renderScreen(SignInCode, { params: { email: EMAIL } });
 
-afterEach(() => jest.useRealTimers());
-
 describe('email', () => {
   test('ignores case and spaces', async () => {
     const { navigations } = await renderScreen(SignInEmail);
@@ -100,7 +98,6 @@ describe('code', () => {
   });
 
   test('the resend countdown includes time during which timers were suspended', async () => {
-    jest.useFakeTimers();
     await renderCodeScreen();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 

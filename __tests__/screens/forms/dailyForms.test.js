@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../support/clock';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import {
-  advanceTime,
   commitSinglePageForm,
   killApp,
   listSentRecords,
   pickDate,
   renderRecordForm,
-  setUpFakeClock,
 } from '../../support/renderForm';
 import { createCycle } from '../../support/stockFactories';
 
@@ -29,8 +28,6 @@ const stock = {
     }),
   ],
 };
-
-setUpFakeClock();
 
 describe('pond log', () => {
   test('is sent with the date in Vietnam, the default pond and the typed numbers', async () => {

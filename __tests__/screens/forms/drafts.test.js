@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
+import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
 import {
-  advanceTime,
   commitSinglePageForm,
   killApp,
   listStoredDrafts,
   renderRecordForm,
-  setUpFakeClock,
 } from '../../support/renderForm';
 import { createCycle, createPond, createSeedBalance } from '../../support/stockFactories';
 
@@ -25,8 +24,6 @@ const typeAndWait = async (label, text) => {
 
 const failWrites = ({ storage }) =>
   jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('The disk is full'));
-
-setUpFakeClock();
 
 test('opening a form saves no draft', async () => {
   const { device } = await renderRecordForm('pond_log', { stock });

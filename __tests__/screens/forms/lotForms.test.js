@@ -6,7 +6,6 @@ import {
   listSentRecords,
   pickDate,
   renderRecordForm,
-  setUpFakeClock,
 } from '../../support/renderForm';
 import { createHeldLot, createHeldLots } from '../../support/stockFactories';
 
@@ -15,8 +14,6 @@ const selectAllLots = async (fieldLabel) => {
   await pressControl('checkbox', /Select all/);
   await pressButton('Done');
 };
-
-setUpFakeClock();
 
 describe('buyer lot', () => {
   test('"Select all" merges 25 lots without typing a weight', async () => {

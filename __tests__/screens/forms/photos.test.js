@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../../dev/fakes/device/memoryDevice';
+import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
-import {
-  advanceTime,
-  commitSinglePageForm,
-  killApp,
-  renderRecordForm,
-  setUpFakeClock,
-} from '../../support/renderForm';
+import { commitSinglePageForm, killApp, renderRecordForm } from '../../support/renderForm';
 import { createCycle } from '../../support/stockFactories';
 
 const renderHarvestForm = (deviceOverrides) =>
@@ -22,8 +17,6 @@ const createGallery = (photoCount) => ({
 });
 
 const countThumbnails = () => screen.queryAllByRole('button', { name: /^Open photo/ }).length;
-
-setUpFakeClock();
 
 test('a camera photo and a gallery photo are sealed with the record', async () => {
   const { backend } = await renderHarvestForm();

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
-import {
-  advanceTime,
-  killApp,
-  listStoredDrafts,
-  renderFormRoute,
-  setUpFakeClock,
-} from '../../support/renderForm';
+import { killApp, listStoredDrafts, renderFormRoute } from '../../support/renderForm';
 import { createPond } from '../../support/stockFactories';
 
 const stock = { ponds: [createPond()] };
@@ -22,8 +17,6 @@ const savePond = async () => {
   await pressButton('Save pond');
   await advanceTime(100);
 };
-
-setUpFakeClock();
 
 test('a new pond is sent with its area and GPS pin', async () => {
   const { backend } = await renderFormRoute('PondForm');

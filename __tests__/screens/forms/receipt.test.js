@@ -8,7 +8,6 @@ import {
   fillSeedBatch,
   killApp,
   renderRecordForm,
-  setUpFakeClock,
 } from '../../support/renderForm';
 import { createCycle, createPond, createSeedBalance } from '../../support/stockFactories';
 
@@ -38,8 +37,6 @@ const commitRefusedStocking = async () => {
   await commitSteppedForm();
   return app;
 };
-
-setUpFakeClock();
 
 test('a sealed record shows its hash', async () => {
   const { backend } = await renderRecordForm('seed_batch');

@@ -1,13 +1,12 @@
 import TextField from '../../../src/components/inputs/textField';
+import { advanceTime } from '../../support/clock';
 import { fillField } from '../../support/interactions';
-import { advanceTime, renderRecordForm, setUpFakeClock } from '../../support/renderForm';
+import { renderRecordForm } from '../../support/renderForm';
 import { createCycle, createHeldLots } from '../../support/stockFactories';
 
 jest.mock('../../../src/components/inputs/textField', () =>
   jest.fn(jest.requireActual('../../../src/components/inputs/textField').default),
 );
-
-setUpFakeClock();
 
 test.each([
   ['pond_log', ['Salinity']],

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
+import { advanceTime } from '../../support/clock';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { buildRow } from '../../support/recordFactories';
-import { advanceTime, pickDate, renderFormRoute, setUpFakeClock } from '../../support/renderForm';
+import { pickDate, renderFormRoute } from '../../support/renderForm';
 
 const CORRECTION_ROUTE = 'POST /records/:id/corrections';
 const ARRIVAL_ROUTE = 'POST /records/:id/arrive';
@@ -53,8 +54,6 @@ const sealCorrection = async () => {
 };
 
 const listBodies = (backend, route) => backend.getRequests(route).map(({ body }) => body);
-
-setUpFakeClock();
 
 describe('correction', () => {
   test('says at once that the weight of a lot in a handover cannot change', async () => {

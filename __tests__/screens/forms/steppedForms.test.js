@@ -1,19 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
 import {
-  advanceTime,
   commitSteppedForm,
   continueToReview,
   fillSeedBatch,
   listSentRecords,
   listStoredDrafts,
   renderRecordForm,
-  setUpFakeClock,
 } from '../../support/renderForm';
 import { createPond, createSeedBalance } from '../../support/stockFactories';
-
-setUpFakeClock();
 
 describe('seed batch', () => {
   test('the review shows the values as they will be sealed', async () => {

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../support/clock';
 import { pressButton } from '../../support/interactions';
 import { buildAuditRun, LEDGER_HEAD } from '../../support/oversightFactories';
-import { advanceTime, killApp, setUpFakeClock } from '../../support/renderForm';
+import { killApp } from '../../support/renderForm';
 import { renderOversightRoute } from '../../support/renderOversight';
 
 const NEXT_HEAD = { seq: 130, hash: 'b'.repeat(64) };
 const CONFLICT_TITLE = 'The server disagrees with this phone’s checkpoint.';
-
-setUpFakeClock();
 
 const renderAudit = async (options) => {
   const view = await renderOversightRoute('LedgerAudit', options);

@@ -5,10 +5,8 @@ import { PLANT } from '../../support/handoverFactories';
 import { pressButton, pressControl } from '../../support/interactions';
 import { buildMaterialBalance } from '../../support/oversightFactories';
 import { buildDetail } from '../../support/recordFactories';
-import { pickDate, setUpFakeClock } from '../../support/renderForm';
+import { pickDate } from '../../support/renderForm';
 import { renderOversightRoute } from '../../support/renderOversight';
-
-setUpFakeClock();
 
 describe('export', () => {
   const renderExport = (options) =>

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { createMemoryDevice } from '../../../dev/fakes/device/memoryDevice';
 import customerRoutes from '../../../src/navigation/customerRoutes';
 import TraceScanner from '../../../src/screens/trace/traceScanner';
+import { advanceTime } from '../../support/clock';
 import { renderScreen } from '../../support/renderScreen';
 import { buildFailure, buildTrace, TRACE_URL } from '../../support/traceFactories';
 
@@ -30,6 +32,7 @@ const scanAndGoBack = async (device) => {
   await screen.findByText('Verified');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   await screen.findByText('Recent scans');
+  await advanceTime(100);
 };
 
 const getRequestedCodes = (backend) =>

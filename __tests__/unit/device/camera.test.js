@@ -96,9 +96,6 @@ describe('AndroidQrScanner', () => {
 
   const advanceFrames = (frameCount) => act(() => jest.advanceTimersByTimeAsync(frameCount * 150));
 
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test('decodes the code in a snapshot of the preview', async () => {
     const onScan = renderScanner(async () => createSnapshot());
 

@@ -53,10 +53,6 @@ const getErrorCodes = (...args) =>
     Object.entries(validate(...args).errors).map(([name, { code }]) => [name, code]),
   );
 
-// This is still 7 January in UTC.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T05:30:00+07:00') }));
-afterEach(() => jest.useRealTimers());
-
 test.each(Object.keys(VALID_RECORDS))('a valid %s has no errors', (kind) => {
   expect(getErrorCodes(kind)).toEqual({});
 });

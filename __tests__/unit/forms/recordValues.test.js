@@ -73,9 +73,6 @@ describe('default stockings', () => {
     createCycle({ id: 'other-pond', stockedOn: '2027-01-02', pondId: 'pond-2' }),
   ];
 
-  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00+07:00') }));
-  afterEach(() => jest.useRealTimers());
-
   test('a pond log takes the newest stocking of its pond', () => {
     expect(getDefaultCycleValue(findField('cycleId'), cycles, 'pond-1')).toBe('one-week');
   });

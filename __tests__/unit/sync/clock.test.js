@@ -1,7 +1,8 @@
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import { getCurrentInstant } from '../../../src/utils/clock';
 import { getToday } from '../../../src/utils/dates';
-import { advanceTime, startSyncApp } from '../../support/syncApp';
+import { advanceTime } from '../../support/clock';
+import { startSyncApp } from '../../support/syncApp';
 
 const SERVER_DATE = 'Fri, 08 Jan 2027 03:00:00 GMT';
 

@@ -13,7 +13,6 @@ describe('a sealed lot', () => {
   let app;
 
   beforeEach(async () => {
-    jest.useFakeTimers();
     app = await startSyncApp();
     await app.dispatch(commitDraft(buildDraft('harvest_lot', 'lot-1', { weightKg: 18.5 })));
   });

@@ -2,8 +2,9 @@ import { createNetworkError, createRefusal, hangRequest } from '../../../dev/fak
 import { selectSessionStatus } from '../../../src/redux/session';
 import { selectDrafts } from '../../../src/redux/userData';
 import { acceptHandover, commitDraft, savePond, sendHandovers } from '../../../src/sync/outbox';
+import { advanceTime } from '../../support/clock';
 import { buildHandover, buildSeedHandover, COLLECTOR, FARM } from '../../support/handoverFactories';
-import { advanceTime, buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
+import { buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
 
 const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
 const MAX_STEP_COUNT = 200;
@@ -96,7 +97,6 @@ const runUserStep = (app, getRandom) => {
 };
 
 test.each(SEEDS)('each operation seals exactly once under fault schedule %i', async (seed) => {
-  jest.useFakeTimers();
   const getRandom = createRandom(seed);
   const app = await startSyncApp();
   await queueFarmWork(app);

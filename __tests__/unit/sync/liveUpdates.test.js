@@ -2,13 +2,13 @@ import { selectSessionStatus } from '../../../src/redux/session';
 import { selectFacility } from '../../../src/redux/userData';
 import { signOut } from '../../../src/sync/auth';
 import { commitDraft } from '../../../src/sync/outbox';
-import { advanceTime, buildDraft, startSyncApp } from '../../support/syncApp';
+import { advanceTime } from '../../support/clock';
+import { buildDraft, startSyncApp } from '../../support/syncApp';
 
 let app;
 let socket;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await startSyncApp();
   [socket] = app.backend.sockets;
   socket.onopen();

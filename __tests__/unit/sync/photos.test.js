@@ -1,13 +1,13 @@
 import { createNetworkError } from '../../../dev/fakes/backend';
 import { saveDraft } from '../../../src/sync/drafts';
 import { commitDraft, commitDrafts } from '../../../src/sync/outbox';
-import { advanceTime, buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
+import { advanceTime } from '../../support/clock';
+import { buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
 
 let app;
 let photos;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await startSyncApp();
   photos = [await importPhoto(app.device), await importPhoto(app.device)];
 });

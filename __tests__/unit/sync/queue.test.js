@@ -2,8 +2,9 @@ import { createNetworkError, createRefusal, hangRequest } from '../../../dev/fak
 import { selectDrafts } from '../../../src/redux/userData';
 import { saveDraft } from '../../../src/sync/drafts';
 import { commitDraft, savePond, sendHandovers } from '../../../src/sync/outbox';
+import { advanceTime } from '../../support/clock';
 import { buildHandover, COLLECTOR, FARM } from '../../support/handoverFactories';
-import { advanceTime, buildDraft, startSyncApp } from '../../support/syncApp';
+import { buildDraft, startSyncApp } from '../../support/syncApp';
 
 const COMMIT_ROUTE = 'POST /records/:id/commit';
 const POND_LOG = buildDraft('pond_log', 'log-1');
@@ -11,7 +12,6 @@ const POND_LOG = buildDraft('pond_log', 'log-1');
 let app;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await startSyncApp();
 });
 

@@ -11,8 +11,9 @@ import {
   savePond,
   sendHandovers,
 } from '../../../src/sync/outbox';
+import { advanceTime } from '../../support/clock';
 import { buildHandover, PLANT, serveHandovers } from '../../support/handoverFactories';
-import { advanceTime, buildDraft, startSyncApp } from '../../support/syncApp';
+import { buildDraft, startSyncApp } from '../../support/syncApp';
 
 const buildStocking = (fields) => buildDraft('farm_cycle', 'cycle-1', fields);
 const OVERDRAWN_STOCKING = buildStocking({ stockedQty: 120_000 });
@@ -20,7 +21,6 @@ const OVERDRAWN_STOCKING = buildStocking({ stockedQty: 120_000 });
 let app;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await startSyncApp();
   app.backend.reply('PUT /records/:id', ({ body }, next) => {
     if (!(body.stockedQty > 100_000)) return next();

@@ -6,8 +6,9 @@ import { saveDraft } from '../../../src/sync/drafts';
 import { commitDraft, commitDrafts, retryOperation, savePond } from '../../../src/sync/outbox';
 import { selectBalances } from '../../../src/sync/projections/selectors';
 import { refreshSnapshot } from '../../../src/sync/snapshots';
+import { advanceTime } from '../../support/clock';
 import { buildHeldLot, COLLECTOR } from '../../support/handoverFactories';
-import { advanceTime, buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
+import { buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
 
 const OTHER_EMAIL = 'collector@example.test';
 const LOG_IDS = ['log-1', 'log-2', 'log-3'];
@@ -15,7 +16,6 @@ const LOG_IDS = ['log-1', 'log-2', 'log-3'];
 let app;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await startSyncApp();
   app.backend.saveUser({ user: { email: OTHER_EMAIL }, facility: COLLECTOR });
 });

@@ -7,15 +7,15 @@ import {
   selectLocalRecords,
   selectPonds,
 } from '../../../src/sync/projections/selectors';
+import { advanceTime } from '../../support/clock';
 import { buildHeldLot, COLLECTOR } from '../../support/handoverFactories';
-import { advanceTime, buildDraft, startSyncApp } from '../../support/syncApp';
+import { buildDraft, startSyncApp } from '../../support/syncApp';
 
 const STORAGE_ERROR = new Error('SQLITE_FULL');
 
 let app;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await startSyncApp();
   await advanceTime(1_000);
 });

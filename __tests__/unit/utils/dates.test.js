@@ -9,12 +9,7 @@ import {
   getToday,
   toInstant,
 } from '../../../src/utils/dates';
-
-// 05:30 on 8 January in Vietnam.
-const NOW = '2027-01-07T22:30:00.000Z';
-
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
-afterEach(() => jest.useRealTimers());
+import { START_TIME } from '../../support/clock';
 
 test('today is the date in Vietnam, not in UTC', () => {
   expect(getToday()).toBe('2027-01-08');
@@ -31,8 +26,8 @@ test.each([
   [formatDateTime, '8 Jan 2027, 05:30', '08/01/2027, 05:30'],
   [formatRelativeDateTime, 'Today, 05:30', 'Hôm nay, 05:30'],
 ])('%p gives "%s" and "%s"', (formatValue, expectedEnglish, expectedVietnamese) => {
-  expect(formatValue(NOW, 'en')).toBe(expectedEnglish);
-  expect(formatValue(NOW, 'vi')).toBe(expectedVietnamese);
+  expect(formatValue(START_TIME, 'en')).toBe(expectedEnglish);
+  expect(formatValue(START_TIME, 'vi')).toBe(expectedVietnamese);
 });
 
 test.each([
