@@ -68,7 +68,7 @@ test('handover-accept', async ({ page, openApp, t, capture }) => {
   await fillField(page, t('handovers.decision.received.lot'), '450');
   await clickButton(page, acceptLabel);
   await capture('shortfall');
-  await fillField(page, t('handovers.note'), 'Đá tan, tôm ráo nước khi cân lại');
+  await fillField(page, t('fields.labels.note'), 'Đá tan, tôm ráo nước khi cân lại');
   await clickButton(page, acceptLabel);
   await capture('done');
 });
@@ -77,7 +77,7 @@ test('handover-reject', async ({ page, openApp, t, capture }) => {
   await openApp((await createOpenHandover()).plant);
   await openRow(page, FARM_NAME);
   await clickButton(page, t('handovers.decision.reject'));
-  await fillField(page, t('handovers.reason'), 'Tôm mềm vỏ, không đủ lạnh');
+  await fillField(page, t('fields.labels.reason'), 'Tôm mềm vỏ, không đủ lạnh');
   await capture('reason');
   await clickButton(page, t('handovers.rejection.confirm'));
   await capture('done');

@@ -1,9 +1,10 @@
 import { baseApi } from './baseApi';
 
-/** @typedef {import('./schema').components['schemas']['AuditReport']} AuditReport */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 const auditApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas['LatestAudit']} */
     getLatestAudit: build.query({
       query: () => ({ url: '/audit/latest' }),
       providesTags: ['Audit'],

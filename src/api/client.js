@@ -1,8 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 import axios from 'axios';
 
+import { isConnectionError } from '../domain/connectionErrors';
 import { getClockOffset, measureClockOffset, setClockOffset } from '../utils/clock';
-import { convertAxiosError, isConnectionError } from './errors';
+import { convertAxiosError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -28,8 +29,7 @@ export const createHttpClient = (apiUrl, httpAdapter) =>
     transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
 
-export const getAuthorizationHeaders = (token) =>
-  token ? { Authorization: `Bearer ${token}` } : {};
+const getAuthorizationHeaders = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
 /** The API's only reply without a body is 204. A captive portal also sends an empty 200. */
 const checkReplyBody = (response) =>

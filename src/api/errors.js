@@ -1,3 +1,5 @@
+import { isConnectionError } from '../domain/connectionErrors';
+
 /**
  * A failure in serialisable form, so that it can be kept in the store and in the queue.
  *
@@ -10,8 +12,7 @@
  * @property {number} [retryAfterSeconds]
  */
 
-const CONNECTION_ERROR_CODES = ['network_error', 'timeout'];
-const TRANSIENT_ERROR_CODES = [...CONNECTION_ERROR_CODES, 'unexpected_reply', 'storage_failed'];
+const TRANSIENT_ERROR_CODES = ['unexpected_reply', 'storage_failed'];
 const TRANSIENT_STATUSES = [401, 408, 429];
 
 /** @returns {ApiError} */
@@ -37,8 +38,9 @@ export const convertAxiosError = ({ code, message, response }) => {
     : createApiError('unexpected_reply', { message, ...details });
 };
 
-export const isConnectionError = (error) => CONNECTION_ERROR_CODES.includes(error?.code);
-
 /** Whether the same request can succeed later without a change by the user. */
 export const isTransientError = ({ code, status }) =>
-  TRANSIENT_ERROR_CODES.includes(code) || TRANSIENT_STATUSES.includes(status) || status >= 500;
+  isConnectionError({ code }) ||
+  TRANSIENT_ERROR_CODES.includes(code) ||
+  TRANSIENT_STATUSES.includes(status) ||
+  status >= 500;

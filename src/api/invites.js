@@ -1,16 +1,18 @@
 import { baseApi } from './baseApi';
-import { MAX_PAGE_SIZE } from './paging';
+import { getReplyItems, MAX_PAGE_SIZE } from './paging';
 
-/** @typedef {import('./schema').components['schemas']['InviteReply']} Invite */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 const invitesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas['InviteReply'][]} */
     listInvites: build.query({
       query: () => ({ url: '/invites', params: { limit: MAX_PAGE_SIZE } }),
-      transformResponse: ({ items }) => items,
+      transformResponse: getReplyItems,
       // A new member has used one of the open invites.
       providesTags: ['Invite', 'Member'],
     }),
+    /** @returns {Schemas['InviteReply']} */
     createInvite: build.mutation({
       query: () => ({ method: 'POST', url: '/invites' }),
       invalidatesTags: ['Invite'],

@@ -1,10 +1,11 @@
 import { baseApi } from './baseApi';
 import { createPagedQuery } from './paging';
 
-/** @typedef {import('./schema').components['schemas']['MemberReply']} Member */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 const membersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas['Page_MemberReply_']} */
     listMembers: build.infiniteQuery({
       ...createPagedQuery(() => ({ url: '/members' })),
       providesTags: ['Member'],

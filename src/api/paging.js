@@ -16,7 +16,10 @@ export const createPagedQuery = (createRequest) => ({
   },
 });
 
-export const getPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? NO_ITEMS;
+/** The `transformResponse` of a list that is read as a single page. */
+export const getReplyItems = ({ items }) => items;
+
+export const getPageItems = (data) => data?.pages.flatMap(getReplyItems) ?? NO_ITEMS;
 
 /** Returns what a paged list needs from the result of an infinite query hook. */
 export const getPagingControls = (query) => ({

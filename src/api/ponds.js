@@ -1,11 +1,14 @@
 import { baseApi } from './baseApi';
-import { MAX_PAGE_SIZE } from './paging';
+import { getReplyItems, MAX_PAGE_SIZE } from './paging';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const pondsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas['PondReply'][]} */
     listPonds: build.query({
       query: () => ({ url: '/ponds', params: { limit: MAX_PAGE_SIZE } }),
-      transformResponse: (page) => page.items,
+      transformResponse: getReplyItems,
       providesTags: ['Pond'],
     }),
   }),

@@ -1,31 +1,33 @@
-import { baseApi, LEDGER_TAGS } from './baseApi';
+import { baseApi } from './baseApi';
 import { createPagedQuery } from './paging';
+import { defineSealingMutation } from './sealing';
 
-const createSealingMutation = (action) => ({
-  query: ({ recordId, idempotencyKey, ...data }) => ({
-    method: 'POST',
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const defineRecordMutation = (action) =>
+  defineSealingMutation(({ recordId, ...data }) => ({
     url: `/records/${recordId}/${action}`,
     data,
-    idempotencyKey,
-  }),
-  invalidatesTags: LEDGER_TAGS,
-});
+  }));
 
 export const recordsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas['Page_RecordRow_']} */
     listRecords: build.infiniteQuery({
       ...createPagedQuery((filters) => ({ url: '/records', params: filters })),
       providesTags: ['Record'],
     }),
+    /** @returns {Schemas['RecordDetail']} */
     getRecord: build.query({
       query: (recordId) => ({ url: `/records/${recordId}` }),
       providesTags: ['Record'],
       // The reply holds a verification result, which is never reused.
       keepUnusedDataFor: 0,
     }),
-    correctRecord: build.mutation(createSealingMutation('corrections')),
-    closeRecord: build.mutation(createSealingMutation('close')),
-    releaseRecord: build.mutation(createSealingMutation('release')),
+    /** @param {Schemas['CorrectionRequest'] & { recordId: string }} body */
+    correctRecord: build.mutation(defineRecordMutation('corrections')),
+    closeRecord: build.mutation(defineRecordMutation('close')),
+    releaseRecord: build.mutation(defineRecordMutation('release')),
   }),
 });
 

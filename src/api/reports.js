@@ -1,8 +1,7 @@
 import { baseApi } from './baseApi';
 import { createPagedQuery } from './paging';
 
-/** @typedef {import('./schema').components['schemas']['Flag']} Flag */
-/** @typedef {import('./schema').components['schemas']['MassBalance']} MassBalance */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 const XLSX = {
   extension: 'xlsx',
@@ -13,10 +12,12 @@ const FILE_TYPES = { xlsx: XLSX, epcis: { extension: 'jsonld', mimeType: 'applic
 
 const reportsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas['Page_Flag_']} */
     listFlags: build.infiniteQuery({
       ...createPagedQuery((filters) => ({ url: '/flags', params: filters })),
       providesTags: ['Flag'],
     }),
+    /** @returns {Schemas['MassBalance']} */
     getMassBalance: build.query({
       query: ({ facilityId, ...period }) => ({
         url: `/facilities/${facilityId}/mass-balance`,

@@ -1,7 +1,11 @@
-import { REASON_FIELD } from './recordKinds';
+import { defineFields } from './fieldDefinitions';
 import { checkOwnRules } from './recordRules';
 import { createInputWeightField, getFormFields, toApiFields, toFormValues } from './recordValues';
 import { validateValues } from './validation';
+
+const [REASON_FIELD] = defineFields('CorrectionRequest', {
+  reason: { type: 'note', textKey: 'correctionReason' },
+});
 
 /**
  * Returns the correctable fields of `record`, then the reason. A first arrival is an event of its

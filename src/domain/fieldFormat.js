@@ -1,6 +1,7 @@
 import { formatDate, formatDateTime } from '../utils/dates';
 import { formatNumber, formatSignedNumber } from '../utils/numbers';
-import { toInputText } from './numbers';
+import { hasValue } from '../utils/values';
+import { toInputText } from './numberInput';
 import { sumKilograms, toGrams } from './quantities';
 import { findField } from './recordKinds';
 
@@ -34,7 +35,7 @@ export const getFieldPlaceholder = ({ name, textKey = name }, t) =>
  * `translation` is `{ t, locale }`.
  */
 export const formatFieldValue = (fieldOrName, value, translation) => {
-  if (value === null || value === undefined || value === '') return BLANK_VALUE;
+  if (!hasValue(value) || value === '') return BLANK_VALUE;
   const field = typeof fieldOrName === 'string' ? findField(fieldOrName) : fieldOrName;
   const format = FORMATTERS[field?.type];
   return format ? format(field, value, translation) : String(value);

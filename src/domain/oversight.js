@@ -1,7 +1,6 @@
-import { defineFields, WEIGHT } from './recordKinds';
-import { createError } from './validation';
-
-const LOT_KINDS = ['harvest_lot', 'buyer_lot'];
+import { defineFields, WEIGHT } from './fieldDefinitions';
+import { LOT_KINDS } from './recordKinds';
+import { checkNotBefore, createError } from './validation';
 
 export const NOTE_FIELDS = defineFields('InspectionRequest', {
   note: { type: 'note', textKey: 'findings' },
@@ -44,19 +43,16 @@ export const PERIOD_FIELDS = [
 /** Returns the ledger's `subjectType` for a record of `kind`. */
 export const getLedgerSubjectType = (kind) => (LOT_KINDS.includes(kind) ? 'lot' : kind);
 
-const checkDateOrder = (earliestDate, date, code) =>
-  Boolean(earliestDate && date) && date < earliestDate && createError(code, { date: earliestDate });
-
 export const checkCertificateRules = ({ validFrom, validUntil }) => ({
-  validUntil: checkDateOrder(validFrom, validUntil, 'before_start'),
+  validUntil: checkNotBefore(validUntil, [validFrom], 'before_start'),
 });
 
 export const checkPeriodRules = ({ startDate, endDate }) => ({
-  endDate: checkDateOrder(startDate, endDate, 'before_start'),
+  endDate: checkNotBefore(endDate, [startDate], 'before_start'),
 });
 
 export const checkDispatchRules = ({ packedOn, availableQty }, { dispatchedOn, weightKg }) => ({
-  dispatchedOn: checkDateOrder(packedOn, dispatchedOn, 'before_packing'),
+  dispatchedOn: checkNotBefore(dispatchedOn, [packedOn], 'before_packing'),
   weightKg: weightKg > availableQty && createError('exceeds_available', { limit: availableQty }),
 });
 

@@ -2,7 +2,7 @@ const GRAMS_PER_KILOGRAM = 1000;
 
 export const toGrams = (kilograms) => Math.round(kilograms * GRAMS_PER_KILOGRAM);
 
-export const toKilograms = (grams) => grams / GRAMS_PER_KILOGRAM;
+const toKilograms = (grams) => grams / GRAMS_PER_KILOGRAM;
 
 /** Adds weights as integer grams, so that the total has no floating-point error. */
 export const sumKilograms = (weightsKg) =>

@@ -1,54 +1,12 @@
-import contract from './apiContract.json';
+import {
+  defineChoice,
+  defineFields,
+  defineMeasurement,
+  SEED_COUNT,
+  WEIGHT,
+} from './fieldDefinitions';
 
-/**
- * @typedef {object} FieldDefinition
- * @property {string} name The API's field name.
- * @property {'text'|'note'|'number'|'choice'|'date'|'dateTime'|'link'|'inputs'|'position'} type
- * @property {string} [textKey] Key in `fields.labels` and `fields.placeholders`; default `name`.
- * @property {boolean} [required]
- * @property {boolean} [correctable]
- * @property {string} [periodStartField] The date field from which a date's presets count months.
- * @property {string} [unit] Key in `common.units`.
- * @property {'ponds'|'seedBalances'|'cycles'|'lots'} [source] What a link selects from.
- */
-
-export const WEIGHT = { type: 'number', unit: 'kg', decimals: 3 };
-const SEED_COUNT = { type: 'number', unit: 'seed', decimals: 0 };
 const INPUTS = { type: 'inputs', source: 'lots', isMultiple: true };
-
-const defineMeasurement = (unit, decimals) => ({
-  type: 'number',
-  unit,
-  decimals,
-  showsRange: true,
-});
-
-const defineChoice = (enumName, optionScope, defaultValue) => ({
-  type: 'choice',
-  options: contract.enums[enumName],
-  optionScope,
-  defaultValue,
-});
-
-/**
- * Completes `definitionsByName` with the limits of the server's request schema `schemaName`.
- * @returns {FieldDefinition[]}
- */
-export const defineFields = (schemaName, definitionsByName) =>
-  Object.entries(definitionsByName).map(([name, definition]) => {
-    const limits = contract.limits[schemaName][name] ?? {};
-    return {
-      name,
-      required: true,
-      correctable: !definition.source,
-      min: limits.minimum,
-      max: limits.maximum,
-      exclusiveMin: limits.exclusiveMinimum,
-      maxLength: limits.maxLength,
-      maxItems: limits.maxItems,
-      ...definition,
-    };
-  });
 
 /** Each role's daily kind comes first. `fields` are in form order. */
 export const RECORD_KINDS = {
@@ -128,6 +86,8 @@ export const RECORD_KINDS = {
   },
 };
 
+export const LOT_KINDS = ['harvest_lot', 'buyer_lot'];
+
 export const [INPUT_WEIGHT_FIELD] = defineFields('InputDraft', { weightKg: WEIGHT });
 
 export const ARRIVAL_FIELDS = defineFields('TripDraft', {
@@ -141,14 +101,6 @@ export const POND_FIELDS = defineFields('PondRequest', {
   mangroveCoverPct: { ...defineMeasurement('percent', 2), required: false },
   position: { type: 'position' },
 });
-
-export const REASON_FIELD = {
-  name: 'reason',
-  type: 'note',
-  textKey: 'correctionReason',
-  required: true,
-  maxLength: contract.constants.maxNoteLength,
-};
 
 const FIELDS_BY_NAME = new Map(
   [...Object.values(RECORD_KINDS).flatMap(({ fields }) => fields), ...POND_FIELDS].map((field) => [

@@ -1,14 +1,7 @@
 // The rules that a form can check offline against the cached balances. The server checks them again.
-import { toVietnamDate } from '../utils/dates';
 import { sumKilograms, toGrams } from './quantities';
 import { listSources } from './sources';
-import { createError } from './validation';
-
-/** Returns the error `code` when the date of `value` is before the latest of `earliestDates`. */
-const checkNotBefore = (value, earliestDates, code) => {
-  const date = earliestDates.filter(Boolean).sort().at(-1);
-  return value && date && toVietnamDate(value) < date && createError(code, { date });
-};
+import { checkNotBefore, createError } from './validation';
 
 /** Returns the selected sources and the error of the selection, if it has one. */
 const resolveSelection = (kind, selectedIds, stock) => {

@@ -1,6 +1,6 @@
 // A form holds a selection of lots as `lotIds`, and the weight taken from each as
 // `inputWeights.<lotId>`. The API has `inputs` or, for a trip, one `lotId`.
-import { toMinuteInstant } from './instants';
+import { toMinuteInstant } from '../utils/dates';
 import { INPUT_WEIGHT_FIELD, RECORD_KINDS } from './recordKinds';
 import { checkRecordRules } from './recordRules';
 import { createError, isTypedField, validateValues } from './validation';

@@ -55,6 +55,3 @@ export const getDefaultCycleValue = (field, cycles, pondId) => {
     .filter(({ species }) => species === matureCycles[0].species)
     .map(({ id }) => id);
 };
-
-export const toggleId = (ids, id) =>
-  ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];

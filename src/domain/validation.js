@@ -1,8 +1,16 @@
 import { get, set } from 'react-hook-form';
+
 import { getToday, toVietnamDate } from '../utils/dates';
-import { parseNumber } from './numbers';
+import { hasValue } from '../utils/values';
+import { parseNumber } from './numberInput';
 
 export const createError = (code, params) => ({ code, params });
+
+/** Returns the error `code` when the date of `value` is before the latest of `earliestDates`. */
+export const checkNotBefore = (value, earliestDates, code) => {
+  const date = earliestDates.filter(Boolean).sort().at(-1);
+  return value && date && toVietnamDate(value) < date && createError(code, { date });
+};
 
 const checkRange = ({ min, max, exclusiveMin }, value) => {
   if (value <= exclusiveMin) return createError('not_above', { limit: exclusiveMin });
@@ -45,7 +53,7 @@ export const isTypedField = ({ type }) => ['number', 'text', 'note'].includes(ty
 export const isMissingValueError = (error) => ['required', 'not_selected'].includes(error.code);
 
 const parseField = (field, input) => {
-  const isBlank = input === null || input === undefined || input.length === 0;
+  const isBlank = !hasValue(input) || input.length === 0;
   const parse = PARSERS[field.type] ?? parseSelectionField;
   const result = isBlank ? { value: null } : parse(field, input);
   if (result.value === null && field.required) {

@@ -1,12 +1,10 @@
-import { showToast } from '../components/modals/toast';
 import useDevice from './useDevice';
-import useErrorText from './useErrorText';
+import useErrorToast from './useErrorToast';
 
 /** Returns the device's `shareText` and `sharePdf`, which report a failure in a toast. */
 const useSharing = () => {
   const { sharing } = useDevice();
-  const { getErrorText } = useErrorText();
-  const showError = (error) => showToast(getErrorText(error), 'error');
+  const showError = useErrorToast();
 
   return {
     shareText: (content) => sharing.shareText(content).catch(showError),

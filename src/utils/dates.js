@@ -53,6 +53,9 @@ export const formatMonth = (value, locale) => formatInVietnam(value, FORMATS[loc
 
 export const formatTime = (value) => formatInVietnam(value, 'HH:mm');
 
+/** Truncates to the minute that the user sees, so that equal times also compare as equal. */
+export const toMinuteInstant = (value) => toInstant(toVietnamDate(value), formatTime(value));
+
 export const formatDateTime = (value, locale) =>
   `${formatDate(value, locale)}, ${formatTime(value)}`;
 

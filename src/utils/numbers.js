@@ -22,3 +22,5 @@ export const formatPercent = (percent, locale) => `${formatNumber(percent, local
 
 export const formatTemperature = (celsius, locale) =>
   `${formatSignedNumber(celsius, locale, 1)} °C`;
+
+export const clampNumber = (value, min, max) => Math.min(Math.max(value, min), max);

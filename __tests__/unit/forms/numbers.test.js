@@ -1,4 +1,4 @@
-import { parseNumber, toggleSign, toInputText } from '../../../src/domain/numbers';
+import { parseNumber, toggleSign, toInputText } from '../../../src/domain/numberInput';
 import { getYieldPercent, sumKilograms, toGrams } from '../../../src/domain/quantities';
 
 const SALINITY = { decimals: 1, min: 0, max: 45 };

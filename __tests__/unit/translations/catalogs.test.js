@@ -1,11 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { STATUS_APPEARANCES } from '../../../src/components/badges/statusBadge/appearances';
 import en from '../../../src/translations/en';
 import vi from '../../../src/translations/vi';
-
-const SOURCE_DIRECTORY = path.join(__dirname, '../../../src');
+import { listSourceMatches } from '../../support/sourceFiles';
 
 /** Returns `[key, message]` pairs. A plural message is represented by its `other` form. */
 const listMessages = (catalog, prefix = '') =>
@@ -18,12 +14,6 @@ const listMessages = (catalog, prefix = '') =>
   });
 
 const getPlaceholders = (message) => [...new Set(message.match(/%\{\w+\}/g))].sort().join();
-
-const listLiteralKeys = () =>
-  readdirSync(SOURCE_DIRECTORY, { recursive: true })
-    .filter((fileName) => fileName.endsWith('.js'))
-    .map((fileName) => readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'))
-    .flatMap((source) => [...source.matchAll(/\bt\(\s*'([\w.]+)'/g)].map(([, key]) => key));
 
 const englishMessages = new Map(listMessages(en));
 const vietnameseMessages = new Map(listMessages(vi));
@@ -42,7 +32,7 @@ test('both languages use the same placeholders in each message', () => {
 });
 
 test('every literal key in the source has a message', () => {
-  const keys = listLiteralKeys();
+  const keys = listSourceMatches(/\bt\(\s*'([\w.]+)'/g);
 
   expect(keys).toContain('access.welcome.tagline');
   expect(keys.filter((key) => !englishMessages.has(key))).toEqual([]);

@@ -30,7 +30,7 @@ export const getStageSummary = (stage, { t, locale }) => {
   }
   return joinDetails(
     describeFacilities(stage, t),
-    stage.testResult && t(`trace.timeline.testResults.${stage.testResult}`),
+    stage.testResult && t(`handovers.testResults.${stage.testResult}`),
     stage.tripMinutes > 0 && formatDuration(stage.tripMinutes, locale),
     stage.tripCount > 0 &&
       stage.lotsWithoutTripCount > 0 &&

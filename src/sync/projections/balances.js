@@ -120,7 +120,7 @@ const HANDOVER_EFFECTS = {
   },
 };
 
-const getChanges = (balances, { kind, body, result }, { ponds, facilityName }) => {
+const getChangedLists = (balances, { kind, body, result }, { ponds, facilityName }) => {
   if (kind !== 'commit') return HANDOVER_EFFECTS[body.subjectType]?.[kind]?.(balances, body);
 
   // After a lost reply the server already lists a record that is still in the queue.
@@ -133,7 +133,7 @@ const getChanges = (balances, { kind, body, result }, { ponds, facilityName }) =
 /** Returns the reply of GET /balances as it will be once `operations` are sent. */
 export const projectBalances = (serverBalances, operations, context) => {
   const balances = operations.reduce(
-    (current, operation) => ({ ...current, ...getChanges(current, operation, context) }),
+    (current, operation) => ({ ...current, ...getChangedLists(current, operation, context) }),
     serverBalances,
   );
   return {

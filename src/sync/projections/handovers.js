@@ -1,6 +1,6 @@
 import { HANDOVER_KINDS, listUnappliedOperations } from '../operations';
 
-const selectHandoverOperations = (operations) =>
+const filterHandoverOperations = (operations) =>
   operations.filter(({ kind }) => HANDOVER_KINDS.includes(kind));
 
 /**
@@ -8,7 +8,7 @@ const selectHandoverOperations = (operations) =>
  * and decisions, newest first. `localState` is 'waiting', or 'refused' with the operation as `refusal`.
  */
 export const projectHandovers = (handovers, allOperations, requestedAt) => {
-  const operations = selectHandoverOperations(allOperations);
+  const operations = filterHandoverOperations(allOperations);
   const handoversById = new Map(handovers.map((handover) => [handover.id, handover]));
 
   for (const { body, result, status } of listUnappliedOperations(operations, requestedAt)) {

@@ -11,7 +11,6 @@ export default {
   steps: { details: 'Details', photos: 'Photos', review: 'Review' },
   commit: 'Commit',
   postLarvae: 'Post-larvae',
-  seedLeft: '%{quantity} left',
   refusedNotice: 'Not sealed.',
   draft: {
     saved: 'Draft saved',

@@ -125,7 +125,6 @@ export default {
       other: 'no trip recorded for %{count} lots',
     },
     directDelivery: 'Delivered straight from farm to plant',
-    testResults: { pass: 'test passed', fail: 'test failed', pending: 'test pending' },
     intactCount: { one: '%{count} record unchanged', other: '%{count} records unchanged' },
     correctionCount: { one: '%{count} correction', other: '%{count} corrections' },
     changed: 'Changed after sealing',
@@ -185,7 +184,5 @@ export default {
     scheme: 'Scheme',
     number: 'Certificate number',
     issuer: 'Issued by',
-    validFrom: 'Valid from',
-    validUntil: 'Valid until',
   },
 };

@@ -11,7 +11,6 @@ export default {
   steps: { details: 'Thông tin', photos: 'Hình ảnh', review: 'Xem lại' },
   commit: 'Niêm phong',
   postLarvae: 'Số con giống',
-  seedLeft: 'Còn %{quantity}',
   refusedNotice: 'Chưa niêm phong được.',
   draft: {
     saved: 'Đã lưu nháp',

@@ -107,11 +107,6 @@ export default {
     noTrip: 'Không ghi nhận chuyến đi',
     lotsWithoutTrip: { other: '%{count} lô không ghi nhận chuyến đi' },
     directDelivery: 'Hộ nuôi giao thẳng đến nhà máy',
-    testResults: {
-      pass: 'xét nghiệm đạt',
-      fail: 'xét nghiệm không đạt',
-      pending: 'chờ xét nghiệm',
-    },
     intactCount: { other: '%{count} ghi chép nguyên vẹn' },
     correctionCount: { other: '%{count} đính chính' },
     changed: 'Bị thay đổi sau niêm phong',
@@ -171,7 +166,5 @@ export default {
     scheme: 'Tiêu chuẩn',
     number: 'Số chứng nhận',
     issuer: 'Tổ chức cấp',
-    validFrom: 'Hiệu lực từ',
-    validUntil: 'Hiệu lực đến',
   },
 };

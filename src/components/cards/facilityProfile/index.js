@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatMonth } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
 import StatusBadge from '../../badges/statusBadge';
+import { describeFacility } from '../../lists/facilityRow/facilityText';
 import KeyValueRow from '../../lists/keyValueRow';
 import SiteMap from '../../maps/siteMap';
 import AppText from '../../text/appText';
@@ -25,7 +25,7 @@ const FacilityProfile = ({ facility, children }) => {
         </AppText>
         <View style={styles.summary}>
           <StatusBadge status={facility.status} />
-          <AppText>{joinDetails(t(`common.roles.${facility.role}`), facility.district)}</AppText>
+          <AppText>{describeFacility(facility, t)}</AppText>
         </View>
       </View>
       {lat !== null && <SiteMap pins={pins} style={styles.map} />}

@@ -2,6 +2,7 @@ import { formatFieldValue, getFieldLabel } from '../../../domain/fieldFormat';
 import { RECORD_KINDS } from '../../../domain/recordKinds';
 import { useTranslation } from '../../../translations';
 import { formatNumber } from '../../../utils/numbers';
+import { hasValue } from '../../../utils/values';
 import StatusBadge from '../../badges/statusBadge';
 import KeyValueRow from '../../lists/keyValueRow';
 import SummaryCard from '../summaryCard';
@@ -27,7 +28,7 @@ const RecordSummary = ({ record, onEdit, children }) => {
       field !== quantity &&
       field.type !== 'link' &&
       !HEADER_FIELD_NAMES.includes(field.name) &&
-      (record[field.name] ?? null) !== null,
+      hasValue(record[field.name]),
   );
 
   const renderValue = (field) =>

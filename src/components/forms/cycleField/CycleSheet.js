@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { toggleId } from '../../../domain/sources';
 import { useTranslation } from '../../../translations';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { toggleId } from '../../../utils/values';
 import Button from '../../buttons/button';
 import CheckboxRow from '../../inputs/checkboxRow';
 import OptionCards from '../../inputs/optionCards';

@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { toMinuteInstant } from '../../../domain/instants';
 import { useStyles, useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { getCurrentTime } from '../../../utils/clock';
@@ -12,6 +11,7 @@ import {
   formatRelativeDay,
   getToday,
   toInstant,
+  toMinuteInstant,
   toVietnamDate,
 } from '../../../utils/dates';
 import Button from '../../buttons/button';

@@ -2,7 +2,7 @@ import Diff from 'lucide-react-native/icons/diff';
 import { View } from 'react-native';
 
 import { formatFieldRange } from '../../../domain/fieldFormat';
-import { parseNumber, toggleSign, toInputText } from '../../../domain/numbers';
+import { parseNumber, toggleSign, toInputText } from '../../../domain/numberInput';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import Touchable from '../../buttons/touchable';

@@ -1,12 +1,12 @@
 import { FlatList, View } from 'react-native';
 
 import { formatFieldValue } from '../../../domain/fieldFormat';
-import { toggleId } from '../../../domain/sources';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatShortDate } from '../../../utils/dates';
 import { formatKg } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
+import { toggleId } from '../../../utils/values';
 import Button from '../../buttons/button';
 import CheckboxRow from '../../inputs/checkboxRow';
 import KeyValueRow from '../../lists/keyValueRow';

@@ -18,7 +18,7 @@ const SeedBatchField = ({ field, sources }) => {
       balance.hatcheryName,
       balance.testResult !== 'pass' && t(`handovers.testResults.${balance.testResult}`),
     ),
-    trailing: t('forms.seedLeft', { quantity: formatNumber(balance.availableQty, locale) }),
+    trailing: t('records.remainder', { quantity: formatNumber(balance.availableQty, locale) }),
   }));
   return (
     <View ref={containerRef} collapsable={false}>

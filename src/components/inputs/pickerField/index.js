@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { joinDetails } from '../../../utils/text';
 import Touchable from '../../buttons/touchable';
 import FieldMessage from '../fieldMessage';
-import PickerValue from './pickerValue';
+import PickerValue from './PickerValue';
 
-const PickerField = ({ label, value, hint, error, onPress, isDisabled, ...valueProps }) => (
+const PickerField = ({ label, value, hint, error, onPress, ...valueProps }) => (
   <View>
     <Touchable
       aria-label={label}
       accessibilityHint={joinDetails(value, error)}
-      isDisabled={isDisabled}
+
       onPress={onPress}
     >
       <PickerValue label={label} value={value} hasError={Boolean(error)} {...valueProps} />

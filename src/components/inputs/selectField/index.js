@@ -4,21 +4,11 @@ import PickerSelect from 'react-native-picker-select';
 import { useStyles, useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import FieldMessage from '../fieldMessage';
-import PickerValue from '../pickerField/pickerValue';
+import PickerValue from '../pickerField/PickerValue';
 import { createPickerStyles, createStyles } from './styles';
 
 /** Opens the platform's own picker, which lies as a transparent layer over the outlined value. */
-const SelectField = ({
-  label,
-  isRequired,
-  options,
-  value,
-  onChange,
-  placeholder,
-  hint,
-  error,
-  isDisabled = false,
-}) => {
+const SelectField = ({ label, isRequired, options, value, onChange, hint, error }) => {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const styles = useStyles(createStyles);
@@ -33,13 +23,13 @@ const SelectField = ({
 
   return (
     <View>
-      <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
+      <View>
         <View aria-hidden>
           <PickerValue
             label={label}
             isRequired={isRequired}
             value={selectedLabel}
-            placeholder={placeholder}
+
             hasError={Boolean(error)}
           />
         </View>
@@ -48,8 +38,8 @@ const SelectField = ({
             items={options}
             value={selectedValue}
             onValueChange={handleValueChange}
-            placeholder={{ label: placeholder ?? t('common.actions.select'), value: '' }}
-            disabled={isDisabled}
+            placeholder={{ label: t('common.actions.select'), value: '' }}
+
             darkTheme={isDark}
             doneText={t('common.actions.done')}
             fixAndroidTouchableBug

@@ -4,7 +4,6 @@ export const createStyles = () =>
   StyleSheet.create({
     overlay: { position: 'absolute', inset: 0 },
     touchArea: { flex: 1 },
-    disabled: { opacity: 0.5 },
   });
 
 /** The keys are those of react-native-picker-select's `style` prop. */

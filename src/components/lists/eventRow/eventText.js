@@ -1,10 +1,9 @@
 import { formatFieldValue } from '../../../domain/fieldFormat';
 import { formatQuantity } from '../../../domain/handovers';
 import { joinDetails } from '../../../utils/text';
+import { hasValue } from '../../../utils/values';
 
 const SEED_KINDS = ['seed_batch', 'farm_cycle'];
-
-const hasValue = (value) => value !== null && value !== undefined;
 
 export const getEventTitle = ({ action, kind, isOutsideLedger }, t) => {
   if (isOutsideLedger) return t(`sync.operations.${action}`);

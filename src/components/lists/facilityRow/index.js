@@ -1,16 +1,16 @@
 import { useTranslation } from '../../../translations';
-import { joinDetails } from '../../../utils/text';
 import ListRow from '../listRow';
+import { describeFacility } from './facilityText';
 
-const FacilityRow = ({ facility, showStatus = false, ...rowProps }) => {
+const FacilityRow = ({ facility, showsStatus = false, ...rowProps }) => {
   const { t } = useTranslation();
   return (
     <ListRow
       type={facility.role}
       title={facility.name}
-      subtitle={joinDetails(t(`common.roles.${facility.role}`), facility.district)}
-      status={showStatus ? facility.status : undefined}
-      hasChevron={!showStatus}
+      subtitle={describeFacility(facility, t)}
+      status={showsStatus ? facility.status : undefined}
+      hasChevron={!showsStatus}
       {...rowProps}
     />
   );

@@ -5,7 +5,7 @@ import Touchable from '../../buttons/touchable';
 import RowContent from '../rowContent';
 import { createStyles } from './styles';
 
-/** `variant` is 'row' (full width), 'flush' (inside a padded parent) or 'card'. */
+/** `variant` is 'row' (full width), 'flush' (no gutter), 'plain' (no divider either) or 'card'. */
 const ListRow = ({ variant = 'row', onPress, ...contentProps }) => {
   const styles = useStyles(createStyles);
   const style = [styles.container, styles[variant]];

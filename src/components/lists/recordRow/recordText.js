@@ -1,10 +1,11 @@
 import { formatFieldValue } from '../../../domain/fieldFormat';
 import { formatNumber } from '../../../utils/numbers';
 import { formatTraceCode } from '../../../utils/text';
+import { hasValue } from '../../../utils/values';
 import { getEventAmount } from '../eventRow/eventText';
 
 const formatOptionalField = (name, record, translation) =>
-  (record[name] ?? null) === null ? undefined : formatFieldValue(name, record[name], translation);
+  hasValue(record[name]) ? formatFieldValue(name, record[name], translation) : undefined;
 
 const describeSeedBatch = (record, translation) => {
   const { t, locale } = translation;

@@ -1,3 +1,5 @@
+import { clampNumber } from '../../../utils/numbers';
+
 // A world point is { x, y } in Web Mercator, each from 0 to 1. A camera is the world point at the
 // centre of the map plus `zoom`. A viewport is a camera plus the map's `width` and `height`.
 export const MIN_ZOOM = 4;
@@ -11,8 +13,6 @@ const MAX_LATITUDE = 85;
 const EQUATOR_METERS = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_SCALE_BAR_WIDTH = 80;
-
-const clampNumber = (value, min, max) => Math.min(Math.max(value, min), max);
 
 const getWorldSize = (zoom) => WORLD_SIZE_AT_ZOOM_ZERO * 2 ** zoom;
 

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import MapCanvas from '../mapCanvas';
 import { DEFAULT_CENTER, fitCamera } from '../mapCanvas/camera';
 import Marker from './Marker';
@@ -17,8 +18,8 @@ const FULL_SCREEN_PADDING = { top: 56, right: 76, bottom: 120, left: 40 };
 const SINGLE_PIN_ZOOM = 9;
 const MAX_FIT_ZOOM = 11;
 
-const ClusteredMap = ({ pins, links, size, fullScreen, selectedId, onSelect, onSelectMany }) => {
-  const padding = fullScreen ? FULL_SCREEN_PADDING : EMBEDDED_PADDING;
+const ClusteredMap = ({ pins, links, size, isFullScreen, selectedId, onSelect, onSelectMany }) => {
+  const padding = isFullScreen ? FULL_SCREEN_PADDING : EMBEDDED_PADDING;
 
   // A camera that the user moved applies only to the pins that it was moved over.
   const [movement, setMovement] = useState(null);
@@ -46,8 +47,8 @@ const ClusteredMap = ({ pins, links, size, fullScreen, selectedId, onSelect, onS
       onSelectMany(clusterPins);
       return;
     }
-    const closeUp = fitCamera(clusterPins, size, { padding, maxZoom: MAX_CLUSTER_ZOOM });
-    moveCamera({ ...closeUp, zoom: Math.max(closeUp.zoom, expansionZoom) });
+    const clusterCamera = fitCamera(clusterPins, size, { padding, maxZoom: MAX_CLUSTER_ZOOM });
+    moveCamera({ ...clusterCamera, zoom: Math.max(clusterCamera.zoom, expansionZoom) });
   };
 
   const getPressHandler = (marker) => {
@@ -59,7 +60,7 @@ const ClusteredMap = ({ pins, links, size, fullScreen, selectedId, onSelect, onS
     <MapCanvas
       camera={camera}
       size={size}
-      allowsScroll={!fullScreen}
+      allowsScroll={!isFullScreen}
       obstacles={markers.map(getMarkerBox)}
       onCameraChange={moveCamera}
       onFit={hasMoved ? () => setMovement(null) : undefined}

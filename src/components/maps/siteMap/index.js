@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import FacilityRow from '../../lists/facilityRow';
@@ -12,7 +13,7 @@ import { createStyles } from './styles';
  * Shows `pins` ({ id, name, role, lat, lng }) and refits whenever that array changes. `links` are
  * pairs of pin ids to join with route lines. Pins that no zoom separates are listed in a sheet.
  */
-const SiteMap = ({ pins, links, selectedId, onSelect, fullScreen = false, style }) => {
+const SiteMap = ({ pins, links, selectedId, onSelect, isFullScreen = false, style }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const [size, handleLayout] = useMapSize();
@@ -34,14 +35,14 @@ const SiteMap = ({ pins, links, selectedId, onSelect, fullScreen = false, style 
       role='group'
       aria-label={t('map.label')}
       onLayout={handleLayout}
-      style={[styles.frame, fullScreen ? styles.fullScreen : styles.embedded, style]}
+      style={[styles.frame, isFullScreen ? styles.fullScreen : styles.embedded, style]}
     >
       {size && (
         <ClusteredMap
           pins={pins}
           links={links}
           size={size}
-          fullScreen={fullScreen}
+          isFullScreen={isFullScreen}
           selectedId={selectedId}
           onSelect={onSelect}
           onSelectMany={showCoincidentPins}

@@ -1,9 +1,8 @@
+import { isConnectionError } from '../../../domain/connectionErrors';
 import { useTranslation } from '../../../translations';
 import { translateError } from '../../../translations/errorText';
 import ErrorState from '../errorState';
 import Skeleton from '../skeleton';
-
-const OFFLINE_ERROR_CODES = ['network_error', 'timeout'];
 
 /**
  * Renders `children(data)`, or the loading, empty, error or offline state of `query`.
@@ -15,7 +14,7 @@ const QueryState = ({ query, skeleton, isEmpty = false, empty, children }) => {
 
   if (data !== undefined && data !== null) return isEmpty ? empty : children(data);
   if (!error || isFetching) return <Skeleton variant={skeleton} />;
-  if (OFFLINE_ERROR_CODES.includes(error.code)) return <ErrorState isOffline onRetry={refetch} />;
+  if (isConnectionError(error)) return <ErrorState isOffline onRetry={refetch} />;
   return <ErrorState message={translateError(error, translation)} onRetry={refetch} />;
 };
 

@@ -1,7 +1,8 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Logo, MangroveScene } from '../../../assets/illustrations';
+import Logo from '../../../assets/illustrations/logo';
+import MangroveScene from '../../../assets/illustrations/mangroveScene';
 import Button from '../../../components/buttons/button';
 import HeaderBand from '../../../components/headers/headerBand';
 import SegmentedControl from '../../../components/inputs/segmentedControl';

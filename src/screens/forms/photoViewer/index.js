@@ -11,7 +11,7 @@ import { useTranslation } from '../../../translations';
 import { createStyles } from './styles';
 import ZoomablePhoto from './ZoomablePhoto';
 
-const PhotoViewerScreen = ({ navigation, route }) => {
+const PhotoViewer = ({ navigation, route }) => {
   const { uris } = route.params;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -59,4 +59,4 @@ const PhotoViewerScreen = ({ navigation, route }) => {
   );
 };
 
-export default PhotoViewerScreen;
+export default PhotoViewer;

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import Button from '../../../components/buttons/button';
 import FormField from '../../../components/forms/formField';
 import { formatFieldValue } from '../../../domain/fieldFormat';
-import { parseNumber } from '../../../domain/numbers';
+import { parseNumber } from '../../../domain/numberInput';
 import { formatHectares, isAreaInHectares, SQUARE_METERS_PER_HECTARE } from '../../../domain/ponds';
 import { findField } from '../../../domain/recordKinds';
 import { useTranslation } from '../../../translations';

@@ -6,7 +6,7 @@ import FormPlaceholder from '../../shared/FormPlaceholder';
 import SuspendedScreen from '../../shared/SuspendedScreen';
 import PondEditor from './PondEditor';
 
-const PondFormScreen = ({ route }) => {
+const PondForm = ({ route }) => {
   const pondId = route.params?.pondId;
   const { t } = useTranslation();
   const { facility } = useSession();
@@ -32,4 +32,4 @@ const PondFormScreen = ({ route }) => {
   );
 };
 
-export default PondFormScreen;
+export default PondForm;

@@ -16,7 +16,7 @@ import { useTranslation } from '../../../translations';
 import { formatPercent } from '../../../utils/numbers';
 import SyncIndicator from '../../shared/syncIndicator';
 
-const PondListScreen = ({ navigation }) => {
+const PondList = ({ navigation }) => {
   const { t, locale } = useTranslation();
   const { facility } = useSession();
   const pondsQuery = usePonds();
@@ -84,4 +84,4 @@ const PondListScreen = ({ navigation }) => {
   );
 };
 
-export default PondListScreen;
+export default PondList;

@@ -21,8 +21,8 @@ import { createInputWeightField, toFormValues } from '../../../domain/recordValu
 import { toResolver } from '../../../domain/validation';
 import useDevice from '../../../hooks/useDevice';
 import useFormSubmit from '../../../hooks/useFormSubmit';
-import useIdempotencyKey from '../../../hooks/useIdempotencyKey';
 import useRestorableForm from '../../../hooks/useRestorableForm';
+import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
 import RestoredNotice from '../../shared/RestoredNotice';
 import ChangeList from './ChangeList';
@@ -31,8 +31,7 @@ const CorrectionForm = ({ record }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { DatePicker } = useDevice();
-  const [correctRecord] = useCorrectRecordMutation();
-  const getIdempotencyKey = useIdempotencyKey();
+  const correctRecord = useSealingMutation(useCorrectRecordMutation());
   const fields = useMemo(() => getCorrectionFields(record), [record]);
   const [changes, setChanges] = useState(null);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
@@ -44,10 +43,9 @@ const CorrectionForm = ({ record }) => {
   });
 
   const sealCorrection = async ({ reason }) => {
-    const body = { recordId: record.id, reason, changes };
-    await correctRecord({ ...body, idempotencyKey: getIdempotencyKey(body) })
-      .unwrap()
-      .finally(() => setIsReviewOpen(false));
+    await correctRecord({ recordId: record.id, reason, changes }).finally(() =>
+      setIsReviewOpen(false),
+    );
     deleteSavedInput();
     showToast(t('forms.correction.sealed'));
     navigation.goBack();

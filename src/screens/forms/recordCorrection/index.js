@@ -2,7 +2,7 @@ import { useTranslation } from '../../../translations';
 import RecordLoader from '../../shared/RecordLoader';
 import CorrectionForm from './CorrectionForm';
 
-const RecordCorrectionScreen = ({ route }) => {
+const RecordCorrection = ({ route }) => {
   const { t } = useTranslation();
   // A newer version restarts the form, whose older values would otherwise revert that version.
   return (
@@ -12,4 +12,4 @@ const RecordCorrectionScreen = ({ route }) => {
   );
 };
 
-export default RecordCorrectionScreen;
+export default RecordCorrection;

@@ -14,7 +14,7 @@ import RecordEditor from './RecordEditor';
 import useFormStock from './useFormStock';
 import useLastValues from './useLastValues';
 
-const RecordFormScreen = ({ navigation, route }) => {
+const RecordForm = ({ navigation, route }) => {
   const { kind, recordId, initialValues } = route.params;
   const { t } = useTranslation();
   const { facility } = useSession();
@@ -66,4 +66,4 @@ const RecordFormScreen = ({ navigation, route }) => {
   );
 };
 
-export default RecordFormScreen;
+export default RecordForm;

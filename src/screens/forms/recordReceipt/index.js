@@ -18,7 +18,7 @@ import RefusalNotice from '../RefusalNotice';
 import { findNextStep, getSealState, summarizeGroup } from './controller';
 import ReceiptHeader from './ReceiptHeader';
 
-const RecordReceiptScreen = ({ navigation, route }) => {
+const RecordReceipt = ({ navigation, route }) => {
   const { recordId, otherRecordIds = [] } = route.params;
   const { t } = useTranslation();
   const { data: stock } = useStock();
@@ -82,4 +82,4 @@ const RecordReceiptScreen = ({ navigation, route }) => {
   );
 };
 
-export default RecordReceiptScreen;
+export default RecordReceipt;

@@ -12,7 +12,6 @@ import CheckboxRow from '../../../components/inputs/checkboxRow';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import DiscardGuard from '../../../components/modals/discardGuard';
 import { showToast } from '../../../components/modals/toast';
-import { toMinuteInstant } from '../../../domain/instants';
 import { ARRIVAL_FIELDS } from '../../../domain/recordKinds';
 import { checkArrival } from '../../../domain/recordRules';
 import { createResolver } from '../../../domain/validation';
@@ -22,7 +21,7 @@ import useOutbox from '../../../hooks/useOutbox';
 import useRecords from '../../../hooks/useRecords';
 import { useTranslation } from '../../../translations';
 import { getCurrentTime } from '../../../utils/clock';
-import { formatRelativeDateTime } from '../../../utils/dates';
+import { formatRelativeDateTime, toMinuteInstant } from '../../../utils/dates';
 import SealNotice from '../SealNotice';
 import { listSiblingTrips, OPEN_TRIP_FILTERS } from './controller';
 

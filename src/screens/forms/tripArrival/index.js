@@ -2,7 +2,7 @@ import { useTranslation } from '../../../translations';
 import RecordLoader from '../../shared/RecordLoader';
 import ArrivalForm from './ArrivalForm';
 
-const TripArrivalScreen = ({ route }) => {
+const TripArrival = ({ route }) => {
   const { t } = useTranslation();
   return (
     <RecordLoader recordId={route.params.recordId} title={t('forms.arrival.title')}>
@@ -11,4 +11,4 @@ const TripArrivalScreen = ({ route }) => {
   );
 };
 
-export default TripArrivalScreen;
+export default TripArrival;

@@ -19,15 +19,16 @@ import useAsyncAction from '../../../hooks/useAsyncAction';
 import useOutbox from '../../../hooks/useOutbox';
 import useRestorableForm from '../../../hooks/useRestorableForm';
 import { useTranslation } from '../../../translations';
-import FacilityNotice from '../FacilityNotice';
+import ApprovalNotice from '../ApprovalNotice';
 import {
+  checkShortfallNote,
   createReceivedField,
   formatShortfall,
   getAcceptanceDefaults,
   NOTE_FIELD,
 } from './controller';
 import HandoverSummary from './HandoverSummary';
-import RefusalNotice from './RefusalNotice';
+import RefusedOperationNotice from './RefusedOperationNotice';
 import RejectionSheet from './RejectionSheet';
 
 /** Returns the typed quantity, or null while it is not valid. */
@@ -51,7 +52,7 @@ const NoteField = ({ handover }) => {
           message={shortfall.needsNote && rule}
         />
       )}
-      <FormField field={NOTE_FIELD} label={t('handovers.note')} isRequired={shortfall?.needsNote} />
+      <FormField field={NOTE_FIELD} isRequired={shortfall?.needsNote} />
     </>
   );
 };
@@ -75,15 +76,13 @@ const DecisionForm = ({ query, facility }) => {
   const blockingCode = findBlockingCode(handover.subject);
   const isApproved = facility.status === 'approved';
 
-  const checkNote = ({ receivedQty, note }) => {
-    const isMissing = !note && getShortfall(handover.sentQty, receivedQty)?.needsNote;
-    return { note: isMissing && { message: t(`handovers.decision.noteRequired.${subjectType}`) } };
-  };
   const { form, deleteSavedInput } = useRestorableForm({
     draftId: `acceptance:${handover.id}`,
     kind: 'acceptance',
     defaultValues: getAcceptanceDefaults(handover),
-    resolver: createResolver([receivedField, NOTE_FIELD], checkNote),
+    resolver: createResolver([receivedField, NOTE_FIELD], (values) =>
+      checkShortfallNote(handover, values, t),
+    ),
   });
   const acceptance = useAsyncAction((values) =>
     acceptHandover(handover, values).then(deleteSavedInput),
@@ -116,8 +115,8 @@ const DecisionForm = ({ query, facility }) => {
   return (
     <>
       <FormScreen form={form} header={header} footer={footer}>
-        <FacilityNotice facility={facility} />
-        {handover.refusal && <RefusalNotice refusal={handover.refusal} />}
+        <ApprovalNotice facility={facility} />
+        {handover.refusal && <RefusedOperationNotice refusal={handover.refusal} />}
         {blockingCode && <NoticeBanner tone='error' message={t(`errors.${blockingCode}`)} />}
         <HandoverSummary handover={handover} facilityId={facility.id} />
         <FormField field={receivedField} label={t(`handovers.decision.received.${subjectType}`)} />

@@ -18,7 +18,7 @@ import CancelAction from './CancelAction';
 import { formatShortfall } from './controller';
 import HandoverSummary from './HandoverSummary';
 import { ReceiverFooter, SenderFooter } from './NextSteps';
-import RefusalNotice from './RefusalNotice';
+import RefusedOperationNotice from './RefusedOperationNotice';
 
 const TONES = { sent: 'info', accepted: 'success', rejected: 'error', cancelled: 'info' };
 
@@ -65,12 +65,14 @@ const HandoverReceipt = ({ query, facility }) => {
       }
       onRefresh={query.refetch}
     >
-      {refusal && <RefusalNotice refusal={refusal} />}
+      {refusal && <RefusedOperationNotice refusal={refusal} />}
       {!wasNeverSent && <OutcomeNotice handover={handover} />}
       <HandoverSummary showsStatus handover={handover} facilityId={facility.id} />
       {Boolean(reason || note) && (
         <Card>
-          <AppText variant='label'>{reason ? t('handovers.reason') : t('handovers.note')}</AppText>
+          <AppText variant='label'>
+            {reason ? t('fields.labels.reason') : t('fields.labels.note')}
+          </AppText>
           <AppText>{reason || note}</AppText>
         </Card>
       )}

@@ -24,7 +24,7 @@ const RejectionSheet = ({ senderName, submission, isVisible, onClose }) => {
       onClose={onClose}
     >
       <FormProvider {...form}>
-        <FormField field={REASON_FIELD} label={t('handovers.reason')} />
+        <FormField field={REASON_FIELD} />
       </FormProvider>
     </ConfirmationSheet>
   );

@@ -1,21 +1,25 @@
-import apiContract from '../../../domain/apiContract.json';
-import { formatQuantity } from '../../../domain/handovers';
+import { defineFields, SEED_COUNT, WEIGHT } from '../../../domain/fieldDefinitions';
+import { formatQuantity, getShortfall } from '../../../domain/handovers';
 import { formatDate } from '../../../utils/dates';
 import { formatPercent, formatTemperature } from '../../../utils/numbers';
 
-const { maxLength } = apiContract.limits.RejectionRequest.reason;
-
-export const NOTE_FIELD = { name: 'note', type: 'note', maxLength };
-export const REASON_FIELD = { name: 'reason', type: 'note', maxLength, required: true };
+export const [NOTE_FIELD] = defineFields('AcceptanceRequest', {
+  note: { type: 'note', required: false },
+});
+export const [REASON_FIELD] = defineFields('RejectionRequest', { reason: { type: 'note' } });
 
 export const createReceivedField = ({ subjectType, sentQty }) => ({
   name: 'receivedQty',
-  type: 'number',
   required: true,
   exclusiveMin: 0,
   max: sentQty,
-  ...(subjectType === 'seed' ? { unit: 'seed', decimals: 0 } : { unit: 'kg', decimals: 3 }),
+  ...(subjectType === 'seed' ? SEED_COUNT : WEIGHT),
 });
+
+export const checkShortfallNote = ({ subjectType, sentQty }, { receivedQty, note }, t) => {
+  const isMissing = !note && getShortfall(sentQty, receivedQty)?.needsNote;
+  return { note: isMissing && { message: t(`handovers.decision.noteRequired.${subjectType}`) } };
+};
 
 /** Returns the `[label, value]` rows that describe the batch or lot of a handover. */
 export const listSubjectRows = ({ subjectType, subject }, { t, locale }) => {
@@ -26,7 +30,7 @@ export const listSubjectRows = ({ subjectType, subject }, { t, locale }) => {
     [t(`handovers.dates.${subject.kind}`), recordDate && formatDate(recordDate, locale)],
     [t('fields.labels.testResult'), testResult && t(`common.testResults.${testResult}`)],
     [t('handovers.origin'), farmCount > 1 && t('handovers.farmCount', { count: farmCount })],
-    [t('handovers.temperature'), typeof tempC === 'number' && formatTemperature(tempC, locale)],
+    [t('fields.labels.tempC'), typeof tempC === 'number' && formatTemperature(tempC, locale)],
   ].filter(([, value]) => value);
 };
 

@@ -6,8 +6,8 @@ import LinkButton from '../../../components/buttons/linkButton';
 import useFormField from '../../../components/forms/useFormField';
 import OptionCards from '../../../components/inputs/optionCards';
 import PickerField from '../../../components/inputs/pickerField';
+import { describeFacility } from '../../../components/lists/facilityRow/facilityText';
 import { useTranslation } from '../../../translations';
-import { joinDetails } from '../../../utils/text';
 import { RECEIVER_FIELD } from './controller';
 import ReceiverSearch from './ReceiverSearch';
 
@@ -22,11 +22,11 @@ const ReceiverField = ({ partners, roles }) => {
   const recentPartners = partners.slice(0, MAX_OPTION_COUNT);
   const isFromSearch = receiver && !recentPartners.some(({ id }) => id === receiver.id);
   const facilities = isFromSearch ? [receiver, ...recentPartners] : recentPartners;
-  const options = facilities.map(({ id, name, role, district }) => ({
-    value: id,
-    type: role,
-    title: name,
-    description: joinDetails(t(`common.roles.${role}`), district),
+  const options = facilities.map((facility) => ({
+    value: facility.id,
+    type: facility.role,
+    title: facility.name,
+    description: describeFacility(facility, t),
   }));
 
   const selectReceiver = (facility) => {

@@ -16,8 +16,6 @@ import { useTranslation } from '../../../translations';
 import { filterFacilities, listReceivers } from './controller';
 import { createStyles } from './styles';
 
-const MAX_SEARCH_LENGTH = 100;
-
 const ReceiverResults = ({ partners, roles, onSelect }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -54,8 +52,8 @@ const ReceiverResults = ({ partners, roles, onSelect }) => {
         isOutlined
         value={searchText}
         onChangeText={setSearchText}
-        maxLength={MAX_SEARCH_LENGTH}
-        placeholder={t('handovers.form.searchPlaceholder')}
+
+        placeholder={t('search.placeholder')}
         style={styles.searchField}
       />
       <PagedList

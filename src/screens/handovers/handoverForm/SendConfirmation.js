@@ -13,7 +13,7 @@ const SendConfirmation = ({ handovers, submission, isVisible, onClose }) => {
   const quantity = formatQuantity(subjectType, sumSentQuantities(handovers), locale);
   const subjectText =
     handovers.length > 1
-      ? t('handovers.lotCount', { count: handovers.length })
+      ? t('forms.lots.count', { count: handovers.length })
       : (subject.code ?? t(`common.kinds.${subject.kind}`));
 
   return (

@@ -14,7 +14,7 @@ import useAsyncAction from '../../../hooks/useAsyncAction';
 import useOutbox from '../../../hooks/useOutbox';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
-import FacilityNotice from '../FacilityNotice';
+import ApprovalNotice from '../ApprovalNotice';
 import { buildHandovers, checkStock, FIELDS, getDefaultValues, QUANTITY_FIELD } from './controller';
 import ReceiverField from './ReceiverField';
 import SendConfirmation from './SendConfirmation';
@@ -62,7 +62,7 @@ const SendForm = ({ subjectType, subjectId, subjects, stock, header }) => {
 
   return (
     <FormScreen form={form} header={header} footer={footer}>
-      <FacilityNotice facility={facility} />
+      <ApprovalNotice facility={facility} />
       {subjectType === 'seed' ? (
         <BatchField batches={subjects} />
       ) : (

@@ -7,7 +7,7 @@ import useFormField from '../../../components/forms/useFormField';
 import OptionCards from '../../../components/inputs/optionCards';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import { findBlockingCode } from '../../../domain/handovers';
-import { parseNumber } from '../../../domain/numbers';
+import { parseNumber } from '../../../domain/numberInput';
 import { sumKilograms } from '../../../domain/quantities';
 import { useTranslation } from '../../../translations';
 import { formatKg, formatNumber } from '../../../utils/numbers';

@@ -1,3 +1,4 @@
+import { SEED_COUNT } from '../../../domain/fieldDefinitions';
 import { findBlockingCode } from '../../../domain/handovers';
 import { sumKilograms } from '../../../domain/quantities';
 import { listSources } from '../../../domain/sources';
@@ -9,9 +10,7 @@ export const LOTS_FIELD = { name: 'lotIds', type: 'link', required: true };
 export const RECEIVER_FIELD = { name: 'receiver', type: 'link', required: true };
 export const QUANTITY_FIELD = {
   name: 'sentQty',
-  type: 'number',
-  unit: 'seed',
-  decimals: 0,
+  ...SEED_COUNT,
   exclusiveMin: 0,
   required: true,
 };
@@ -43,7 +42,9 @@ export const checkStock = (subjectType, values, subjects) => {
   const [subject] = listSelectedSubjects(values, subjects);
   if (!subject) return { [FIELDS[subjectType][0].name]: createError('not_selected') };
   const isOverdrawn = values.sentQty > subject.availableQty;
-  return { sentQty: isOverdrawn && createError('above_maximum', { limit: subject.availableQty }) };
+  return {
+    sentQty: isOverdrawn && createError('exceeds_available', { limit: subject.availableQty }),
+  };
 };
 
 /** Returns one handover per selected batch or lot, in the API's shape but without an id. */

@@ -7,7 +7,7 @@ import QueryState from '../../../components/states/queryState';
 import useSession from '../../../hooks/useSession';
 import useStock from '../../../hooks/useStock';
 import { useTranslation } from '../../../translations';
-import FacilityNotice from '../FacilityNotice';
+import ApprovalNotice from '../ApprovalNotice';
 import { listSubjects } from './controller';
 import SendForm from './SendForm';
 
@@ -30,7 +30,7 @@ const HandoverForm = ({ navigation, route }) => {
   }
   return (
     <Screen header={header}>
-      <FacilityNotice facility={facility} />
+      <ApprovalNotice facility={facility} />
       <QueryState query={stock} skeleton='detail'>
         {() => (
           <EmptyState

@@ -9,14 +9,14 @@ const createRecordLink = (kind) => ({
   name: kind,
   icon: TYPE_ICONS[kind],
   route: ['RecordForm', { kind }],
-  writes: true,
+  isWriteAction: true,
 });
 
 const createHandoverLink = (subjectType) => ({
   name: 'handOver',
   icon: TYPE_ICONS.handover,
   route: ['HandoverForm', { subjectType }],
-  writes: true,
+  isWriteAction: true,
 });
 
 const PONDS = { name: 'ponds', icon: TYPE_ICONS.pond, route: ['PondList'] };
@@ -55,7 +55,7 @@ export const getLayout = ({ id, role, status }) => {
     icon: Scale,
     route: ['MassBalance', { facilityId: id }],
   };
-  const isAllowed = (link) => status !== 'suspended' || !link.writes;
+  const isAllowed = (link) => status !== 'suspended' || !link.isWriteAction;
   return {
     countNames,
     actions: actions.filter(isAllowed),

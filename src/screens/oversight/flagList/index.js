@@ -6,7 +6,7 @@ import FilterChips from '../../../components/inputs/filterChips';
 import Screen from '../../../components/layout/screen';
 import EmptyState from '../../../components/states/emptyState';
 import AppText from '../../../components/text/appText';
-import contract from '../../../domain/apiContract.json';
+import apiContract from '../../../domain/apiContract.json';
 import { useTranslation } from '../../../translations';
 import FlagRow from '../FlagRow';
 import QueryList from '../QueryList';
@@ -16,7 +16,7 @@ const FlagList = ({ navigation, route }) => {
   const { t } = useTranslation();
   const [kind, setKind] = useState();
   const query = useListFlagsInfiniteQuery({ facilityId: route.params?.facilityId, kind });
-  const kindOptions = contract.enums.FlagKind.map((value) => ({
+  const kindOptions = apiContract.enums.FlagKind.map((value) => ({
     value,
     label: t(`reports.flags.kinds.${value}.name`),
   }));

@@ -6,7 +6,7 @@ import HeaderBand from '../../../components/headers/headerBand';
 import FilterChips from '../../../components/inputs/filterChips';
 import Screen from '../../../components/layout/screen';
 import EmptyState from '../../../components/states/emptyState';
-import contract from '../../../domain/apiContract.json';
+import apiContract from '../../../domain/apiContract.json';
 import { LIFT_FIELDS } from '../../../domain/oversight';
 import useSealingMutation from '../../../hooks/useSealingMutation';
 import useSession from '../../../hooks/useSession';
@@ -14,8 +14,8 @@ import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import FormSheet from '../FormSheet';
 import QueryList from '../QueryList';
-import { createStyles } from './styles';
 import RecallCard from './RecallCard';
+import { createStyles } from './styles';
 
 const RecallList = ({ navigation }) => {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ const RecallList = ({ navigation }) => {
     <HeaderBand title={t('reports.recalls.title')} hasWave={false} onBack={navigation.goBack}>
       <FilterChips
         label={t('records.list.status')}
-        options={contract.enums.RecallStatus.map((value) => ({
+        options={apiContract.enums.RecallStatus.map((value) => ({
           value,
           label: t(`reports.recalls.${value}.name`),
         }))}

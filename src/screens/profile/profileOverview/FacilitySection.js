@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import StatusBadge from '../../../components/badges/statusBadge';
 import SummaryCard from '../../../components/cards/summaryCard';
+import { describeFacility } from '../../../components/lists/facilityRow/facilityText';
 import KeyValueRow from '../../../components/lists/keyValueRow';
 import ListRow from '../../../components/lists/listRow';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { joinDetails } from '../../../utils/text';
 import { createStyles } from './styles';
 
 const FacilitySection = ({ facility, isOwner }) => {
@@ -22,7 +22,7 @@ const FacilitySection = ({ facility, isOwner }) => {
         <SummaryCard
           type={facility.role}
           title={facility.name}
-          subtitle={joinDetails(t(`common.roles.${facility.role}`), facility.district)}
+          subtitle={describeFacility(facility, t)}
           actionLabel={isOwner && facility.status !== 'suspended' && t('common.actions.edit')}
           onAction={() => navigate('FacilityEdit')}
         >

@@ -4,17 +4,12 @@ import { useUpdateAccountMutation } from '../../../api/profile';
 import SubmitButton from '../../../components/buttons/submitButton';
 import FormField from '../../../components/forms/formField';
 import BottomSheet from '../../../components/modals/bottomSheet';
-import apiContract from '../../../domain/apiContract.json';
+import { defineFields } from '../../../domain/fieldDefinitions';
 import { createResolver } from '../../../domain/validation';
 import useFormSubmit from '../../../hooks/useFormSubmit';
 import { useTranslation } from '../../../translations';
 
-const NAME_FIELD = {
-  name: 'displayName',
-  type: 'text',
-  required: true,
-  maxLength: apiContract.limits.AccountUpdate.displayName.maxLength,
-};
+const [NAME_FIELD] = defineFields('AccountUpdate', { displayName: { type: 'text' } });
 
 const NameSheet = ({ isVisible, displayName, onClose }) => {
   const { t } = useTranslation();

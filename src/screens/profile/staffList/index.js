@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useCreateInviteMutation, useListInvitesQuery } from '../../../api/invites';
 import { useListMembersInfiniteQuery } from '../../../api/members';
-import { getPageItems } from '../../../api/paging';
+import { getPageItems, getPagingControls } from '../../../api/paging';
 import SubmitButton from '../../../components/buttons/submitButton';
 import HeaderBand from '../../../components/headers/headerBand';
 import Screen from '../../../components/layout/screen';
@@ -73,7 +73,7 @@ const StaffList = ({ navigation }) => {
             renderItem={renderMember}
             footer={invites}
             isLoadingMore={membersQuery.isFetchingNextPage}
-            onEndReached={membersQuery.hasNextPage ? membersQuery.fetchNextPage : undefined}
+            onEndReached={getPagingControls(membersQuery).loadMore}
             onRefresh={() => Promise.all([membersQuery.refetch(), invitesQuery.refetch()])}
           />
         )}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useCloseRecordMutation, useReleaseRecordMutation } from '../../../api/records';
 import { showToast } from '../../../components/modals/toast';
-import useIdempotencyKey from '../../../hooks/useIdempotencyKey';
 import useOutbox from '../../../hooks/useOutbox';
+import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
 import { formatNumber } from '../../../utils/numbers';
 import ActionConfirmation from '../../shared/ActionConfirmation';
@@ -14,15 +14,14 @@ const Confirmations = ({ record, visibleName, onClose }) => {
   const { t, locale } = useTranslation();
   const navigation = useNavigation();
   const { archiveDraft } = useOutbox();
-  const [closeRecord] = useCloseRecordMutation();
-  const [releaseRecord] = useReleaseRecordMutation();
-  const getKey = useIdempotencyKey();
+  const closeRecord = useSealingMutation(useCloseRecordMutation());
+  const releaseRecord = useSealingMutation(useReleaseRecordMutation());
 
   const recordId = record.id;
   const requests = {
     archive: () => archiveDraft(recordId).then(() => navigation.goBack()),
-    close: () => closeRecord({ recordId, idempotencyKey: getKey(recordId) }).unwrap(),
-    release: () => releaseRecord({ recordId, idempotencyKey: getKey(recordId) }).unwrap(),
+    close: () => closeRecord({ recordId }),
+    release: () => releaseRecord({ recordId }),
   };
   const quantity = formatNumber(record.availableQty ?? 0, locale);
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import HashCard from '../../../components/cards/hashCard';
+import { LOT_KINDS } from '../../../domain/recordKinds';
 import useSession from '../../../hooks/useSession';
 import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
@@ -21,8 +22,6 @@ import { Dispatches, Handovers, Sources, Trips } from './LinkedSections';
 import Photos from './Photos';
 import SeedBalance from './SeedBalance';
 import TraceCodeCard from './TraceCodeCard';
-
-const LOT_KINDS = ['harvest_lot', 'buyer_lot'];
 
 const Content = ({ record }) => {
   const translation = useTranslation();

@@ -3,6 +3,7 @@ import { formatFieldValue, getFieldLabel } from '../../../domain/fieldFormat';
 import { RECORD_KINDS } from '../../../domain/recordKinds';
 import { getToday } from '../../../utils/dates';
 import { formatKg } from '../../../utils/numbers';
+import { hasValue } from '../../../utils/values';
 import { listHistoryEntries } from './history/controller';
 
 const HEADING_FIELDS = {
@@ -14,8 +15,6 @@ const HEADING_FIELDS = {
   trip: 'vehiclePlate',
   product_lot: 'productType',
 };
-
-const hasValue = (value) => value !== null && value !== undefined;
 
 export const getHeading = (record) => record[HEADING_FIELDS[record.kind]];
 

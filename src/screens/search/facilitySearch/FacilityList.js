@@ -5,7 +5,7 @@ import PagedList from '../../../components/lists/pagedList';
 import QueryState from '../../../components/states/queryState';
 import { dropStaleResults } from './controller';
 
-const FacilityList = ({ params, showStatus, empty, onOpen }) => {
+const FacilityList = ({ params, showsStatus, empty, onOpen }) => {
   const query = useSearchFacilitiesInfiniteQuery(params);
   return (
     <QueryState query={dropStaleResults(query)}>
@@ -15,7 +15,7 @@ const FacilityList = ({ params, showStatus, empty, onOpen }) => {
           renderItem={(facility) => (
             <FacilityRow
               facility={facility}
-              showStatus={showStatus}
+              showsStatus={showsStatus}
               onPress={() => onOpen(facility)}
             />
           )}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+
 import { useListFacilityPinsQuery } from '../../../api/facilities';
 import FacilityRow from '../../../components/lists/facilityRow';
 import SiteMap from '../../../components/maps/siteMap';
@@ -10,7 +11,7 @@ import { useTranslation } from '../../../translations';
 import { dropStaleResults } from './controller';
 import { createStyles } from './styles';
 
-const FacilityMap = ({ params, showStatus, empty, onOpen }) => {
+const FacilityMap = ({ params, showsStatus, empty, onOpen }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const query = dropStaleResults(useListFacilityPinsQuery(params));
@@ -30,7 +31,7 @@ const FacilityMap = ({ params, showStatus, empty, onOpen }) => {
       {(pins) => (
         <View style={styles.map}>
           <SiteMap
-            fullScreen
+            isFullScreen
             pins={pins}
             selectedId={selectedId}
             onSelect={({ id }) => setSelectedId(id)}
@@ -41,7 +42,7 @@ const FacilityMap = ({ params, showStatus, empty, onOpen }) => {
                 <FacilityRow
                   variant='card'
                   facility={selectedPin}
-                  showStatus={showStatus}
+                  showsStatus={showsStatus}
                   onPress={() => onOpen(selectedPin)}
                 />
               </View>

@@ -2,6 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+
 import HeaderBand from '../../../components/headers/headerBand';
 import Chip from '../../../components/inputs/chip';
 import FilterChips from '../../../components/inputs/filterChips';
@@ -14,7 +15,7 @@ import DistrictFilter from './DistrictFilter';
 import { createStyles } from './styles';
 
 const SearchHeader = (props) => {
-  const { text, filters, view, showStatus, onTextChange, onFiltersChange, onViewChange } = props;
+  const { text, filters, view, showsStatus, onTextChange, onFiltersChange, onViewChange } = props;
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
 
@@ -59,7 +60,7 @@ const SearchHeader = (props) => {
             ...ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) })),
           ]}
         />
-        {showStatus && (
+        {showsStatus && (
           <FilterChips
             {...bindFilter('status')}
             label={t('search.status')}

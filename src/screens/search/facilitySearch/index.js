@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+
 import Button from '../../../components/buttons/button';
 import Screen from '../../../components/layout/screen';
 import EmptyState from '../../../components/states/emptyState';
@@ -55,7 +56,7 @@ const FacilitySearch = ({ navigation }) => {
       text={text}
       filters={filters}
       view={view}
-      showStatus={isInspector}
+      showsStatus={isInspector}
       onTextChange={setText}
       onFiltersChange={setFilters}
       onViewChange={setView}
@@ -66,7 +67,7 @@ const FacilitySearch = ({ navigation }) => {
     <Screen header={header} isScrollable={false}>
       <Results
         params={params}
-        showStatus={isInspector}
+        showsStatus={isInspector}
         empty={empty}
         onOpen={({ id }) => navigation.navigate('FacilityDetail', { facilityId: id })}
       />

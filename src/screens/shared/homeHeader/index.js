@@ -8,12 +8,12 @@ import IconButton from '../../../components/buttons/iconButton';
 import StatsCard from '../../../components/cards/statsCard';
 import HeaderBand from '../../../components/headers/headerBand';
 import Icon from '../../../components/icons/icon';
+import { describeFacility } from '../../../components/lists/facilityRow/facilityText';
 import AppText from '../../../components/text/appText';
 import useStock from '../../../hooks/useStock';
 import useSyncStatus from '../../../hooks/useSyncStatus';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { joinDetails } from '../../../utils/text';
 import SyncIndicator from '../syncIndicator';
 import { countStock, formatCount } from './controller';
 import { createStyles } from './styles';
@@ -67,7 +67,7 @@ const HomeHeader = ({ facility, countNames, serverCounts }) => {
       </AppText>
       <View style={styles.facilityDetails}>
         <StatusBadge status={facility.status} />
-        <AppText>{joinDetails(t(`common.roles.${facility.role}`), facility.district)}</AppText>
+        <AppText>{describeFacility(facility, t)}</AppText>
       </View>
       <StatsCard
         items={countNames.map((name) => ({

@@ -3,11 +3,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
-import { isConnectionError } from '../../../api/errors';
 import LinkButton from '../../../components/buttons/linkButton';
 import EventRow from '../../../components/lists/eventRow';
 import { getEventSubtitle, getEventTitle } from '../../../components/lists/eventRow/eventText';
 import AppText from '../../../components/text/appText';
+import { isConnectionError } from '../../../domain/connectionErrors';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useErrorText from '../../../hooks/useErrorText';
 import useOutbox from '../../../hooks/useOutbox';

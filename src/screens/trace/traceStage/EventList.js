@@ -9,8 +9,8 @@ import QueryState from '../../../components/states/queryState';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import { formatDate } from '../../../utils/dates';
-import EventRow from './EventRow';
 import { createStyles } from './styles';
+import TraceEventRow from './TraceEventRow';
 
 const EventList = ({ filters, failures }) => {
   const styles = useStyles(createStyles);
@@ -30,7 +30,7 @@ const EventList = ({ filters, failures }) => {
       {(data) => (
         <PagedList
           items={getPageItems(data)}
-          renderItem={(event) => <EventRow event={event} />}
+          renderItem={(event) => <TraceEventRow event={event} />}
           getSectionTitle={({ createdAt }) => createdAt && formatDate(createdAt, locale)}
           header={failures.length > 0 ? failureCards : undefined}
           empty={<EmptyState title={t('trace.stage.noEvents')} />}

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import contract from '../../../../domain/apiContract.json';
+import apiContract from '../../../../domain/apiContract.json';
 import useDevice from '../../../../hooks/useDevice';
 import { getCurrentInstant } from '../../../../utils/clock';
 import { listMissingPhotos } from './missingPhotos';
 
-export const MAX_PHOTO_COUNT = contract.constants.maxPhotosPerRecord;
+export const MAX_PHOTO_COUNT = apiContract.constants.maxPhotosPerRecord;
 
 /** The form's `photos`. `errorCode` is a key of `forms.photos.errors`. */
 const usePhotos = (onImportingChange) => {

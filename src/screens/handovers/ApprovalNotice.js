@@ -4,10 +4,10 @@ import { useTranslation } from '../../translations';
 const ERROR_CODES = { pending: 'facility_not_approved', suspended: 'facility_suspended' };
 
 /** Says why a facility that is not approved cannot send or decide a handover. */
-const FacilityNotice = ({ facility }) => {
+const ApprovalNotice = ({ facility }) => {
   const { t } = useTranslation();
   const errorCode = ERROR_CODES[facility.status];
   return errorCode ? <NoticeBanner tone='warning' title={t(`errors.${errorCode}`)} /> : null;
 };
 
-export default FacilityNotice;
+export default ApprovalNotice;

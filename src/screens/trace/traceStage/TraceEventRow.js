@@ -21,7 +21,7 @@ import { abbreviateHash, joinDetails } from '../../../utils/text';
 import { getEventSummary, getEventTitle } from './controller';
 import { createStyles } from './styles';
 
-const EventRow = ({ event }) => {
+const TraceEventRow = ({ event }) => {
   const styles = useStyles(createStyles);
   const { t, locale } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -72,4 +72,4 @@ const EventRow = ({ event }) => {
   );
 };
 
-export default memo(EventRow);
+export default memo(TraceEventRow);

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import NoticeBanner from '../../../components/cards/noticeBanner';
-import useErrorText from '../../../hooks/useErrorText';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import useErrorText from '../../../hooks/useErrorText';
 import useOutbox from '../../../hooks/useOutbox';
 import { useTranslation } from '../../../translations';
 
 /** Shows why the server refused the queued operation `refusal`, and lets the user discard it. */
-const RefusalNotice = ({ refusal }) => {
+const RefusedOperationNotice = ({ refusal }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getErrorText } = useErrorText();
@@ -27,4 +27,4 @@ const RefusalNotice = ({ refusal }) => {
   );
 };
 
-export default RefusalNotice;
+export default RefusedOperationNotice;

@@ -1,0 +1,4 @@
+import { joinDetails } from '../../../utils/text';
+
+export const describeFacility = ({ role, district }, t) =>
+  joinDetails(t(`common.roles.${role}`), district);

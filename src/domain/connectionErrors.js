@@ -1,0 +1,2 @@
+/** Whether the request got no reply at all. */
+export const isConnectionError = (error) => ['network_error', 'timeout'].includes(error?.code);
