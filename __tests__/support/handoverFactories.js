@@ -1,16 +1,4 @@
-const buildFacility = (role, code, name) => ({
-  id: `${role}-1`,
-  code,
-  name,
-  role,
-  district: 'Năm Căn',
-  status: 'approved',
-});
-
-export const HATCHERY = buildFacility('hatchery', 'NAMCAN01', 'Năm Căn Hatchery');
-export const FARM = buildFacility('farm', 'RACHGOC1', 'Rạch Gốc Mangrove Farm');
-export const COLLECTOR = buildFacility('transport', 'CUALON01', 'Cửa Lớn Collectors');
-export const PLANT = buildFacility('plant', 'DATMUI01', 'Đất Mũi Seafood Plant');
+import { COLLECTOR, FARM, HATCHERY, PLANT } from './facilityFactories';
 
 /** By default, 500 kg on their way from the collector to the plant. */
 export const buildHandover = ({
@@ -59,30 +47,6 @@ export const buildSeedHandover = (fields, subjectFields) =>
     },
     ...fields,
   });
-
-export const buildHeldLot = (fields) => ({
-  id: 'lot-1',
-  kind: 'harvest_lot',
-  code: 'RG-270107-1',
-  status: 'sealed',
-  species: 'black_tiger',
-  availableKg: 18.5,
-  harvestedOn: '2027-01-07',
-  facilityName: FARM.name,
-  isRecalled: false,
-  ...fields,
-});
-
-export const buildOpenBatch = (fields) => ({
-  id: 'batch-1',
-  batchCode: 'NC-0412',
-  species: 'black_tiger',
-  testResult: 'pass',
-  producedOn: '2026-08-02',
-  availableQty: 2_000_000,
-  isRecalled: false,
-  ...fields,
-});
 
 /** Makes `backend` list and decide `initialHandovers` for the member of `facility`. */
 export const serveHandovers = (backend, facility, initialHandovers = []) => {

@@ -1,13 +1,4 @@
-import { COLLECTOR } from './handoverFactories';
-
-export const AGENCY = {
-  id: 'agency-1',
-  code: 'AG7K2M9Q',
-  name: 'Cà Mau Fisheries Agency',
-  role: 'agency',
-  district: null,
-  status: 'approved',
-};
+import { AGENCY, COLLECTOR } from './facilityFactories';
 
 export const LEDGER_HEAD = { seq: 120, hash: 'a'.repeat(64) };
 

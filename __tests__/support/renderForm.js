@@ -1,14 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { createFakeBackend } from '../../dev/fakes/backend';
-import { createMemoryDevice } from '../../dev/fakes/device/memoryDevice';
+import { buildPage, createFakeBackend } from '../../dev/fakes/backend';
 import { openUserDatabase } from '../../src/db/userDatabase';
 import { RECORD_KINDS } from '../../src/domain/recordKinds';
 import formRoutes from '../../src/navigation/formRoutes';
 import { advanceTime } from './clock';
 import { fillField, pressButton, pressControl } from './interactions';
 import { renderScreen } from './renderScreen';
-import { createStock } from './stockFactories';
+import { listRequestBodies } from './requests';
+import { buildStock } from './stockFactories';
 
 /** Opens the form route `name` for a member of `facility`, whose balances and ponds are `stock`. */
 export const renderFormRoute = async (
@@ -17,9 +15,9 @@ export const renderFormRoute = async (
   { stock, facility, backend = createFakeBackend(), ...options } = {},
 ) => {
   if (stock) {
-    const { ponds, ...balances } = createStock(stock);
+    const { ponds, ...balances } = buildStock(stock);
     backend.reply('GET /balances', balances);
-    backend.reply('GET /ponds', { items: ponds, nextCursor: null });
+    backend.reply('GET /ponds', buildPage(ponds));
   }
   const { component } = formRoutes.find((route) => route.name === name);
   const view = await renderScreen(component, {
@@ -41,27 +39,9 @@ export const renderRecordForm = (kind, { params, facility, ...options } = {}) =>
     { facility: { role: RECORD_KINDS[kind].role, ...facility }, ...options },
   );
 
-/**
- * Ends the app without running its clean-up. Returns a device that holds only what had been written
- * by then, and the same backend.
- */
-export const killApp = async ({ device, backend, unmount }) => {
-  const storedItems = await device.storage.getMany(await device.storage.getAllKeys());
-  const nextDevice = createMemoryDevice({ photoFiles: device.photoFiles });
-  await nextDevice.storage.setMany(storedItems);
-  unmount();
-  return { device: nextDevice, backend };
-};
-
 export const listStoredDrafts = async ({ storage, tokenStore }) => {
   const { userId } = JSON.parse(await tokenStore.getToken());
   return openUserDatabase(storage, userId).drafts.readItems();
-};
-
-export const pickDate = async (label, instant) => {
-  await pressButton(label);
-  fireEvent(screen.getByTestId('date-picker'), 'change', new Date(instant));
-  await pressButton('Done');
 };
 
 export const fillSeedBatch = async () => {
@@ -88,5 +68,4 @@ export const commitSinglePageForm = async () => {
   await advanceTime(100);
 };
 
-export const listSentRecords = (backend) =>
-  backend.getRequests('PUT /records/:id').map(({ body }) => body);
+export const listSentRecords = (backend) => listRequestBodies(backend, 'PUT /records/:id');

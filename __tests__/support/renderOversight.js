@@ -1,6 +1,7 @@
 import { createFakeBackend } from '../../dev/fakes/backend';
 import oversightRoutes from '../../src/navigation/oversightRoutes';
-import { AGENCY, LEDGER_HEAD } from './oversightFactories';
+import { AGENCY } from './facilityFactories';
+import { LEDGER_HEAD } from './oversightFactories';
 import { renderScreen } from './renderScreen';
 
 /** Creates a backend with an intact ledger. `repliesByRoute` holds arguments of `backend.reply`. */
@@ -22,9 +23,3 @@ export const renderOversightRoute = (name, { facility = AGENCY, replies, ...opti
     backend: createOversightBackend(replies),
     ...options,
   });
-
-export const listRequestBodies = (backend, route) =>
-  backend.getRequests(route).map(({ body }) => body);
-
-export const listIdempotencyKeys = (backend, route) =>
-  backend.getRequests(route).map(({ headers }) => headers['Idempotency-Key']);

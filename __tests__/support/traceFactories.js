@@ -1,8 +1,6 @@
 export const TRACE_CODE = 'K7M2Q9XW4A';
 export const TRACE_URL = `https://goctom.test/t/${TRACE_CODE}`;
 
-export const buildPage = (items, nextCursor = null) => ({ items, nextCursor });
-
 export const buildSite = (overrides) => ({
   id: 'farm-1',
   code: 'RACHGOC1',

@@ -82,8 +82,6 @@ export const commitDrafts = (drafts) =>
     await appendOperations(database, 'commit', bodies);
   });
 
-export const commitDraft = (draft) => commitDrafts([draft]);
-
 export const archiveDraft = (recordId) =>
   updateOutbox(async (database) => {
     const state = database.getState();

@@ -2,9 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../../dev/fakes/device/memoryDevice';
 import FacilityRegistration from '../../../src/screens/access/facilityRegistration';
-import { fillField, pressButton } from '../../support/interactions';
+import { fillField, pressButton, selectOption } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
-import { selectOption } from '../../support/selectOption';
 
 const renderRegistration = async (role, device) => {
   const view = await renderScreen(FacilityRegistration, {

@@ -7,8 +7,8 @@ import CodeField from '../../../src/components/inputs/codeField';
 import SelectField from '../../../src/components/inputs/selectField';
 import TextField from '../../../src/components/inputs/textField';
 import PagedList from '../../../src/components/lists/pagedList';
+import { selectOption } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
-import { selectOption } from '../../support/selectOption';
 
 const DISTRICTS = ['Đầm Dơi', 'Năm Căn'].map((name) => ({ value: name, label: name }));
 

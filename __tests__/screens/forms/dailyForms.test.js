@@ -1,26 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/clock';
-import { fillField, pressButton, pressControl } from '../../support/interactions';
-import {
-  commitSinglePageForm,
-  killApp,
-  listSentRecords,
-  pickDate,
-  renderRecordForm,
-} from '../../support/renderForm';
-import { createCycle } from '../../support/stockFactories';
+import { fillField, pickDate, pressButton, pressControl } from '../../support/interactions';
+import { killApp } from '../../support/previousLaunch';
+import { commitSinglePageForm, listSentRecords, renderRecordForm } from '../../support/renderForm';
+import { buildCycle } from '../../support/stockFactories';
 
 const stock = {
   cycles: [
-    createCycle(),
-    createCycle({
+    buildCycle(),
+    buildCycle({
       id: 'cycle-2',
       pondId: 'pond-2',
       pondName: 'West pond',
       stockedOn: '2026-07-01',
     }),
-    createCycle({
+    buildCycle({
       id: 'cycle-3',
       pondId: 'pond-2',
       pondName: 'West pond',

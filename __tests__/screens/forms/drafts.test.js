@@ -3,18 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
-import {
-  commitSinglePageForm,
-  killApp,
-  listStoredDrafts,
-  renderRecordForm,
-} from '../../support/renderForm';
-import { createCycle, createPond, createSeedBalance } from '../../support/stockFactories';
+import { killApp } from '../../support/previousLaunch';
+import { commitSinglePageForm, listStoredDrafts, renderRecordForm } from '../../support/renderForm';
+import { buildCycle, buildPond, buildSeedBalance } from '../../support/stockFactories';
 
 const stock = {
-  ponds: [createPond()],
-  cycles: [createCycle()],
-  seedBalances: [createSeedBalance()],
+  ponds: [buildPond()],
+  cycles: [buildCycle()],
+  seedBalances: [buildSeedBalance()],
 };
 
 const typeAndWait = async (label, text) => {

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl } from '../../support/interactions';
-import {
-  commitSteppedForm,
-  listSentRecords,
-  pickDate,
-  renderRecordForm,
-} from '../../support/renderForm';
-import { createHeldLot, createHeldLots } from '../../support/stockFactories';
+import { fillField, pickDate, pressButton, pressControl } from '../../support/interactions';
+import { commitSteppedForm, listSentRecords, renderRecordForm } from '../../support/renderForm';
+import { buildReceivedLot, buildReceivedLots } from '../../support/stockFactories';
 
 const selectAllLots = async (fieldLabel) => {
   await pressButton(fieldLabel);
@@ -17,7 +12,7 @@ const selectAllLots = async (fieldLabel) => {
 
 describe('buyer lot', () => {
   test('"Select all" merges 25 lots without typing a weight', async () => {
-    const lots = createHeldLots(25, { availableKg: 18.1 });
+    const lots = buildReceivedLots(25, { availableKg: 18.1 });
     const { backend } = await renderRecordForm('buyer_lot', { stock: { lots } });
 
     await selectAllLots('Lots to use');
@@ -29,7 +24,7 @@ describe('buyer lot', () => {
   });
 
   test('"Select all" takes one species', async () => {
-    const lots = [...createHeldLots(2), createHeldLot({ id: 'lot-3', species: 'whiteleg' })];
+    const lots = [...buildReceivedLots(2), buildReceivedLot({ id: 'lot-3', species: 'whiteleg' })];
     await renderRecordForm('buyer_lot', { stock: { lots } });
 
     await selectAllLots('Lots to use');
@@ -39,7 +34,7 @@ describe('buyer lot', () => {
 
   test('a smaller weight splits one lot', async () => {
     const { backend } = await renderRecordForm('buyer_lot', {
-      stock: { lots: createHeldLots(2) },
+      stock: { lots: buildReceivedLots(2) },
       params: { initialValues: { lotId: 'lot-2' } },
     });
 
@@ -52,7 +47,7 @@ describe('buyer lot', () => {
   });
 
   test('a typed weight stays when an input changes, and the loss is shown', async () => {
-    await renderRecordForm('buyer_lot', { stock: { lots: createHeldLots(1) } });
+    await renderRecordForm('buyer_lot', { stock: { lots: buildReceivedLots(1) } });
 
     await fillField('Weight', '480');
     await fillField('From RG-1', '490');
@@ -62,7 +57,7 @@ describe('buyer lot', () => {
   });
 
   test('a weight above the balance is refused under its lot', async () => {
-    await renderRecordForm('buyer_lot', { stock: { lots: createHeldLots(1) } });
+    await renderRecordForm('buyer_lot', { stock: { lots: buildReceivedLots(1) } });
 
     await fillField('From RG-1', '600');
     await pressButton('Continue');
@@ -73,7 +68,7 @@ describe('buyer lot', () => {
 
 describe('trip', () => {
   test('seals one trip for each selected lot', async () => {
-    const { backend } = await renderRecordForm('trip', { stock: { lots: createHeldLots(3) } });
+    const { backend } = await renderRecordForm('trip', { stock: { lots: buildReceivedLots(3) } });
 
     await selectAllLots('Lots on this trip');
     await fillField('Vehicle plate', '69c-123.45');
@@ -84,7 +79,7 @@ describe('trip', () => {
   });
 
   test('the sign control makes the temperature negative', async () => {
-    const { backend } = await renderRecordForm('trip', { stock: { lots: createHeldLots(1) } });
+    const { backend } = await renderRecordForm('trip', { stock: { lots: buildReceivedLots(1) } });
     await fillField('Vehicle plate', '69C-123.45');
 
     await fillField('Temperature', '18');
@@ -95,7 +90,7 @@ describe('trip', () => {
   });
 
   test('a departure at 06:00 on the day of the harvest is accepted at 05:30', async () => {
-    const lots = createHeldLots(1, { earliestDepartOn: '2027-01-08' });
+    const lots = buildReceivedLots(1, { earliestDepartOn: '2027-01-08' });
     const { backend } = await renderRecordForm('trip', { stock: { lots } });
     await fillField('Vehicle plate', '69C-123.45');
 
@@ -107,7 +102,7 @@ describe('trip', () => {
 });
 
 describe('product lot', () => {
-  const stock = { lots: createHeldLots(2, { availableKg: 250 }) };
+  const stock = { lots: buildReceivedLots(2, { availableKg: 250 }) };
 
   test('shows the running total and the yield', async () => {
     await renderRecordForm('product_lot', { stock });

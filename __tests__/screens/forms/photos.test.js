@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryDevice } from '../../../dev/fakes/device/memoryDevice';
 import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
-import { commitSinglePageForm, killApp, renderRecordForm } from '../../support/renderForm';
-import { createCycle } from '../../support/stockFactories';
+import { killApp } from '../../support/previousLaunch';
+import { commitSinglePageForm, renderRecordForm } from '../../support/renderForm';
+import { buildCycle } from '../../support/stockFactories';
 
 const renderHarvestForm = (deviceOverrides) =>
   renderRecordForm('harvest_lot', {
-    stock: { cycles: [createCycle()] },
+    stock: { cycles: [buildCycle()] },
     device: createMemoryDevice(deviceOverrides),
   });
 

@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/clock';
 import { fillField, pressButton } from '../../support/interactions';
-import { killApp, listStoredDrafts, renderFormRoute } from '../../support/renderForm';
-import { createPond } from '../../support/stockFactories';
+import { killApp } from '../../support/previousLaunch';
+import { listStoredDrafts, renderFormRoute } from '../../support/renderForm';
+import { listRequestBodies } from '../../support/requests';
+import { buildPond } from '../../support/stockFactories';
 
-const stock = { ponds: [createPond()] };
+const stock = { ponds: [buildPond()] };
 
 const fillPond = async (name) => {
   await fillField('Pond name', name);
@@ -25,7 +27,7 @@ test('a new pond is sent with its area and GPS pin', async () => {
   await fillField('Mangrove cover', '52,5');
   await savePond();
 
-  expect(backend.getRequests('PUT /ponds/:id').map(({ body }) => body)).toEqual([
+  expect(listRequestBodies(backend, 'PUT /ponds/:id')).toEqual([
     { name: 'West pond', areaM2: 35_000, mangroveCoverPct: 52.5, lat: 8.6512, lng: 105.0034 },
   ]);
 });

@@ -2,19 +2,19 @@ import { act, screen } from '@testing-library/react-native';
 
 import { formatHash } from '../../../src/utils/text';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { killApp } from '../../support/previousLaunch';
 import {
   commitSinglePageForm,
   commitSteppedForm,
   fillSeedBatch,
-  killApp,
   renderRecordForm,
 } from '../../support/renderForm';
-import { createCycle, createPond, createSeedBalance } from '../../support/stockFactories';
+import { buildCycle, buildPond, buildSeedBalance } from '../../support/stockFactories';
 
 const stock = {
-  ponds: [createPond()],
-  cycles: [createCycle()],
-  seedBalances: [createSeedBalance()],
+  ponds: [buildPond()],
+  cycles: [buildCycle()],
+  seedBalances: [buildSeedBalance()],
 };
 
 const commitHarvestOffline = async () => {

@@ -2,7 +2,7 @@ import TextField from '../../../src/components/inputs/textField';
 import { advanceTime } from '../../support/clock';
 import { fillField } from '../../support/interactions';
 import { renderRecordForm } from '../../support/renderForm';
-import { createCycle, createHeldLots } from '../../support/stockFactories';
+import { buildCycle, buildReceivedLots } from '../../support/stockFactories';
 
 jest.mock('../../../src/components/inputs/textField', () =>
   jest.fn(jest.requireActual('../../../src/components/inputs/textField').default),
@@ -15,7 +15,7 @@ test.each([
   // The hint of the net weight shows the total of the inputs.
   ['product_lot', ['From RG-1', 'Net weight']],
 ])('a keystroke in the %s form and its autosave re-render only %j', async (kind, labels) => {
-  await renderRecordForm(kind, { stock: { cycles: [createCycle()], lots: createHeldLots(1) } });
+  await renderRecordForm(kind, { stock: { cycles: [buildCycle()], lots: buildReceivedLots(1) } });
   TextField.mockClear();
 
   await fillField(labels[0], '2');

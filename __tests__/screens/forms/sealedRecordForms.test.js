@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend } from '../../../dev/fakes/backend';
+import { buildPage, createFakeBackend } from '../../../dev/fakes/backend';
 import { advanceTime } from '../../support/clock';
-import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { fillField, pickDate, pressButton, pressControl } from '../../support/interactions';
 import { buildRow } from '../../support/recordFactories';
-import { pickDate, renderFormRoute } from '../../support/renderForm';
+import { renderFormRoute } from '../../support/renderForm';
+import { listRequestBodies } from '../../support/requests';
 
 const CORRECTION_ROUTE = 'POST /records/:id/corrections';
 const ARRIVAL_ROUTE = 'POST /records/:id/arrive';
@@ -42,7 +43,7 @@ const renderForRecord = (routeName, fields, listedVariants = []) => {
     backend.reply(route, record),
   );
   const items = [{}, ...listedVariants].map((variant) => ({ ...record, ...variant }));
-  backend.reply('GET /records', { items, nextCursor: null });
+  backend.reply('GET /records', buildPage(items));
   return renderFormRoute(routeName, { recordId: record.id }, { backend });
 };
 
@@ -52,8 +53,6 @@ const sealCorrection = async () => {
   await pressButton('Seal correction');
   await advanceTime(100);
 };
-
-const listBodies = (backend, route) => backend.getRequests(route).map(({ body }) => body);
 
 describe('correction', () => {
   test('says at once that the weight of a lot in a handover cannot change', async () => {
@@ -68,7 +67,7 @@ describe('correction', () => {
     await pressControl('radio', 'Passed');
     await sealCorrection();
 
-    expect(listBodies(backend, CORRECTION_ROUTE)).toEqual([
+    expect(listRequestBodies(backend, CORRECTION_ROUTE)).toEqual([
       { reason: 'Lab result', changes: { testResult: 'pass' } },
     ]);
     expect(navigation.getCurrentRoute().name).toBe('Previous');
@@ -80,7 +79,7 @@ describe('correction', () => {
     await fillField('From RG-1', '450');
     await sealCorrection();
 
-    expect(listBodies(backend, CORRECTION_ROUTE)[0].changes).toEqual({
+    expect(listRequestBodies(backend, CORRECTION_ROUTE)[0].changes).toEqual({
       inputs: [{ lotId: 'lot-1', weightKg: 450 }],
     });
   });
@@ -159,7 +158,7 @@ describe('arrival', () => {
     await pressButton('Confirm arrival');
     await advanceTime(100);
 
-    expect(listBodies(backend, ARRIVAL_ROUTE)).toEqual([
+    expect(listRequestBodies(backend, ARRIVAL_ROUTE)).toEqual([
       { arriveAt: '2027-01-07T22:30:00.000Z', tempC: 3.5 },
     ]);
   });
@@ -198,11 +197,22 @@ describe('arrival', () => {
     ).toBeOnTheScreen();
   });
 
-  test('is queued without a connection, and the form closes', async () => {
-    const { backend, navigation } = await renderForRecord('TripArrival', TRIP);
+  test('entered without a connection is sent when the signal returns', async () => {
+    const { backend } = await renderForRecord('TripArrival', TRIP);
     backend.setOnline(false);
-
     await fillField('Temperature', '3');
+    await pressButton('Confirm arrival');
+
+    backend.setOnline(true);
+    await advanceTime(5_000);
+
+    expect(listRequestBodies(backend, ARRIVAL_ROUTE)).toMatchObject([{ tempC: 3 }]);
+  });
+
+  test('closes the form without asking to discard the input', async () => {
+    const { navigation } = await renderForRecord('TripArrival', TRIP);
+    await fillField('Temperature', '3');
+
     await pressButton('Confirm arrival');
 
     expect(navigation.getCurrentRoute().name).toBe('Previous');

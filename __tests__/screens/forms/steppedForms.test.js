@@ -10,7 +10,7 @@ import {
   listStoredDrafts,
   renderRecordForm,
 } from '../../support/renderForm';
-import { createPond, createSeedBalance } from '../../support/stockFactories';
+import { buildPond, buildSeedBalance } from '../../support/stockFactories';
 
 describe('seed batch', () => {
   test('the review shows the values as they will be sealed', async () => {
@@ -52,7 +52,7 @@ describe('seed batch', () => {
 
 describe('stocking', () => {
   test('preselects the only pond and the only seed batch', async () => {
-    const stock = { ponds: [createPond()], seedBalances: [createSeedBalance()] };
+    const stock = { ponds: [buildPond()], seedBalances: [buildSeedBalance()] };
     const { backend } = await renderRecordForm('farm_cycle', { stock });
 
     await fillField('Quantity stocked', '60.000');
@@ -89,13 +89,13 @@ describe('facility status', () => {
 describe('a form with nothing to pick from', () => {
   test.each([
     ['farm_cycle', 'Add a pond first', {}],
-    ['farm_cycle', 'No seed to stock', { ponds: [createPond()] }],
+    ['farm_cycle', 'No seed to stock', { ponds: [buildPond()] }],
     ['harvest_lot', 'Add a pond first', {}],
-    ['harvest_lot', 'No seed to stock', { ponds: [createPond()] }],
+    ['harvest_lot', 'No seed to stock', { ponds: [buildPond()] }],
     [
       'harvest_lot',
       'No pond is stocked yet',
-      { ponds: [createPond()], seedBalances: [createSeedBalance()] },
+      { ponds: [buildPond()], seedBalances: [buildSeedBalance()] },
     ],
     ['trip', 'No shrimp in stock', {}],
   ])('%s says "%s"', async (kind, title, stock) => {

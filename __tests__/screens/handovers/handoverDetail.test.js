@@ -2,16 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import HandoverDetail from '../../../src/screens/handovers/handoverDetail';
-import {
-  buildHandover,
-  buildSeedHandover,
-  COLLECTOR,
-  FARM,
-  PLANT,
-  serveHandovers,
-} from '../../support/handoverFactories';
+import { COLLECTOR, FARM, PLANT } from '../../support/facilityFactories';
+import { buildHandover, buildSeedHandover, serveHandovers } from '../../support/handoverFactories';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
+import { listRequestBodies } from '../../support/requests';
 
 let backend;
 
@@ -30,8 +25,7 @@ const renderDetail = ({ facility = PLANT, handovers = [buildHandover()], ...opti
   });
 };
 
-const listBodies = (action) =>
-  backend.getRequests(`POST /handovers/:id/${action}`).map(({ body }) => body);
+const listBodies = (action) => listRequestBodies(backend, `POST /handovers/:id/${action}`);
 
 test('accepting takes the sent weight by default', async () => {
   await renderDetail();

@@ -1,25 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, EMPTY_BALANCES } from '../../../dev/fakes/backend';
+import { buildPage, createFakeBackend, EMPTY_BALANCES } from '../../../dev/fakes/backend';
 import handoverRoutes from '../../../src/navigation/handoverRoutes';
 import HandoverForm from '../../../src/screens/handovers/handoverForm';
-import {
-  buildHeldLot,
-  buildOpenBatch,
-  COLLECTOR,
-  FARM,
-  HATCHERY,
-  PLANT,
-  serveHandovers,
-} from '../../support/handoverFactories';
+import { COLLECTOR, FARM, HATCHERY, PLANT } from '../../support/facilityFactories';
+import { serveHandovers } from '../../support/handoverFactories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
+import { listRequestBodies } from '../../support/requests';
+import { buildHeldLot, buildOpenBatch } from '../../support/stockFactories';
 
 let backend;
 
 beforeEach(() => {
   backend = createFakeBackend();
-  backend.reply('GET /facilities', { items: [PLANT], nextCursor: null });
+  backend.reply('GET /facilities', buildPage([PLANT]));
 });
 
 const renderForm = (facility, balances) => {
@@ -34,7 +29,7 @@ const renderForm = (facility, balances) => {
   });
 };
 
-const listSentBodies = () => backend.getRequests('POST /handovers').map(({ body }) => body);
+const listSentBodies = () => listRequestBodies(backend, 'POST /handovers');
 
 describe('seed', () => {
   const renderSeedForm = (batchFields) =>

@@ -3,17 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import HandoverInbox from '../../../src/screens/handovers/handoverInbox';
-import {
-  buildHandover,
-  buildSeedHandover,
-  COLLECTOR,
-  FARM,
-  HATCHERY,
-  serveHandovers,
-} from '../../support/handoverFactories';
+import { COLLECTOR, FARM, HATCHERY } from '../../support/facilityFactories';
+import { buildHandover, buildSeedHandover, serveHandovers } from '../../support/handoverFactories';
 import { pressButton, pressControl } from '../../support/interactions';
+import { buildOperation, createDeviceWithQueue } from '../../support/queueFactories';
 import { renderScreen } from '../../support/renderScreen';
-import { buildOperation, createDeviceWithQueue } from '../../support/syncApp';
 
 const renderInbox = async (facility, handovers, { operations = [], params } = {}) => {
   const backend = createFakeBackend();

@@ -1,18 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBackend, EMPTY_BALANCES, EMPTY_HOME } from '../../../dev/fakes/backend';
-import {
-  buildHeldLot,
-  buildSeedHandover,
-  COLLECTOR,
-  FARM,
-  HATCHERY,
-  PLANT,
-  serveHandovers,
-} from '../../support/handoverFactories';
+import { COLLECTOR, FARM, HATCHERY, PLANT } from '../../support/facilityFactories';
+import { buildSeedHandover, serveHandovers } from '../../support/handoverFactories';
 import { pressButton, pressControl } from '../../support/interactions';
+import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/queueFactories';
 import { renderApp } from '../../support/renderApp';
-import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/syncApp';
+import { buildHeldLot } from '../../support/stockFactories';
 
 const HARVEST_EVENT = {
   id: 'event-1',

@@ -1,6 +1,6 @@
 import DistrictPicker from '../../../src/components/inputs/districtPicker';
+import { selectOption } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
-import { selectOption } from '../../support/selectOption';
 
 test('the districts of Cà Mau are offered before a province is chosen', async () => {
   const onChange = jest.fn();

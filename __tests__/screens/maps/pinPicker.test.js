@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import { createMemoryDevice } from '../../../dev/fakes/device/memoryDevice';
 import PinPicker from '../../../src/components/maps/pinPicker';
 import useGps from '../../../src/hooks/useGps';
-import { layOutMap } from '../../support/layOutMap';
+import { layOutMap } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
 const renderPicker = async (location) => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+
 import SiteMap from '../../../src/components/maps/siteMap';
-import { pressButton } from '../../support/interactions';
-import { layOutMap } from '../../support/layOutMap';
+import { layOutMap, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { buildSite } from '../../support/traceFactories';
 

@@ -3,8 +3,7 @@ import { Linking } from 'react-native';
 
 import { completeSignIn, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-
-const TRACE_URL = 'https://goctom.test/t/K7M2Q9XW4A';
+import { TRACE_URL } from '../../support/traceFactories';
 
 const receiveLink = (url) => {
   const [, listener] = Linking.addEventListener.mock.calls.at(-1);

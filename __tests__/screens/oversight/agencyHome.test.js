@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { EMPTY_HOME } from '../../../dev/fakes/backend';
-import { FARM, HATCHERY } from '../../support/handoverFactories';
+import { buildPage, EMPTY_HOME } from '../../../dev/fakes/backend';
+import { AGENCY, FARM, HATCHERY } from '../../support/facilityFactories';
 import { pressButton } from '../../support/interactions';
-import { AGENCY, buildAuditRun, LEDGER_HEAD } from '../../support/oversightFactories';
+import { buildAuditRun, LEDGER_HEAD } from '../../support/oversightFactories';
 import { renderApp } from '../../support/renderApp';
 import { createOversightBackend } from '../../support/renderOversight';
-import { buildPage } from '../../support/traceFactories';
 
 const renderHome = (replies, agencyFields) =>
   renderApp({

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { FARM } from '../../support/handoverFactories';
+import { buildPage } from '../../../dev/fakes/backend';
+import { FARM } from '../../support/facilityFactories';
 import { fillField, pressButton } from '../../support/interactions';
 import { buildFlag } from '../../support/oversightFactories';
 import { HASH } from '../../support/recordFactories';
-import {
-  listIdempotencyKeys,
-  listRequestBodies,
-  renderOversightRoute,
-} from '../../support/renderOversight';
-import { buildPage } from '../../support/traceFactories';
+import { renderOversightRoute } from '../../support/renderOversight';
+import { listIdempotencyKeys, listRequestBodies } from '../../support/requests';
 
 const renderReview = (facilityFields, replies) =>
   renderOversightRoute('FacilityReview', {

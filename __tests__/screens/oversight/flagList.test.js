@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPage } from '../../../dev/fakes/backend';
 import { pressButton, pressControl } from '../../support/interactions';
 import { buildFlag } from '../../support/oversightFactories';
 import { renderOversightRoute } from '../../support/renderOversight';
-import { buildPage } from '../../support/traceFactories';
 
 const renderFlags = (flags) =>
   renderOversightRoute('FlagList', {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../support/clock';
 import { pressButton } from '../../support/interactions';
 import { buildAuditRun, LEDGER_HEAD } from '../../support/oversightFactories';
-import { killApp } from '../../support/renderForm';
+import { killApp } from '../../support/previousLaunch';
 import { renderOversightRoute } from '../../support/renderOversight';
 
 const NEXT_HEAD = { seq: 130, hash: 'b'.repeat(64) };

@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPage } from '../../../dev/fakes/backend';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { buildRow } from '../../support/recordFactories';
 import { renderOversightRoute } from '../../support/renderOversight';
-import { buildPage } from '../../support/traceFactories';
+import { getLastQuery } from '../../support/requests';
 
 const renderSearch = (params) =>
   renderOversightRoute('FacilityRecords', {
     params,
     replies: { 'GET /records': ({ query }) => buildPage(query.q ? [] : [buildRow('harvest_lot')]) },
   });
-
-const getLastQuery = (backend) => backend.getRequests('GET /records').at(-1).query;
 
 test('a row names its facility and opens the record', async () => {
   const { navigations } = await renderSearch();
@@ -26,7 +25,7 @@ test('a chip filters by kind', async () => {
 
   await pressControl('radio', 'Seed batch');
 
-  expect(getLastQuery(backend)).toEqual({ kind: 'seed_batch' });
+  expect(getLastQuery(backend, 'GET /records')).toEqual({ kind: 'seed_batch' });
 });
 
 test('the route parameter limits the search to one facility', async () => {
@@ -34,7 +33,7 @@ test('the route parameter limits the search to one facility', async () => {
 
   await screen.findByText('RG-261214-1');
 
-  expect(getLastQuery(backend)).toEqual({ facilityId: 'farm-1' });
+  expect(getLastQuery(backend, 'GET /records')).toEqual({ facilityId: 'farm-1' });
 });
 
 test('a search without a match can be cleared', async () => {

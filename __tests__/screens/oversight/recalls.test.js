@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { HATCHERY, PLANT } from '../../support/handoverFactories';
+import { buildPage } from '../../../dev/fakes/backend';
+import { HATCHERY, PLANT } from '../../support/facilityFactories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { buildRecall } from '../../support/oversightFactories';
 import { buildDetail, buildRow } from '../../support/recordFactories';
-import { listRequestBodies, renderOversightRoute } from '../../support/renderOversight';
-import { buildPage } from '../../support/traceFactories';
+import { renderOversightRoute } from '../../support/renderOversight';
+import { listRequestBodies } from '../../support/requests';
 
 const TOTALS = {
   cycleCount: 1,

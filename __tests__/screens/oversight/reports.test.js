@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../../dev/fakes/device/memoryDevice';
-import { PLANT } from '../../support/handoverFactories';
-import { pressButton, pressControl } from '../../support/interactions';
+import { PLANT } from '../../support/facilityFactories';
+import { pickDate, pressButton, pressControl } from '../../support/interactions';
 import { buildMaterialBalance } from '../../support/oversightFactories';
 import { buildDetail } from '../../support/recordFactories';
-import { pickDate } from '../../support/renderForm';
 import { renderOversightRoute } from '../../support/renderOversight';
 
 describe('export', () => {

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/clock';
-import { FARM, PLANT } from '../../support/handoverFactories';
-import { fillField, pressButton } from '../../support/interactions';
+import { FARM, PLANT } from '../../support/facilityFactories';
+import { fillField, pickDate, pressButton } from '../../support/interactions';
+import { killApp } from '../../support/previousLaunch';
 import { buildDetail } from '../../support/recordFactories';
-import { killApp, pickDate } from '../../support/renderForm';
-import { listRequestBodies, renderOversightRoute } from '../../support/renderOversight';
+import { renderOversightRoute } from '../../support/renderOversight';
+import { listRequestBodies } from '../../support/requests';
 
 const sealForm = async (confirmLabel) => {
   await pressButton('Continue');

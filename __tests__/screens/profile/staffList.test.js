@@ -1,27 +1,26 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeBackend } from '../../../dev/fakes/backend';
+import { buildPage, createFakeBackend } from '../../../dev/fakes/backend';
 import StaffList from '../../../src/screens/profile/staffList';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-const createMember = (name, isOwner) => ({
+const buildMember = (name, isOwner) => ({
   userId: name,
   displayName: '',
   email: `${name}@example.test`,
   isOwner,
   joinedAt: '2026-12-01T02:00:00.000Z',
 });
-const createPage = (items) => ({ items, nextCursor: null });
 
-const OWNER = createMember('owner', true);
-const STAFF = createMember('staff', false);
+const OWNER = buildMember('owner', true);
+const STAFF = buildMember('staff', false);
 const INVITE = { code: 'K7M29XW4', expiresAt: '2027-01-14T22:30:00.000Z' };
 
 const renderStaffList = ({ members = [OWNER], invites = [] } = {}) => {
   const backend = createFakeBackend();
-  backend.reply('GET /members', createPage(members));
-  backend.reply('GET /invites', createPage(invites));
+  backend.reply('GET /members', buildPage(members));
+  backend.reply('GET /invites', buildPage(invites));
   return renderScreen(StaffList, { backend, account: {} });
 };
 
@@ -47,7 +46,7 @@ test('a cancelled invite leaves the list', async () => {
   const { backend } = await renderStaffList({ invites: [INVITE] });
   await pressButton(/K7M2 9XW4/);
   backend.reply('DELETE /invites/K7M29XW4', null);
-  backend.reply('GET /invites', createPage([]));
+  backend.reply('GET /invites', buildPage([]));
 
   await pressButton('Cancel this code');
 
@@ -58,7 +57,7 @@ test('a removed staff member leaves the list', async () => {
   const { backend } = await renderStaffList({ members: [OWNER, STAFF] });
   await pressButton('Remove staff@example.test');
   backend.reply('DELETE /members/staff', null);
-  backend.reply('GET /members', createPage([OWNER]));
+  backend.reply('GET /members', buildPage([OWNER]));
 
   await pressButton('Remove from staff');
 

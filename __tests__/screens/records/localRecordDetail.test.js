@@ -3,11 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBackend, hangRequest } from '../../../dev/fakes/backend';
 import RecordDetail from '../../../src/screens/records/recordDetail';
 import { saveDraft } from '../../../src/sync/drafts';
-import { commitDraft } from '../../../src/sync/outbox';
 import { pressButton } from '../../support/interactions';
 import { runPreviousLaunch } from '../../support/previousLaunch';
+import { buildDraft } from '../../support/queueFactories';
 import { renderScreen } from '../../support/renderScreen';
-import { buildDraft } from '../../support/syncApp';
+import { commitDraft } from '../../support/syncApp';
 
 const DRAFT = { ...buildDraft('harvest_lot', 'lot-1', { weightKg: 500 }), isListed: true };
 

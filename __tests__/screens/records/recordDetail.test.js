@@ -5,9 +5,10 @@ import RecordDetail from '../../../src/screens/records/recordDetail';
 import { pressButton } from '../../support/interactions';
 import { buildDetail, buildRecordEvent, buildRow, HASH } from '../../support/recordFactories';
 import { renderScreen } from '../../support/renderScreen';
+import { listIdempotencyKeys } from '../../support/requests';
+import { TRACE_URL } from '../../support/traceFactories';
 
 const RECORD_PARAMS = { recordId: 'record-1' };
-const TRACE_URL = 'https://goctom.test/t/K7M2Q9XW4A';
 
 const renderDetail = (kind, overrides, { role = 'farm', rows = [] } = {}) => {
   const backend = createFakeBackend();
@@ -234,10 +235,7 @@ test('a failed release is retried with the same idempotency key', async () => {
     { role: 'plant' },
   );
   backend.refuse('POST /records/:id/release', 503, 'database_unavailable');
-  const listKeys = () =>
-    backend
-      .getRequests('POST /records/:id/release')
-      .map(({ headers }) => headers['Idempotency-Key']);
+  const listKeys = () => listIdempotencyKeys(backend, 'POST /records/:id/release');
 
   await pressButton('Release');
   await pressButton('Release to customers');

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeBackend } from '../../../dev/fakes/backend';
+import { buildPage, createFakeBackend } from '../../../dev/fakes/backend';
 import RecordList from '../../../src/screens/records/recordList';
 import { saveDraft } from '../../../src/sync/drafts';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { runPreviousLaunch } from '../../support/previousLaunch';
+import { buildDraft } from '../../support/queueFactories';
 import { buildRow } from '../../support/recordFactories';
 import { renderScreen } from '../../support/renderScreen';
-import { buildDraft } from '../../support/syncApp';
+import { getLastQuery } from '../../support/requests';
 
 const HARVEST = buildRow('harvest_lot');
 
@@ -19,8 +20,6 @@ const createBackend = (items) => {
 
 const renderList = (items, facility) =>
   renderScreen(RecordList, { backend: createBackend(items), account: { facility } });
-
-const getLastQuery = (backend) => backend.getRequests('GET /records').at(-1).query;
 
 test('a row opens its record', async () => {
   const { navigations } = await renderList([HARVEST]);
@@ -63,7 +62,7 @@ test('a status chip filters the request', async () => {
 
   await pressControl('radio', 'Growing');
 
-  await waitFor(() => expect(getLastQuery(backend)).toEqual({ status: 'growing' }));
+  await waitFor(() => expect(getLastQuery(backend, 'GET /records')).toEqual({ status: 'growing' }));
 });
 
 test('a plant is offered only its own statuses', async () => {
@@ -82,7 +81,7 @@ test.each([
   await pressButton('Sort and filter');
   await pressControl('radio', label);
 
-  await waitFor(() => expect(getLastQuery(backend)).toEqual(expected));
+  await waitFor(() => expect(getLastQuery(backend, 'GET /records')).toEqual(expected));
 });
 
 test('a search without a match can be cleared', async () => {
@@ -150,7 +149,7 @@ test('a failed request can be retried', async () => {
   backend.refuse('GET /records', 503, 'database_unavailable');
   await renderScreen(RecordList, { backend, account: {} });
   await screen.findByText('Something went wrong');
-  backend.reply('GET /records', { items: [HARVEST], nextCursor: null });
+  backend.reply('GET /records', buildPage([HARVEST]));
 
   await pressButton('Try again');
 

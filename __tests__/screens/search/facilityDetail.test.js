@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../../../dev/fakes/backend';
+
+import { buildPage, createFakeBackend } from '../../../dev/fakes/backend';
 import FacilityDetail from '../../../src/screens/search/facilityDetail';
 import { renderScreen } from '../../support/renderScreen';
-import { buildPage, buildPublicFacility, buildTrace } from '../../support/traceFactories';
+import { buildPublicFacility, buildTrace } from '../../support/traceFactories';
 
 const renderDetail = async ({ certificates = [], products = [], account } = {}) => {
   const backend = createFakeBackend();

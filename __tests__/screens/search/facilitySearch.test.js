@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createFakeBackend } from '../../../dev/fakes/backend';
+
+import { buildPage, createFakeBackend } from '../../../dev/fakes/backend';
 import FacilitySearch from '../../../src/screens/search/facilitySearch';
-import { layOutMap } from '../../support/layOutMap';
+import { layOutMap } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
-import { buildPage, buildPublicFacility } from '../../support/traceFactories';
+import { buildPublicFacility } from '../../support/traceFactories';
 
 const renderSearch = async (account) => {
   const backend = createFakeBackend();

@@ -7,7 +7,7 @@ import useRecord from '../../../src/hooks/useRecord';
 import useRecords from '../../../src/hooks/useRecords';
 import { createEnvironment } from '../../support/environment';
 import { buildHandover } from '../../support/handoverFactories';
-import { buildDraft } from '../../support/syncApp';
+import { buildDraft } from '../../support/queueFactories';
 
 let device;
 let backend;
@@ -31,7 +31,7 @@ beforeEach(async () => {
 describe('offline after a restart, with a sealed harvest', () => {
   beforeEach(async () => {
     const { result, unmount } = await renderDataHook(useRecords);
-    await act(() => result.current.commitDraft(buildDraft('harvest_lot', 'lot-1')));
+    await act(() => result.current.commitDrafts([buildDraft('harvest_lot', 'lot-1')]));
     await act(async () => result.current.refetch());
     unmount();
     backend.setOnline(false);
@@ -67,7 +67,7 @@ test('a queued record whose draft reached the server is listed once, as waiting'
   backend.refuse('POST /records/:id/commit', 503, 'database_unavailable');
   const { result } = await renderDataHook(useRecords);
 
-  await act(() => result.current.commitDraft(buildDraft('pond_log', 'log-1')));
+  await act(() => result.current.commitDrafts([buildDraft('pond_log', 'log-1')]));
   await act(async () => result.current.refetch());
 
   expect(result.current.data).toMatchObject([{ id: 'log-1', localState: 'waiting' }]);
@@ -76,7 +76,7 @@ test('a queued record whose draft reached the server is listed once, as waiting'
 test('a record gets its verification once it is sealed', async () => {
   const { result } = await renderDataHook(() => useRecord('log-1'));
 
-  await act(() => result.current.commitDraft(buildDraft('pond_log', 'log-1')));
+  await act(() => result.current.commitDrafts([buildDraft('pond_log', 'log-1')]));
 
   await waitFor(() => expect(result.current.data.badge).toBe('verified'));
 });

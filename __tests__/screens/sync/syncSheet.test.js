@@ -2,10 +2,11 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import SyncIndicator from '../../../src/screens/shared/syncIndicator';
-import { buildHandover, FARM } from '../../support/handoverFactories';
+import { FARM } from '../../support/facilityFactories';
+import { buildHandover } from '../../support/handoverFactories';
 import { pressButton } from '../../support/interactions';
+import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/queueFactories';
 import { renderScreen } from '../../support/renderScreen';
-import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/syncApp';
 
 const STOCKING = buildOperation(
   'commit',
@@ -38,12 +39,19 @@ test('an empty queue says that everything is sent', async () => {
   expect(screen.getByText('Nothing is waiting on this phone.')).toBeOnTheScreen();
 });
 
-test('a refusal shows its reason, and its dependant says what it waits for', async () => {
-  await renderIndicator([STOCKING, POND_LOG]);
+test('a refusal shows its reason', async () => {
+  await renderIndicator([STOCKING]);
 
   await pressButton('1 to fix');
 
   expect(screen.getByText('Quantity stocked: Only 100,000 available')).toBeOnTheScreen();
+});
+
+test('a dependant says what it waits for', async () => {
+  await renderIndicator([STOCKING, POND_LOG]);
+
+  await pressButton('1 to fix');
+
   expect(await screen.findByText('Waits for: Stocking · East pond')).toBeOnTheScreen();
 });
 

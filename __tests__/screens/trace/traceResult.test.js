@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+
 import { createFakeBackend, createNetworkError, createRefusal } from '../../../dev/fakes/backend';
 import TraceResult from '../../../src/screens/trace/traceResult';
-import { layOutMap } from '../../support/layOutMap';
+import { layOutMap } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { buildFailure, buildTrace, TRACE_CODE } from '../../support/traceFactories';
 

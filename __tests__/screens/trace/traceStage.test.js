@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeBackend } from '../../../dev/fakes/backend';
+
+import { buildPage, createFakeBackend } from '../../../dev/fakes/backend';
 import TraceStage from '../../../src/screens/trace/traceStage';
 import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
-import { buildPage, buildTrace, buildTraceEvent, TRACE_CODE } from '../../support/traceFactories';
+import { buildTrace, buildTraceEvent, TRACE_CODE } from '../../support/traceFactories';
 
 const renderStage = (eventsReply = buildPage([buildTraceEvent()])) => {
   const backend = createFakeBackend();

@@ -1,9 +1,9 @@
 import { toFormValues, validateRecord } from '../../../src/domain/recordValues';
 import {
-  createCycle,
-  createHeldLot,
-  createSeedBalance,
-  createStock,
+  buildCycle,
+  buildReceivedLot,
+  buildSeedBalance,
+  buildStock,
 } from '../../support/stockFactories';
 
 const VALID_RECORDS = {
@@ -40,10 +40,10 @@ const validate = (kind, formValues, stockLists) =>
   validateRecord(
     kind,
     { ...toFormValues(kind, VALID_RECORDS[kind]), ...formValues },
-    createStock({
-      seedBalances: [createSeedBalance()],
-      cycles: [createCycle()],
-      lots: [createHeldLot()],
+    buildStock({
+      seedBalances: [buildSeedBalance()],
+      cycles: [buildCycle()],
+      lots: [buildReceivedLot()],
       ...stockLists,
     }),
   );
@@ -102,7 +102,7 @@ test.each([
 });
 
 test('at 05:30 in Vietnam a trip may depart at 06:00 with a lot harvested that day', () => {
-  const lots = [createHeldLot({ earliestDepartOn: '2027-01-08' })];
+  const lots = [buildReceivedLot({ earliestDepartOn: '2027-01-08' })];
 
   expect(getErrorCodes('trip', { departAt: '2027-01-07T23:00:00.000Z' }, { lots })).toEqual({});
 });
@@ -127,7 +127,7 @@ describe('inputs', () => {
   });
 
   test('the total is compared in grams', () => {
-    const lots = [createHeldLot(), createHeldLot({ id: 'lot-2' })];
+    const lots = [buildReceivedLot(), buildReceivedLot({ id: 'lot-2' })];
     const inputWeights = { 'lot-1': 0.1, 'lot-2': 0.7 };
     const values = { lotIds: ['lot-1', 'lot-2'], inputWeights, weightKg: '0,8' };
 
@@ -135,7 +135,7 @@ describe('inputs', () => {
   });
 
   test('two species cannot be merged', () => {
-    const lots = [createHeldLot(), createHeldLot({ id: 'lot-2', species: 'whiteleg' })];
+    const lots = [buildReceivedLot(), buildReceivedLot({ id: 'lot-2', species: 'whiteleg' })];
     const values = { lotIds: ['lot-1', 'lot-2'], inputWeights: { 'lot-1': 500, 'lot-2': 500 } };
 
     expect(getErrorCodes('buyer_lot', values, { lots })).toEqual({ lotIds: 'mixed_species' });
@@ -144,7 +144,7 @@ describe('inputs', () => {
   test.each([{ status: 'in_transit' }, { isRecalled: true }])(
     'a lot with %j cannot be used',
     (fields) => {
-      expect(getErrorCodes('buyer_lot', {}, { lots: [createHeldLot(fields)] })).toEqual({
+      expect(getErrorCodes('buyer_lot', {}, { lots: [buildReceivedLot(fields)] })).toEqual({
         lotIds: 'source_unavailable',
       });
     },
@@ -152,7 +152,7 @@ describe('inputs', () => {
 });
 
 test('a trip may carry a lot that is in an open handover', () => {
-  expect(getErrorCodes('trip', {}, { lots: [createHeldLot({ status: 'in_transit' })] })).toEqual(
+  expect(getErrorCodes('trip', {}, { lots: [buildReceivedLot({ status: 'in_transit' })] })).toEqual(
     {},
   );
 });

@@ -3,7 +3,7 @@ import { getChanges, getCorrectionFields } from '../../../src/domain/corrections
 import { findField, getKindsForRole, RECORD_KINDS } from '../../../src/domain/recordKinds';
 import { toApiFields, toFormFieldName, toFormValues } from '../../../src/domain/recordValues';
 import { getDefaultCycleValue } from '../../../src/domain/sources';
-import { createCycle } from '../../support/stockFactories';
+import { buildCycle } from '../../support/stockFactories';
 
 const listNames = (fields) => fields.map(({ name }) => name);
 
@@ -65,12 +65,12 @@ test.each([
 
 describe('default stockings', () => {
   const cycles = [
-    createCycle({ id: 'two-years', stockedOn: '2025-01-08' }),
-    createCycle({ id: 'six-months', stockedOn: '2026-07-08' }),
-    createCycle({ id: 'whiteleg', stockedOn: '2026-08-08', species: 'whiteleg' }),
-    createCycle({ id: 'three-months', stockedOn: '2026-10-08' }),
-    createCycle({ id: 'one-week', stockedOn: '2027-01-01' }),
-    createCycle({ id: 'other-pond', stockedOn: '2027-01-02', pondId: 'pond-2' }),
+    buildCycle({ id: 'two-years', stockedOn: '2025-01-08' }),
+    buildCycle({ id: 'six-months', stockedOn: '2026-07-08' }),
+    buildCycle({ id: 'whiteleg', stockedOn: '2026-08-08', species: 'whiteleg' }),
+    buildCycle({ id: 'three-months', stockedOn: '2026-10-08' }),
+    buildCycle({ id: 'one-week', stockedOn: '2027-01-01' }),
+    buildCycle({ id: 'other-pond', stockedOn: '2027-01-02', pondId: 'pond-2' }),
   ];
 
   test('a pond log takes the newest stocking of its pond', () => {

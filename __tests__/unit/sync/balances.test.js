@@ -1,24 +1,20 @@
 import { EMPTY_BALANCES } from '../../../dev/fakes/backend';
 import { listUnappliedOperations } from '../../../src/sync/operations';
 import { projectBalances } from '../../../src/sync/projections/balances';
-import {
-  buildHandover,
-  buildHeldLot,
-  buildOpenBatch,
-  buildSeedHandover,
-} from '../../support/handoverFactories';
-import { buildDraft, buildOperation } from '../../support/syncApp';
+import { buildHandover, buildSeedHandover } from '../../support/handoverFactories';
+import { buildDraft, buildOperation } from '../../support/queueFactories';
+import { buildHeldLot, buildOpenBatch } from '../../support/stockFactories';
 
 const SEED_BALANCE = { seedBatchId: 'batch-1', species: 'whiteleg', availableQty: 100_000 };
 const STOCKING = buildOperation('commit', buildDraft('farm_cycle', 'cycle-1'));
 
-const project = (balances, operations) =>
+const applyOperations = (balances, operations) =>
   projectBalances({ ...EMPTY_BALANCES, ...balances }, operations, {
     ponds: [{ id: 'pond-1', name: 'East pond' }],
   });
 
 test('a queued stocking uses seed and becomes a cycle', () => {
-  const { seedBalances, cycles } = project({ seedBalances: [SEED_BALANCE] }, [STOCKING]);
+  const { seedBalances, cycles } = applyOperations({ seedBalances: [SEED_BALANCE] }, [STOCKING]);
 
   expect(seedBalances).toMatchObject([{ availableQty: 40_000 }]);
   expect(cycles).toMatchObject([{ id: 'cycle-1', pondName: 'East pond', species: 'whiteleg' }]);
@@ -27,13 +23,13 @@ test('a queued stocking uses seed and becomes a cycle', () => {
 test('a stocking that the server already lists is not counted twice', () => {
   const balances = { seedBalances: [SEED_BALANCE], cycles: [{ id: 'cycle-1' }] };
 
-  expect(project(balances, [STOCKING])).toMatchObject(balances);
+  expect(applyOperations(balances, [STOCKING])).toMatchObject(balances);
 });
 
 test('a queued harvest of a queued stocking is a held lot', () => {
   const harvest = buildOperation('commit', buildDraft('harvest_lot', 'lot-1'));
 
-  const { lots } = project({ seedBalances: [SEED_BALANCE] }, [STOCKING, harvest]);
+  const { lots } = applyOperations({ seedBalances: [SEED_BALANCE] }, [STOCKING, harvest]);
 
   expect(lots).toMatchObject([
     { id: 'lot-1', availableKg: 18.5, pondName: 'East pond', species: 'whiteleg' },
@@ -51,7 +47,7 @@ test('a queued merge uses its inputs to the gram', () => {
     buildDraft('buyer_lot', 'lot-3', { inputs, weightKg: 18 }),
   );
 
-  expect(project({ lots: heldLots }, [merge]).lots).toMatchObject([
+  expect(applyOperations({ lots: heldLots }, [merge]).lots).toMatchObject([
     { id: 'lot-3', availableKg: 18, earliestDepartOn: '2027-01-07' },
     { id: 'lot-2', availableKg: 0.2 },
   ]);
@@ -60,13 +56,13 @@ test('a queued merge uses its inputs to the gram', () => {
 test('a queued seed handover lowers the remainder of the batch', () => {
   const operations = [buildOperation('send', buildSeedHandover())];
 
-  const { seedBatches } = project({ seedBatches: [buildOpenBatch()] }, operations);
+  const { seedBatches } = applyOperations({ seedBatches: [buildOpenBatch()] }, operations);
 
   expect(seedBatches).toMatchObject([{ availableQty: 1_900_000 }]);
 });
 
 test('a queued cancellation reopens a batch that was handed over in full', () => {
-  const { seedBatches } = project({}, [buildOperation('cancel', buildSeedHandover())]);
+  const { seedBatches } = applyOperations({}, [buildOperation('cancel', buildSeedHandover())]);
 
   expect(seedBatches).toMatchObject([
     { id: 'batch-1', batchCode: 'NC-0412', availableQty: 100_000 },
@@ -74,7 +70,9 @@ test('a queued cancellation reopens a batch that was handed over in full', () =>
 });
 
 test('a queued handover puts its lot in transit', () => {
-  const { lots } = project({ lots: [buildHeldLot()] }, [buildOperation('send', buildHandover())]);
+  const { lots } = applyOperations({ lots: [buildHeldLot()] }, [
+    buildOperation('send', buildHandover()),
+  ]);
 
   expect(lots).toMatchObject([{ status: 'in_transit' }]);
 });
@@ -82,13 +80,15 @@ test('a queued handover puts its lot in transit', () => {
 test('a queued acceptance adds the received seed to the balance of its batch', () => {
   const acceptance = buildOperation('accept', buildSeedHandover({ receivedQty: 95_000 }));
 
-  const { seedBalances } = project({ seedBalances: [SEED_BALANCE] }, [acceptance]);
+  const { seedBalances } = applyOperations({ seedBalances: [SEED_BALANCE] }, [acceptance]);
 
   expect(seedBalances).toMatchObject([{ availableQty: 195_000 }]);
 });
 
 test('a queued acceptance adds the lot at its received weight', () => {
-  const { lots } = project({}, [buildOperation('accept', buildHandover({ receivedQty: 450 }))]);
+  const { lots } = applyOperations({}, [
+    buildOperation('accept', buildHandover({ receivedQty: 450 })),
+  ]);
 
   expect(lots).toMatchObject([{ id: 'lot-1', code: 'CL-270108-2', availableKg: 450 }]);
 });

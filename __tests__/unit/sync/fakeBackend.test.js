@@ -1,8 +1,8 @@
 import { computeEventHashes } from '../../../dev/fakes/backend/chain';
 import hashVectors from '../../../server/tests/data/hash-vectors.json';
 import { recordsApi } from '../../../src/api/records';
-import { commitDraft } from '../../../src/sync/outbox';
-import { buildDraft, startSyncApp } from '../../support/syncApp';
+import { buildDraft } from '../../support/queueFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 test.each(hashVectors.events)('the hashes of event $seq match the ledger format', (event) => {
   expect(computeEventHashes(event)).toEqual({ payloadHash: event.payloadHash, hash: event.hash });

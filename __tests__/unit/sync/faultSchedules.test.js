@@ -1,10 +1,12 @@
 import { createNetworkError, createRefusal, hangRequest } from '../../../dev/fakes/backend';
 import { selectSessionStatus } from '../../../src/redux/session';
 import { selectDrafts } from '../../../src/redux/userData';
-import { acceptHandover, commitDraft, savePond, sendHandovers } from '../../../src/sync/outbox';
+import { acceptHandover, savePond, sendHandovers } from '../../../src/sync/outbox';
 import { advanceTime } from '../../support/clock';
-import { buildHandover, buildSeedHandover, COLLECTOR, FARM } from '../../support/handoverFactories';
-import { buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
+import { COLLECTOR, FARM } from '../../support/facilityFactories';
+import { buildHandover, buildSeedHandover } from '../../support/handoverFactories';
+import { buildDraft, importPhoto } from '../../support/queueFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
 const MAX_STEP_COUNT = 200;

@@ -1,9 +1,9 @@
 import { selectSessionStatus } from '../../../src/redux/session';
 import { selectFacility } from '../../../src/redux/userData';
 import { signOut } from '../../../src/sync/auth';
-import { commitDraft } from '../../../src/sync/outbox';
 import { advanceTime } from '../../support/clock';
-import { buildDraft, startSyncApp } from '../../support/syncApp';
+import { buildDraft } from '../../support/queueFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 let app;
 let socket;

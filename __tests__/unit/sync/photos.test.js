@@ -1,8 +1,9 @@
 import { createNetworkError } from '../../../dev/fakes/backend';
 import { saveDraft } from '../../../src/sync/drafts';
-import { commitDraft, commitDrafts } from '../../../src/sync/outbox';
+import { commitDrafts } from '../../../src/sync/outbox';
 import { advanceTime } from '../../support/clock';
-import { buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
+import { buildDraft, importPhoto } from '../../support/queueFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 let app;
 let photos;
@@ -68,11 +69,13 @@ test('a retry does not upload a photo that already arrived', async () => {
   expect(uploadedHashes).toEqual(['1', '2', '2']);
 });
 
-test('an upload has 60 s, and other requests 15 s', async () => {
+test.each([
+  ['POST /photos', 60_000],
+  ['PUT /records/:id', 15_000],
+])('%s has a timeout of %i ms', async (route, expectedTimeoutMs) => {
   await app.dispatch(commitDraft(buildHarvest()));
 
-  expect(app.backend.getRequests('POST /photos')[0].timeoutMs).toBe(60_000);
-  expect(app.backend.getRequests('PUT /records/:id')[0].timeoutMs).toBe(15_000);
+  expect(app.backend.getRequests(route)[0].timeoutMs).toBe(expectedTimeoutMs);
 });
 
 test('records that share their copies all seal with them', async () => {

@@ -1,10 +1,12 @@
 import { createNetworkError, createRefusal, hangRequest } from '../../../dev/fakes/backend';
 import { selectDrafts } from '../../../src/redux/userData';
 import { saveDraft } from '../../../src/sync/drafts';
-import { commitDraft, savePond, sendHandovers } from '../../../src/sync/outbox';
+import { savePond, sendHandovers } from '../../../src/sync/outbox';
 import { advanceTime } from '../../support/clock';
-import { buildHandover, COLLECTOR, FARM } from '../../support/handoverFactories';
-import { buildDraft, startSyncApp } from '../../support/syncApp';
+import { COLLECTOR, FARM } from '../../support/facilityFactories';
+import { buildHandover } from '../../support/handoverFactories';
+import { buildDraft } from '../../support/queueFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 const COMMIT_ROUTE = 'POST /records/:id/commit';
 const POND_LOG = buildDraft('pond_log', 'log-1');

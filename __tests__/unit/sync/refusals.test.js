@@ -5,15 +5,16 @@ import {
   acceptHandover,
   archiveDraft,
   cancelHandover,
-  commitDraft,
   discardOperation,
   rejectHandover,
   savePond,
   sendHandovers,
 } from '../../../src/sync/outbox';
 import { advanceTime } from '../../support/clock';
-import { buildHandover, PLANT, serveHandovers } from '../../support/handoverFactories';
-import { buildDraft, startSyncApp } from '../../support/syncApp';
+import { PLANT } from '../../support/facilityFactories';
+import { buildHandover, serveHandovers } from '../../support/handoverFactories';
+import { buildDraft } from '../../support/queueFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 const buildStocking = (fields) => buildDraft('farm_cycle', 'cycle-1', fields);
 const OVERDRAWN_STOCKING = buildStocking({ stockedQty: 120_000 });

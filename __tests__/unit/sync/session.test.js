@@ -3,12 +3,14 @@ import { selectSessionStatus } from '../../../src/redux/session';
 import { selectDrafts, selectFacility } from '../../../src/redux/userData';
 import { eraseAccountData, signIn, signOut } from '../../../src/sync/auth';
 import { saveDraft } from '../../../src/sync/drafts';
-import { commitDraft, commitDrafts, retryOperation, savePond } from '../../../src/sync/outbox';
+import { commitDrafts, retryOperation, savePond } from '../../../src/sync/outbox';
 import { selectBalances } from '../../../src/sync/projections/selectors';
 import { refreshSnapshot } from '../../../src/sync/snapshots';
 import { advanceTime } from '../../support/clock';
-import { buildHeldLot, COLLECTOR } from '../../support/handoverFactories';
-import { buildDraft, importPhoto, startSyncApp } from '../../support/syncApp';
+import { COLLECTOR } from '../../support/facilityFactories';
+import { buildDraft, importPhoto } from '../../support/queueFactories';
+import { buildHeldLot } from '../../support/stockFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 const OTHER_EMAIL = 'collector@example.test';
 const LOG_IDS = ['log-1', 'log-2', 'log-3'];

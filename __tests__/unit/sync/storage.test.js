@@ -1,15 +1,17 @@
 import { EMPTY_BALANCES } from '../../../dev/fakes/backend';
 import { selectOperations, selectSnapshot } from '../../../src/redux/userData';
 import { saveDraft } from '../../../src/sync/drafts';
-import { commitDraft, savePond } from '../../../src/sync/outbox';
+import { savePond } from '../../../src/sync/outbox';
 import {
   selectBalances,
   selectLocalRecords,
   selectPonds,
 } from '../../../src/sync/projections/selectors';
 import { advanceTime } from '../../support/clock';
-import { buildHeldLot, COLLECTOR } from '../../support/handoverFactories';
-import { buildDraft, startSyncApp } from '../../support/syncApp';
+import { COLLECTOR } from '../../support/facilityFactories';
+import { buildDraft } from '../../support/queueFactories';
+import { buildHeldLot } from '../../support/stockFactories';
+import { commitDraft, startSyncApp } from '../../support/syncApp';
 
 const STORAGE_ERROR = new Error('SQLITE_FULL');
 

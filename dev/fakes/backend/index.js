@@ -4,6 +4,7 @@ import { createRefusal, createRouter, matchRoute } from './router';
 import { createHttpAdapter, createNetworkError, createSocketOpener } from './transport';
 
 export { SIGN_IN_CODE } from './accounts';
+export { buildPage } from './page';
 export { EMPTY_BALANCES, EMPTY_HOME } from './records';
 export { createRefusal } from './router';
 export { createNetworkError, hangRequest } from './transport';

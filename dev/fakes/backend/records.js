@@ -1,7 +1,6 @@
 import { appendEvent, verifyRecord } from './chain';
+import { buildPage } from './page';
 import { createRefusal } from './router';
-
-const createPage = (items) => ({ items: [...items], nextCursor: null });
 
 const COUNT_NAMES = [
   'draftCount',
@@ -113,11 +112,11 @@ export const createRecordStore = (authenticate) => {
   const routes = {
     'GET /home': () => EMPTY_HOME,
     'GET /balances': () => EMPTY_BALANCES,
-    'GET /handovers': () => createPage([]),
-    'GET /ponds': () => createPage(ponds.values()),
+    'GET /handovers': () => buildPage([]),
+    'GET /ponds': () => buildPage(ponds.values()),
     'PUT /ponds/:id': savePond,
     'POST /photos': savePhoto,
-    'GET /records': () => createPage([...records.values()].reverse()),
+    'GET /records': () => buildPage([...records.values()].reverse()),
     'GET /records/:id': getRecordDetail,
     'PUT /records/:id': putRecord,
     'POST /records/:id/commit': commitRecord,

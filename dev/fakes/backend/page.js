@@ -1,0 +1,1 @@
+export const buildPage = (items, nextCursor = null) => ({ items: [...items], nextCursor });
