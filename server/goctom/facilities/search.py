@@ -5,19 +5,32 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Double, Text, cast, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.pagination import Page, PageRequest, fetch_page
+from goctom.core.sql import fetch_dicts
 from goctom.core.text import fold_text
 from goctom.facilities.access import FacilityNotFoundError, get_facility
 from goctom.facilities.schemas import FacilityPins, FacilityReply
 from goctom.ledger.queries import find_latest_event_id
-from goctom.models.facility import Facility, FacilityRole, FacilityStatus, to_public_coordinate
+from goctom.models.facility import (
+    Facility,
+    FacilityRole,
+    FacilityStatus,
+    select_public_coordinate,
+)
 from goctom.models.ledger import EventAction
 
 _SEARCH_TERM = re.compile(r"[^\s,]+")
+
+# The casts spare the driver a UUID and two Decimal objects for each of thousands of rows.
+_SELECT_PINS = select(
+    cast(Facility.id, Text).label("id"),
+    *Facility.__table__.c["name", "role", "district", "status"],
+    *(cast(select_public_coordinate(name), Double).label(name) for name in ("lat", "lng")),
+)
 
 
 @dataclass(frozen=True)
@@ -47,26 +60,9 @@ def list_pins(
     session: Session, viewer: Member | None, facility_filter: FacilityFilter
 ) -> FacilityPins:
     """Return the public pin of every match."""
-    rows = session.execute(
-        select(
-            Facility.id,
-            Facility.name,
-            Facility.role,
-            Facility.district,
-            Facility.status,
-            Facility.lat,
-            Facility.lng,
-        ).where(Facility.lat.is_not(None), *_build_conditions(viewer, facility_filter))
-    )
-    pins = [
-        {
-            **row._asdict(),
-            "lat": to_public_coordinate(row.role, row.lat),
-            "lng": to_public_coordinate(row.role, row.lng),
-        }
-        for row in rows
-    ]
-    return FacilityPins.model_validate({"items": pins})
+    conditions = _build_conditions(viewer, facility_filter)
+    statement = _SELECT_PINS.where(Facility.lat.is_not(None), *conditions)
+    return FacilityPins.model_validate({"items": fetch_dicts(session, statement)})
 
 
 def get_visible_facility(

@@ -1,6 +1,7 @@
 """Everything that the app's forms need to work offline, in one reply."""
 
 from dataclasses import asdict
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.schemas import ApiModel
-from goctom.core.sql import AnySelect
+from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, fetch_dicts
 from goctom.facilities.schemas import FacilitySummary
 from goctom.home.schemas import BalancesReply, HeldLot, OpenSeedBatch, SeedBalance, StockedCycle
 from goctom.home.stock import (
@@ -33,24 +34,22 @@ ItemT = TypeVar("ItemT", bound=ApiModel)
 
 
 def get_balances(session: Session, member: Member) -> BalancesReply:
-    facility_id = member.facility_id
+    def list_items(model: type[ItemT], statement: AnySelect) -> list[ItemT]:
+        rows = fetch_dicts(session, statement, {"facility_id": member.facility_id})
+        return [model.model_validate(row) for row in rows]
+
     is_farm = member.role == FacilityRole.FARM
     return BalancesReply(
-        seed_batches=_list_items(session, OpenSeedBatch, select_open_seed_batches(facility_id)),
-        seed_balances=(
-            _list_items(session, SeedBalance, select_seed_balances(facility_id)) if is_farm else []
-        ),
-        cycles=_list_items(session, StockedCycle, _select_cycles(facility_id)),
-        lots=_list_held_lots(session, facility_id),
-        partners=_list_items(session, FacilitySummary, _select_partners(facility_id)),
+        seed_batches=list_items(OpenSeedBatch, select_open_seed_batches()),
+        seed_balances=list_items(SeedBalance, select_seed_balances()) if is_farm else [],
+        cycles=list_items(StockedCycle, _select_cycles()),
+        lots=_list_held_lots(session, member.facility_id),
+        partners=list_items(FacilitySummary, _select_partners()),
     )
 
 
-def _list_items(session: Session, model: type[ItemT], statement: AnySelect) -> list[ItemT]:
-    return [model.model_validate(row) for row in session.execute(statement)]
-
-
-def _select_cycles(farm_id: UUID) -> AnySelect:
+@cache
+def _select_cycles() -> AnySelect:
     return (
         select(
             *FARM_CYCLE.c["id", "pond_id", "seed_batch_id", "stocked_on", "stocked_qty", "status"],
@@ -61,7 +60,7 @@ def _select_cycles(farm_id: UUID) -> AnySelect:
         )
         .join_from(FARM_CYCLE, SEED_BATCH, SEED_BATCH.c.id == FARM_CYCLE.c.seed_batch_id)
         .join(Pond, Pond.id == FARM_CYCLE.c.pond_id)
-        .where(FARM_CYCLE.c.facility_id == farm_id, match_sealed(FARM_CYCLE))
+        .where(FARM_CYCLE.c.facility_id == FACILITY_ID_PARAMETER, match_sealed(FARM_CYCLE))
         .order_by(FARM_CYCLE.c.stocked_on.desc(), FARM_CYCLE.c.id)
     )
 
@@ -81,11 +80,12 @@ def _list_held_lots(session: Session, facility_id: UUID) -> list[HeldLot]:
     return [HeldLot(**row._asdict(), **asdict(dates[row.id])) for row in rows]
 
 
-def _select_partners(facility_id: UUID) -> AnySelect:
-    """Select the approved facilities that `facility_id` last handed over to, latest first."""
+@cache
+def _select_partners() -> AnySelect:
+    """Select the approved facilities that the facility last handed over to, latest first."""
     recent = (
         select(Handover.to_facility_id, Handover.sent_at)
-        .where(Handover.from_facility_id == facility_id)
+        .where(Handover.from_facility_id == FACILITY_ID_PARAMETER)
         .order_by(Handover.sent_at.desc())
         .limit(RECENT_HANDOVER_COUNT)
         .subquery()

@@ -1,10 +1,12 @@
 """The latest events that concern one facility."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import case, func, select, union
+from sqlalchemy import SelectBase, case, func, select, union
 from sqlalchemy.orm import Session
 
+from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, fetch_dicts, match_any
 from goctom.home.schemas import HomeEvent
 from goctom.ledger.payload import parse_data
 from goctom.models.facility import Facility
@@ -27,6 +29,19 @@ _AMOUNT_KEYS = (
 
 
 def list_recent_events(session: Session, facility_id: UUID) -> list[HomeEvent]:
+    parameters = {"facility_id": facility_id}
+    seqs = sorted(session.connection().scalars(_select_candidate_seqs(), parameters))
+    events = []
+    for row in fetch_dicts(session, _select_events(), {**parameters, "seqs": seqs[-EVENT_COUNT:]}):
+        data = parse_data(row["payload"])
+        amounts = (data[key] for key in _AMOUNT_KEYS if data.get(key) is not None)
+        events.append(HomeEvent.model_validate({**row, "amount": next(amounts, row["amount"])}))
+    return events
+
+
+@cache
+def _select_events() -> AnySelect:
+    facility_id = FACILITY_ID_PARAMETER
     counterpart_id = case(
         (Handover.from_facility_id == facility_id, Handover.to_facility_id),
         (Handover.to_facility_id == facility_id, Handover.from_facility_id),
@@ -34,7 +49,7 @@ def list_recent_events(session: Session, facility_id: UUID) -> list[HomeEvent]:
         (LedgerEvent.subject_type == SubjectType.FACILITY, LedgerEvent.subject_id),
         (SUMMARY.c.facility_id != facility_id, SUMMARY.c.facility_id),
     )
-    rows = session.execute(
+    return (
         select(
             LedgerEvent.__table__,
             SUMMARY.c.id.label("record_id"),
@@ -46,19 +61,15 @@ def list_recent_events(session: Session, facility_id: UUID) -> list[HomeEvent]:
             SUMMARY, SUMMARY.c.id == func.coalesce(Handover.subject_id, LedgerEvent.subject_id)
         )
         .outerjoin(Facility, Facility.id == counterpart_id)
-        .where(LedgerEvent.seq.in_(_list_recent_seqs(session, facility_id)))
+        .where(match_any(LedgerEvent.seq, "seqs"))
         .order_by(LedgerEvent.seq.desc())
     )
-    events = []
-    for row in rows:
-        data = parse_data(row.payload)
-        amount = next((data[key] for key in _AMOUNT_KEYS if data.get(key) is not None), row.amount)
-        events.append(HomeEvent.model_validate({**row._asdict(), "amount": amount}))
-    return events
 
 
-def _list_recent_seqs(session: Session, facility_id: UUID) -> list[int]:
+@cache
+def _select_candidate_seqs() -> SelectBase:
     """Merge the facility's own events, decisions on what it sent, and inspections of it."""
+    facility_id = FACILITY_ID_PARAMETER
     own_seqs = (
         select(LedgerEvent.seq)
         .where(LedgerEvent.facility_id == facility_id)
@@ -73,5 +84,4 @@ def _list_recent_seqs(session: Session, facility_id: UUID) -> list[int]:
     )
     decision_seqs = select(LedgerEvent.seq).where(LedgerEvent.subject_id.in_(decided_ids))
     inspection_seqs = select(LedgerEvent.seq).where(LedgerEvent.subject_id == facility_id)
-    seqs = session.scalars(union(own_seqs, decision_seqs, inspection_seqs))
-    return sorted(seqs, reverse=True)[:EVENT_COUNT]
+    return union(own_seqs, decision_seqs, inspection_seqs)

@@ -1,12 +1,12 @@
-"""Queries for what a facility holds, shared by the balances and the Home counts."""
+"""Queries for the stock of the facility bound to `facility_id`, for balances and Home."""
 
 from datetime import timedelta
-from uuid import UUID
+from functools import cache
 
 from sqlalchemy import ColumnElement, and_, exists, select
 
 from goctom.core.calendar import get_vietnam_today
-from goctom.core.sql import AnySelect
+from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, UuidOperand
 from goctom.models.facility import Facility
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.record import RecordStatus
@@ -28,16 +28,21 @@ _SELECT_SEED = select(
 ).order_by(SEED_BATCH.c.produced_on.desc(), SEED_BATCH.c.batch_code)
 
 
-def select_open_seed_batches(hatchery_id: UUID) -> AnySelect:
+@cache
+def select_open_seed_batches() -> AnySelect:
     return _SELECT_SEED.add_columns(
         SEED_BATCH.c.id, SEED_BATCH_UNSENT_QTY.label("available_qty")
-    ).where(SEED_BATCH.c.facility_id == hatchery_id, SEED_BATCH.c.status == RecordStatus.SEALED)
+    ).where(
+        SEED_BATCH.c.facility_id == FACILITY_ID_PARAMETER,
+        SEED_BATCH.c.status == RecordStatus.SEALED,
+    )
 
 
-def select_seed_balances(farm_id: UUID) -> AnySelect:
-    balance = select_seed_balance(farm_id)
+@cache
+def select_seed_balances() -> AnySelect:
+    balance = select_seed_balance(FACILITY_ID_PARAMETER)
     received_ids = select(Handover.subject_id).where(
-        Handover.to_facility_id == farm_id, Handover.status == HandoverStatus.ACCEPTED
+        Handover.to_facility_id == FACILITY_ID_PARAMETER, Handover.status == HandoverStatus.ACCEPTED
     )
     return (
         _SELECT_SEED.add_columns(
@@ -50,7 +55,7 @@ def select_seed_balances(farm_id: UUID) -> AnySelect:
     )
 
 
-def match_held_lots(facility_id: UUID) -> ColumnElement[bool]:
+def match_held_lots(facility_id: UuidOperand) -> ColumnElement[bool]:
     """Match the lots with weight left at `facility_id`, including those it is handing over."""
     return and_(LOT.c.holder_facility_id == facility_id, LOT.c.status.in_(_HELD_STATUSES))
 

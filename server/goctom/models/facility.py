@@ -5,7 +5,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy import ColumnElement, ForeignKey, Index, Numeric, case, cast, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goctom.models.account import User
@@ -76,6 +76,13 @@ class Facility(Base):
     @property
     def public_lng(self) -> Decimal | None:
         return to_public_coordinate(self.role, self.lng)
+
+
+def select_public_coordinate(column_name: str) -> ColumnElement[Decimal]:
+    """Return `to_public_coordinate` of the column `lat` or `lng` as an SQL expression."""
+    role, column = Facility.__table__.c["role", column_name]
+    rounded = func.round(column, -FARM_PIN_PRECISION.adjusted())
+    return cast(case((role == FacilityRole.FARM, rounded), else_=column), column.type)
 
 
 class Membership(Base):

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     Numeric,
     SQLColumnExpression,
+    Subquery,
     case,
     cast,
     func,
@@ -88,32 +89,41 @@ def _select_flag(
     )
 
 
-def _select_latest_by_harvest(column: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
-    latest: SQLColumnExpression[Any] = func.array_agg(
-        aggregate_order_by(column, LOT.c.harvested_on.desc(), LOT.c.id)
-    )[1]
-    return latest
+def _select_cycle_harvests() -> Subquery:
+    """Sum recent harvests by their first cycle. The other cycles of a lot have the same pond."""
+    cycle_id = LOT.c.source_cycle_ids[1].label("cycle_id")
+    return (
+        select(
+            LOT.c.facility_id,
+            cycle_id,
+            func.sum(LOT.c.weight_kg).label("weight_kg"),
+            func.max(LOT.c.harvested_on).label("harvested_on"),
+        )
+        .where(match_sealed(LOT), LOT.c.harvested_on > get_vietnam_today() - POND_YIELD_PERIOD)
+        .group_by(LOT.c.facility_id, cycle_id)
+        .subquery()
+    )
 
 
 def _select_pond_yields(settings: Settings) -> AnySelect:
     """Divide by the area sealed at stocking, so that enlarging a pond later hides nothing."""
+    harvests = _select_cycle_harvests()
+    latest_first = (harvests.c.harvested_on.desc(), FARM_CYCLE.c.id)
     kg_per_hectare = func.sum(
-        LOT.c.weight_kg * SQUARE_METRES_PER_HECTARE / FARM_CYCLE.c.pond_area_m2
+        harvests.c.weight_kg * SQUARE_METRES_PER_HECTARE / FARM_CYCLE.c.pond_area_m2
     )
     return (
         _select_flag(
             subject_id=FARM_CYCLE.c.pond_id,
-            record_id=_select_latest_by_harvest(FARM_CYCLE.c.id),
-            facility_id=LOT.c.facility_id,
-            label=_select_latest_by_harvest(FARM_CYCLE.c.pond_name),
-            flagged_on=func.max(LOT.c.harvested_on),
+            record_id=func.array_agg(aggregate_order_by(FARM_CYCLE.c.id, *latest_first))[1],
+            facility_id=harvests.c.facility_id,
+            label=func.array_agg(aggregate_order_by(FARM_CYCLE.c.pond_name, *latest_first))[1],
+            flagged_on=func.max(harvests.c.harvested_on),
             value=func.round(kg_per_hectare, 3),
             threshold=settings.flag_pond_yield_kg_per_ha,
         )
-        # A lot's cycles share one pond. Joining only the first counts its weight once.
-        .join_from(LOT, FARM_CYCLE, FARM_CYCLE.c.id == LOT.c.source_cycle_ids[1])
-        .where(match_sealed(LOT), LOT.c.harvested_on > get_vietnam_today() - POND_YIELD_PERIOD)
-        .group_by(LOT.c.facility_id, FARM_CYCLE.c.pond_id)
+        .join_from(harvests, FARM_CYCLE, FARM_CYCLE.c.id == harvests.c.cycle_id)
+        .group_by(harvests.c.facility_id, FARM_CYCLE.c.pond_id)
         .having(func.round(kg_per_hectare, 3) > settings.flag_pond_yield_kg_per_ha)
     )
 

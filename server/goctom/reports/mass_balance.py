@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, RowMapping, func, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.core.calendar import get_day_start
 from goctom.facilities.access import FacilityNotFoundError, get_facility
 from goctom.models.facility import FacilityRole
 from goctom.records.checks import require_date_from
@@ -60,7 +61,7 @@ def compute_mass_balance(
         .where(movement.date <= period.end_date)
         .group_by(movement.material)
     )
-    rows = session.execute(statement, {"facility_id": facility_id})
+    rows = session.execute(statement, _bind_movements(facility_id, period.start_date))
     balances = {row.material: MaterialBalance.model_validate(row) for row in rows}
     return MassBalance(
         facility=facility,
@@ -81,7 +82,12 @@ def list_movements(session: Session, balance: MassBalance) -> Sequence[RowMappin
         .where(movements.c.date.between(balance.start_date, balance.end_date))
         .order_by(movements.c.date, movements.c.sent > 0, movements.c.used > 0, movements.c.code)
     )
-    return session.execute(statement, {"facility_id": balance.facility.id}).mappings().all()
+    parameters = _bind_movements(balance.facility.id, balance.start_date)
+    return session.execute(statement, parameters).mappings().all()
+
+
+def _bind_movements(facility_id: UUID, start_date: date) -> dict[str, object]:
+    return {"facility_id": facility_id, "start_time": get_day_start(start_date)}
 
 
 def _select_total(

@@ -3,10 +3,13 @@
 A movement has its record's date and current values. An open handover moves nothing yet.
 """
 
+import datetime
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    DateTime,
+    Numeric,
     SQLColumnExpression,
     Text,
     bindparam,
@@ -14,12 +17,11 @@ from sqlalchemy import (
     cast,
     exists,
     func,
-    literal,
     select,
     union_all,
 )
 
-from goctom.core.sql import AnySelect, match_selected
+from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, match_selected
 from goctom.models.facility import Facility, FacilityRole
 from goctom.models.handover import Handover, HandoverStatus, HandoverSubjectType
 from goctom.models.ledger import EventAction, LedgerEvent
@@ -33,7 +35,7 @@ from goctom.reports.schemas import Material
 
 FLOWS = ("received", "produced", "used", "sent", "lost")
 
-_FACILITY_ID = bindparam("facility_id", type_=Facility.id.type)
+_START_TIME = bindparam("start_time", type_=DateTime(timezone=True))
 _IS_SEED_HANDOVER = Handover.subject_type == HandoverSubjectType.SEED
 
 
@@ -43,6 +45,18 @@ def _select_first_packing_date(*input_conditions: ColumnElement[bool]) -> Column
     downstream = extend_downstream(output_ids.correlate_except(LotInput), is_correlated=True)
     first_date = select(func.min(PRODUCT_LOT.c.packed_on))
     return first_date.where(match_selected(PRODUCT_LOT.c.id, select(downstream))).scalar_subquery()
+
+
+def _select_effective_date(
+    entry_time: SQLColumnExpression[Any], first_use_date: ColumnElement[Any]
+) -> ColumnElement[Any]:
+    """Count a handover or merge that was entered late on the day its stock was first used.
+
+    Otherwise a balance would be negative until the day of the entry. An entry before the bound
+    `start_time` only adds to the opening balance, so its date is not computed.
+    """
+    effective_date = func.least(select_vietnam_date(entry_time), first_use_date)
+    return case((entry_time < _START_TIME, datetime.date.min), else_=effective_date)
 
 
 _FIRST_STOCKING_DATE = select(func.min(FARM_CYCLE.c.stocked_on)).where(
@@ -60,12 +74,10 @@ _FIRST_USE_DATE = case(
         LotInput.used_by_facility_id != Handover.from_facility_id,
     ),
 )
-# A handover or merge that was entered late counts on the day its stock was first stocked or packed.
-# Otherwise a balance would be negative until the day of the entry.
-_HANDOVER_DATE = func.least(select_vietnam_date(Handover.decided_at), _FIRST_USE_DATE)
+_HANDOVER_DATE = _select_effective_date(Handover.decided_at, _FIRST_USE_DATE)
 _MERGE_TIME = select(func.min(LedgerEvent.created_at)).where(LedgerEvent.subject_id == LOT.c.id)
-_MERGE_DATE = func.least(
-    select_vietnam_date(_MERGE_TIME.scalar_subquery()),
+_MERGE_DATE = _select_effective_date(
+    _MERGE_TIME.scalar_subquery(),
     _select_first_packing_date(
         LotInput.lot_id == LOT.c.id, LotInput.used_by_facility_id.is_not(None)
     ),
@@ -84,7 +96,8 @@ def _select_movement(
         cast(material, Text).label("material"),
         code.label("code"),
         cast(counterpart, Text).label("counterpart"),
-        *(flows.get(flow, literal(0)).label(flow) for flow in FLOWS),
+        # PostgreSQL skips the unused columns of a union only if its branches have equal types.
+        *(cast(flows.get(flow, 0), Numeric).label(flow) for flow in FLOWS),
     )
 
 
@@ -101,18 +114,18 @@ def _select_handovers(
 
 
 _RECEIPTS = _select_handovers(Handover.from_facility_id, received=Handover.received_qty).where(
-    Handover.to_facility_id == _FACILITY_ID
+    Handover.to_facility_id == FACILITY_ID_PARAMETER
 )
 
 _DELIVERIES = _select_handovers(
     Handover.to_facility_id,
     sent=Handover.received_qty,
     lost=Handover.sent_qty - Handover.received_qty,
-).where(Handover.from_facility_id == _FACILITY_ID)
+).where(Handover.from_facility_id == FACILITY_ID_PARAMETER)
 
 _SEED_BATCHES = _select_movement(
     Material.SEED, SEED_BATCH.c.produced_on, SEED_BATCH.c.batch_code, produced=SEED_BATCH.c.quantity
-).where(SEED_BATCH.c.facility_id == _FACILITY_ID, match_sealed(SEED_BATCH))
+).where(SEED_BATCH.c.facility_id == FACILITY_ID_PARAMETER, match_sealed(SEED_BATCH))
 
 _WRITE_OFFS = _select_movement(
     Material.SEED,
@@ -120,7 +133,7 @@ _WRITE_OFFS = _select_movement(
     SEED_BATCH.c.batch_code,
     lost=SEED_BATCH_UNSENT_QTY,
 ).where(
-    SEED_BATCH.c.facility_id == _FACILITY_ID,
+    SEED_BATCH.c.facility_id == FACILITY_ID_PARAMETER,
     LedgerEvent.subject_id == SEED_BATCH.c.id,
     LedgerEvent.action == EventAction.CLOSE,
 )
@@ -132,14 +145,14 @@ _STOCKINGS = _select_movement(
     FARM_CYCLE.c.pond_name,
     used=FARM_CYCLE.c.stocked_qty,
 ).where(
-    FARM_CYCLE.c.facility_id == _FACILITY_ID,
+    FARM_CYCLE.c.facility_id == FACILITY_ID_PARAMETER,
     match_sealed(FARM_CYCLE),
     SEED_BATCH.c.id == FARM_CYCLE.c.seed_batch_id,
 )
 
 _HARVESTS = _select_movement(
     Material.RAW_SHRIMP, LOT.c.harvested_on, LOT.c.code, produced=LOT.c.weight_kg
-).where(LOT.c.facility_id == _FACILITY_ID, match_sealed(LOT))
+).where(LOT.c.facility_id == FACILITY_ID_PARAMETER, match_sealed(LOT))
 
 _MERGES = _select_movement(
     Material.RAW_SHRIMP,
@@ -148,7 +161,7 @@ _MERGES = _select_movement(
     produced=LOT.c.weight_kg,
     used=LOT.c.weight_kg,
     lost=select_input_kg(LOT) - LOT.c.weight_kg,
-).where(LOT.c.facility_id == _FACILITY_ID, match_sealed(LOT))
+).where(LOT.c.facility_id == FACILITY_ID_PARAMETER, match_sealed(LOT))
 
 _PROCESSING_RUNS = _select_movement(
     Material.RAW_SHRIMP,
@@ -156,14 +169,14 @@ _PROCESSING_RUNS = _select_movement(
     PRODUCT_LOT.c.trace_code,
     used=PRODUCT_LOT.c.net_kg,
     lost=select_input_kg(PRODUCT_LOT) - PRODUCT_LOT.c.net_kg,
-).where(PRODUCT_LOT.c.plant_facility_id == _FACILITY_ID, match_sealed(PRODUCT_LOT))
+).where(PRODUCT_LOT.c.plant_facility_id == FACILITY_ID_PARAMETER, match_sealed(PRODUCT_LOT))
 
 _PRODUCT_LOTS = _select_movement(
     Material.PRODUCT,
     PRODUCT_LOT.c.packed_on,
     PRODUCT_LOT.c.trace_code,
     produced=PRODUCT_LOT.c.net_kg,
-).where(PRODUCT_LOT.c.plant_facility_id == _FACILITY_ID, match_sealed(PRODUCT_LOT))
+).where(PRODUCT_LOT.c.plant_facility_id == FACILITY_ID_PARAMETER, match_sealed(PRODUCT_LOT))
 
 _DISPATCHES = _select_movement(
     Material.PRODUCT,
@@ -172,7 +185,8 @@ _DISPATCHES = _select_movement(
     Dispatch.buyer_name,
     sent=Dispatch.weight_kg,
 ).where(
-    PRODUCT_LOT.c.plant_facility_id == _FACILITY_ID, Dispatch.product_lot_id == PRODUCT_LOT.c.id
+    PRODUCT_LOT.c.plant_facility_id == FACILITY_ID_PARAMETER,
+    Dispatch.product_lot_id == PRODUCT_LOT.c.id,
 )
 
 MOVEMENTS_BY_ROLE = {

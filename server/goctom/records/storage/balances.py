@@ -5,11 +5,11 @@ An expression correlates with the table that its name starts with.
 
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Table, func, select
 from sqlalchemy.orm import Session, aliased
 
+from goctom.core.sql import UuidOperand
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover, HandoverStatus
 from goctom.models.lot import LotInput
 from goctom.models.product_lot import Dispatch
@@ -57,7 +57,7 @@ PRODUCT_LOT_DISPATCHED_KG = _select_sum(
 PRODUCT_LOT_REMAINING_KG = PRODUCT_LOT.c.net_kg - PRODUCT_LOT_DISPATCHED_KG
 
 
-def select_seed_balance(farm_id: UUID) -> ColumnElement[Decimal]:
+def select_seed_balance(farm_id: UuidOperand) -> ColumnElement[Decimal]:
     """Return the post-larvae of a `seed_batch` row that `farm_id` received and has not stocked."""
     received_qty = _select_sum(
         SEED_BATCH,

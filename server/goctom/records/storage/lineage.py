@@ -15,6 +15,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import array
 
+from goctom.core.sql import unnest_correlated
 from goctom.models.lot import LotInput
 from goctom.models.record import LOT_KINDS, Record, RecordKind
 from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, TRIP, match_sealed
@@ -31,11 +32,18 @@ def select_upstream_lots(root_condition: ColumnElement[bool]) -> CTE:
     """Pair each lot matching `root_condition` (`root_id`) with itself and its ancestors."""
     roots = select(LOT.c.id.label("root_id"), LOT.c.id.label("lot_id")).where(root_condition)
     upstream = roots.cte(recursive=True)
-    return upstream.union(
-        select(upstream.c.root_id, LotInput.lot_id).join(
-            upstream, LotInput.record_id == upstream.c.lot_id
-        )
-    )
+    input_ids = select(LotInput.lot_id).where(LotInput.record_id == upstream.c.lot_id)
+    return upstream.union(select(upstream.c.root_id, unnest_correlated(input_ids, upstream)))
+
+
+def extend_upstream(roots: Select[UUID]) -> CTE:
+    """Select each `id` in `roots`, and those of all lots that they were made from.
+
+    UNION drops repeated ids, so a forged cycle terminates.
+    """
+    upstream = roots.cte(recursive=True)
+    input_ids = select(LotInput.lot_id).where(LotInput.record_id == upstream.c.id)
+    return upstream.union(select(unnest_correlated(input_ids, upstream)).select_from(upstream))
 
 
 def select_dependency_ids(record_id: ColumnElement[UUID]) -> SelectBase:
@@ -43,12 +51,8 @@ def select_dependency_ids(record_id: ColumnElement[UUID]) -> SelectBase:
     start_ids = union_all(
         select(record_id.label("id")), select(TRIP.c.lot_id).where(TRIP.c.id == record_id)
     )
-    upstream = select(start_ids.subquery()).cte(recursive=True)
-    upstream = upstream.union(
-        select(LotInput.lot_id).join(upstream, LotInput.record_id == upstream.c.id)
-    )
     return union_all(
-        select(upstream),
+        select(extend_upstream(select(start_ids.subquery().c.id))),
         select(FARM_CYCLE.c.seed_batch_id).where(FARM_CYCLE.c.id == record_id),
         select(POND_LOG.c.cycle_id).where(POND_LOG.c.id == record_id),
         select(func.unnest(LOT.c.source_cycle_ids)).where(
@@ -68,9 +72,8 @@ def extend_downstream(roots: Select[UUID], *, is_correlated: bool = False) -> CT
     output_ids = select(LotInput.record_id).where(
         LotInput.lot_id == downstream.c.id, LotInput.used_by_facility_id.is_not(None)
     )
-    # A join would scan all of `lot_input` whenever the planner overestimates the roots.
-    output_array = func.array(output_ids.correlate(downstream).scalar_subquery())
-    return downstream.union(select(func.unnest(output_array)).select_from(downstream))
+    next_ids = select(unnest_correlated(output_ids, downstream)).select_from(downstream)
+    return downstream.union(next_ids)
 
 
 def select_batch_cycle_ids(batch_id: UUID) -> SelectBase:

@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select, update
+from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from goctom.core.sql import UuidOperand
 from goctom.models.record import Record, RecordListing
 
 _INSERT_LISTING = insert(RecordListing).on_conflict_do_nothing()
@@ -31,9 +32,7 @@ def update_listing_dates(session: Session, record: Record) -> None:
     )
 
 
-def match_listed(
-    record_id: SQLColumnExpression[UUID] | UUID, facility_id: UUID
-) -> ColumnElement[bool]:
+def match_listed(record_id: UuidOperand, facility_id: UuidOperand) -> ColumnElement[bool]:
     return exists().where(
         RecordListing.record_id == record_id, RecordListing.facility_id == facility_id
     )

@@ -6,7 +6,7 @@ from collections.abc import Collection, Iterable
 from sqlalchemy import Executable, Text, literal_column, select, text
 from sqlalchemy.orm import Session
 
-from goctom.core.sql import match_any
+from goctom.core.sql import fetch_dicts, match_any
 from goctom.ledger.columns import format_column
 from goctom.ledger.key import get_ledger_key
 from goctom.ledger.queries import list_events, select_events
@@ -18,7 +18,7 @@ from goctom.records.verification.rows import (
     SELECT_RECALLS,
     SELECT_ROWS_BY_ID,
 )
-from goctom.records.verification.subject import RECALLABLE_TYPES, Subject, Values
+from goctom.records.verification.subject import RECALLABLE_TYPES, Subject
 
 _SELECT_SUBJECT_EVENTS = select_events(match_any(LedgerEvent.subject_id))
 _SELECT_CHILDREN = select(
@@ -38,14 +38,14 @@ def load_subjects(
     session: Session, subject_type: str, statement: Executable, **parameters: object
 ) -> list[Subject]:
     """Run a statement from `select_rows`. The subjects have no events or attachments yet."""
-    rows = _list_rows(session, statement, parameters)
+    rows = fetch_dicts(session, statement, parameters)
     return [Subject(subject_type, row["id"], row) for row in rows]
 
 
 def load_subjects_by_id(session: Session, subject_type: str, ids: Collection[str]) -> list[Subject]:
     """Return one subject for each of `ids`. Its `row` is None if the row does not exist."""
     statement = SELECT_ROWS_BY_ID.get(subject_type)
-    rows = [] if statement is None else _list_rows(session, statement, {"ids": ids})
+    rows = [] if statement is None else fetch_dicts(session, statement, {"ids": ids})
     rows_by_id = {row["id"]: row for row in rows}
     return [Subject(subject_type, subject_id, rows_by_id.get(subject_id)) for subject_id in ids]
 
@@ -74,11 +74,5 @@ def load_events_and_attachments(session: Session, subjects: Iterable[Subject]) -
 
     for table_name, statement, subject_types in _ATTACHMENT_TABLES:
         ids = [subject.id for subject in subjects_by_id.values() if subject.type in subject_types]
-        for row in _list_rows(session, statement, {"ids": ids}) if ids else ():
+        for row in fetch_dicts(session, statement, {"ids": ids}) if ids else ():
             subjects_by_id[row["subjectId"]].attachments.setdefault(table_name, []).append(row)
-
-
-def _list_rows(session: Session, statement: Executable, parameters: Values) -> list[Values]:
-    result = session.connection().execute(statement, parameters)
-    keys = [str(key) for key in result.keys()]  # noqa: SIM118
-    return [dict(zip(keys, row, strict=True)) for row in result.all()]

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import Session
 
 from goctom.core.sql import match_any, match_selected
@@ -13,6 +13,7 @@ from goctom.ledger.queries import list_events, select_events
 from goctom.models.handover import HandoverStatus
 from goctom.models.ledger import EventAction, LedgerEvent, SubjectType
 from goctom.models.record import RecordStatus
+from goctom.records.storage.lineage import extend_upstream
 from goctom.records.storage.tables import (
     FARM_CYCLE,
     HANDOVER,
@@ -32,16 +33,10 @@ from goctom.records.verification.relevance import select_relevant_subjects
 from goctom.records.verification.rows import select_rows
 from goctom.records.verification.subject import Subject
 
-
-def _select_source_lot_ids() -> Select[str]:
-    """Follow `lot_input` upstream. UNION drops repeated ids, so a forged cycle terminates."""
-    direct_inputs = select(LOT_INPUT.c.lot_id).where(match_any(LOT_INPUT.c.record_id))
-    sources = direct_inputs.cte(recursive=True)
-    next_inputs = select(LOT_INPUT.c.lot_id).where(LOT_INPUT.c.record_id == sources.c.lot_id)
-    return select(sources.union(next_inputs).c.lot_id)
-
-
-_SELECT_LOTS = select_rows(SubjectType.LOT, match_selected(LOT.c.id, _select_source_lot_ids()))
+_SOURCE_LOTS = extend_upstream(
+    select(LOT_INPUT.c.lot_id.label("id")).where(match_any(LOT_INPUT.c.record_id))
+)
+_SELECT_LOTS = select_rows(SubjectType.LOT, match_selected(LOT.c.id, select(_SOURCE_LOTS)))
 _SELECT_CYCLES = select_rows(SubjectType.FARM_CYCLE, match_any(FARM_CYCLE.c.id))
 _SELECT_BATCHES = select_rows(SubjectType.SEED_BATCH, match_any(SEED_BATCH.c.id))
 _SELECT_POND_LOGS = select_rows(SubjectType.POND_LOG, match_any(POND_LOG.c.cycle_id))

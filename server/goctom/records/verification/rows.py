@@ -3,11 +3,11 @@
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, FromClause, case, cast, func, select, text
+from sqlalchemy import ColumnElement, Executable, FromClause, func, select, text
 
 from goctom.core.sql import match_any
 from goctom.ledger.columns import format_column
-from goctom.models.facility import FARM_PIN_PRECISION, FacilityRole
+from goctom.models.facility import select_public_coordinate
 from goctom.models.handover import HandoverStatus
 from goctom.models.ledger import SubjectType
 from goctom.records.sealed_data import get_sealed_columns
@@ -44,11 +44,6 @@ SUBJECT_TABLES: dict[str, FromClause] = {
     SubjectType.PRODUCT_LOT: PRODUCT_LOT,
     SubjectType.HANDOVER: HANDOVER,
 }
-
-
-def _select_public_coordinate(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    rounded = func.round(column, -FARM_PIN_PRECISION.adjusted())
-    return cast(case((FACILITY.c.role == FacilityRole.FARM, rounded), else_=column), column.type)
 
 
 def _replace_nan(balance: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -95,7 +90,7 @@ def _list_record_columns(
 _SUBJECT_COLUMNS: dict[str, Mapping[str, ColumnElement[Any]]] = {
     SubjectType.FACILITY: {
         **{name: FACILITY.c[name] for name in ("code", "name", "role", "district", "status")},
-        **{name: _select_public_coordinate(FACILITY.c[name]) for name in ("lat", "lng")},
+        **{name: select_public_coordinate(name) for name in ("lat", "lng")},
     },
     SubjectType.SEED_BATCH: _list_record_columns(SEED_BATCH),
     SubjectType.FARM_CYCLE: _list_record_columns(FARM_CYCLE),

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, exists, or_, select, true
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.core.sql import UuidOperand
 from goctom.facilities.summaries import load_facility_summaries
 from goctom.models.handover import Handover, HandoverStatus
 from goctom.models.recall import Recall, RecallScope
@@ -15,15 +16,17 @@ from goctom.records.views.summary import SUMMARY
 
 
 def match_readable_recalls(member: Member) -> ColumnElement[bool]:
-    """Return the condition that a recall reaches what `member` authored, received or awaits."""
-    if member.is_inspector:
-        return true()
+    return true() if member.is_inspector else match_facility_recalls(member.facility_id)
+
+
+def match_facility_recalls(facility_id: UuidOperand) -> ColumnElement[bool]:
+    """Match the recalls that reach what `facility_id` authored, received or awaits."""
     in_scope = exists().where(RecallScope.recall_id == Recall.id)
     return or_(
-        in_scope.where(match_listed(RecallScope.record_id, member.facility_id)),
+        in_scope.where(match_listed(RecallScope.record_id, facility_id)),
         in_scope.where(
             Handover.subject_id == RecallScope.record_id,
-            Handover.to_facility_id == member.facility_id,
+            Handover.to_facility_id == facility_id,
             Handover.status == HandoverStatus.SENT,
         ),
     )

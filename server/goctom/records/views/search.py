@@ -6,11 +6,15 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     SelectBase,
     SQLColumnExpression,
+    Uuid,
     and_,
+    any_,
     func,
+    literal,
     or_,
     select,
     union_all,
@@ -21,7 +25,7 @@ from goctom.auth.caller import Member
 from goctom.core.codes import normalize_code
 from goctom.core.limits import TRACE_CODE_LENGTH
 from goctom.core.pagination import Page, PageRequest, fetch_page
-from goctom.core.sql import match_selected
+from goctom.core.sql import force_custom_plans, match_selected
 from goctom.core.text import fold_text
 from goctom.models.facility import Facility
 from goctom.models.handover import EFFECTIVE_STATUSES, Handover
@@ -61,9 +65,11 @@ def list_records(
         order_by = (RecordListing.record_date, RecordListing.created_at, RecordListing.record_id)
 
     descending = record_filter.sort is RecordSort.NEWEST
-    rows, next_cursor = fetch_page(
-        session, statement, page, order_by=order_by, descending=descending
-    )
+    # A generic plan would scan every record in date order for a filter that matches few.
+    with force_custom_plans(session):
+        rows, next_cursor = fetch_page(
+            session, statement, page, order_by=order_by, descending=descending
+        )
     records = load_records(session, [row.id for row in rows])
     row_fields = load_row_fields(session, member, [records[row.id] for row in rows])
     return Page(items=[RecordRow(**fields) for fields in row_fields], next_cursor=next_cursor)
@@ -118,12 +124,22 @@ def _match_text(session: Session, member: Member, text: str) -> ColumnElement[bo
     facility_ids = select(Facility.id).where(
         Facility.search_text.contains(text, autoescape=True), Facility.id != member.facility_id
     )
+    if member.is_inspector:
+        return or_(*conditions, _match_resolved_authors(session, facility_ids))
     conditions.append(match_selected(RECORD.c.facility_id, facility_ids))
-    if not member.is_inspector:
-        conditions.append(_match_sent_to(member, facility_ids))
+    conditions.append(_match_sent_to(member, facility_ids))
     if pond_ids := _find_pond_ids(session, member, text):
         conditions.append(_match_ponds(pond_ids))
     return or_(*conditions)
+
+
+def _match_resolved_authors(session: Session, facility_ids: SelectBase) -> ColumnElement[bool]:
+    """Resolve `facility_ids` first, so that a search of all records is planned for its values.
+
+    A common text is found fastest in date order, and a rare one through the other indexes.
+    """
+    author_ids = session.scalars(facility_ids).all()
+    return RECORD.c.facility_id == any_(literal(author_ids, ARRAY(Uuid)))
 
 
 def _match_sent_to(member: Member, facility_ids: SelectBase) -> ColumnElement[bool]:
