@@ -148,3 +148,24 @@ def test_query_count_does_not_grow_with_the_rows(packed_chain, count_queries):
         transfer_record(farm, packed_chain.plant, lot)
 
     assert count_queries(lambda: list_records(farm)) == expected_count
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "DELETE FROM pond_log",
+        "UPDATE pond_log SET salinity_ppt = 'NaN'",
+        "UPDATE pond_log SET status = 'unknown'",
+        "UPDATE pond_log SET date = 'infinity'",
+    ],
+)
+def test_unloadable_record_is_listed_without_its_values(chain, owner_connection, statement):
+    log = chain.pond_log
+    owner_connection.execute(statement)
+
+    rows = list_records(chain.farm)
+
+    assert [(row["id"], row["hash"]) for row in rows[:2]] == [
+        (log["id"], None),
+        (chain.cycle["id"], chain.cycle["hash"]),
+    ]

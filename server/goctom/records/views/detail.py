@@ -3,9 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from pydantic import ValidationError
 from sqlalchemy import and_, select
-from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
@@ -21,10 +19,9 @@ from goctom.models.recall import Recall, RecallScope
 from goctom.models.record import Record
 from goctom.records.access import get_readable_record
 from goctom.records.seals import get_subject_type
-from goctom.records.storage.repository import RecordNotFoundError
 from goctom.records.verification.service import verify_record
 from goctom.records.views.actions import list_actions
-from goctom.records.views.corrupt_detail import find_corrupt_record_detail
+from goctom.records.views.corrupt_records import CORRUPT_RECORD_ERRORS, find_corrupt_record_detail
 from goctom.records.views.dispatch_replies import load_dispatch_replies
 from goctom.records.views.handover_replies import load_handover_replies, match_readable_handovers
 from goctom.records.views.history import list_record_events
@@ -37,8 +34,7 @@ from goctom.records.views.summary import SUMMARY
 def get_record_detail(session: Session, member: Member, record_id: UUID) -> RecordDetail:
     try:
         return _load_detail(session, member, record_id)
-    except (DataError, LookupError, ValidationError, RecordNotFoundError):
-        # Raised by an infinite date, an unknown enum value, NaN and a deleted row.
+    except CORRUPT_RECORD_ERRORS:
         detail = find_corrupt_record_detail(session, member, record_id)
         if detail is None:
             raise

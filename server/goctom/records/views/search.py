@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Select,
     SelectBase,
     SQLColumnExpression,
     Uuid,
@@ -35,6 +36,7 @@ from goctom.records.access import get_readable_record, is_handed_to
 from goctom.records.storage.listings import match_listed
 from goctom.records.storage.repository import load_records
 from goctom.records.storage.tables import FARM_CYCLE, LOT, POND_LOG, RECORD, TRIP, match_sealed
+from goctom.records.views.corrupt_records import CORRUPT_RECORD_ERRORS, load_corrupt_record_row
 from goctom.records.views.rows import load_row_fields
 from goctom.records.views.schemas import RecordRow, RecordSort
 
@@ -70,9 +72,21 @@ def list_records(
         rows, next_cursor = fetch_page(
             session, statement, page, order_by=order_by, descending=descending
         )
-    records = load_records(session, [row.id for row in rows])
-    row_fields = load_row_fields(session, member, [records[row.id] for row in rows])
-    return Page(items=[RecordRow(**fields) for fields in row_fields], next_cursor=next_cursor)
+    return Page(
+        items=_load_rows(session, member, [row.id for row in rows]), next_cursor=next_cursor
+    )
+
+
+def _load_rows(session: Session, member: Member, record_ids: list[UUID]) -> list[RecordRow]:
+    """Load the rows together, or one at a time if a tampered record prevents that."""
+    try:
+        records = load_records(session, record_ids)
+        ordered_records = [records[record_id] for record_id in record_ids]
+        return [RecordRow(**fields) for fields in load_row_fields(session, member, ordered_records)]
+    except CORRUPT_RECORD_ERRORS:
+        if len(record_ids) == 1:
+            return [load_corrupt_record_row(session, record_ids[0])]
+        return [_load_rows(session, member, [record_id])[0] for record_id in record_ids]
 
 
 def _list_conditions(
@@ -133,7 +147,7 @@ def _match_text(session: Session, member: Member, text: str) -> ColumnElement[bo
     return or_(*conditions)
 
 
-def _match_resolved_authors(session: Session, facility_ids: SelectBase) -> ColumnElement[bool]:
+def _match_resolved_authors(session: Session, facility_ids: Select[UUID]) -> ColumnElement[bool]:
     """Resolve `facility_ids` first, so that a search of all records is planned for its values.
 
     A common text is found fastest in date order, and a rare one through the other indexes.

@@ -1,8 +1,10 @@
-"""Record detail for a row that was altered to values that cannot be loaded, such as NaN."""
+"""Views of a record whose row was deleted, or altered to values that cannot be loaded."""
 
 from uuid import UUID
 
+from pydantic import ValidationError
 from sqlalchemy import select
+from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
@@ -14,7 +16,26 @@ from goctom.records.storage.repository import RecordNotFoundError
 from goctom.records.storage.tables import RECORD, match_sealed
 from goctom.records.verification.schemas import Badge
 from goctom.records.verification.service import verify_record
-from goctom.records.views.schemas import RecordDetail
+from goctom.records.views.schemas import RecordDetail, RecordRow
+
+# Raised by an infinite date, an unknown enum value, NaN and a deleted row.
+CORRUPT_RECORD_ERRORS = (DataError, LookupError, ValidationError, RecordNotFoundError)
+
+
+def load_corrupt_record_row(session: Session, record_id: UUID) -> RecordRow:
+    """Return a list row with only the values of the `record` table."""
+    row = session.execute(select(RECORD).where(RECORD.c.id == record_id)).one()
+    return RecordRow(
+        **row._asdict(),
+        facility=get_facility(session, row.facility_id),
+        hash=None,
+        sealed_at=None,
+        amount=None,
+        available_qty=None,
+        is_recalled=False,
+        counterpart=None,
+        photos=[],
+    )
 
 
 def find_corrupt_record_detail(
@@ -32,19 +53,11 @@ def find_corrupt_record_detail(
     if verification.badge is Badge.VERIFIED:
         return None
     return RecordDetail(
-        **row._asdict(),
-        facility=get_facility(session, row.facility_id),
+        **load_corrupt_record_row(session, record_id).model_dump(exclude_unset=True),
         badge=verification.badge,
         failures=verification.failures,
-        hash=None,
-        sealed_at=None,
-        amount=None,
-        available_qty=None,
-        is_recalled=False,
-        counterpart=None,
         holder=None,
         trace_url=None,
-        photos=[],
         events=[],
         handovers=[],
         sources=[],
