@@ -6,12 +6,18 @@ import Splash from '../components/states/splash';
 import DataProvider from '../hooks/DataProvider';
 import { DeviceProvider } from '../hooks/useDevice';
 import useLocale from '../hooks/useLocale';
+import useToday from '../hooks/useToday';
 import { ThemeProvider } from '../themes';
 import { TranslationProvider } from '../translations';
 
 const PreferredTranslationProvider = ({ children }) => {
   const { locale } = useLocale();
-  return <TranslationProvider locale={locale}>{children}</TranslationProvider>;
+  const today = useToday();
+  return (
+    <TranslationProvider locale={locale} today={today}>
+      {children}
+    </TranslationProvider>
+  );
 };
 
 /** Every context that a screen needs, apart from the navigator. */

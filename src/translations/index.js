@@ -30,8 +30,10 @@ export const createTranslator = (locale) => (key, options) => i18n.t(key, { ...o
 
 const TranslationContext = createContext(null);
 
-export const TranslationProvider = ({ locale, children }) => {
-  const translation = useMemo(() => ({ t: createTranslator(locale), locale }), [locale]);
+export const TranslationProvider = ({ locale, today, children }) => {
+  const t = useMemo(() => createTranslator(locale), [locale]);
+  // A new day re-renders every consumer, or a memoised row would keep its label "Today".
+  const translation = useMemo(() => ({ t, locale, today }), [t, locale, today]);
   return <TranslationContext.Provider value={translation}>{children}</TranslationContext.Provider>;
 };
 

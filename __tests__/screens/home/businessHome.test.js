@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBackend, EMPTY_BALANCES, EMPTY_HOME } from '../../../dev/fakes/backend';
+import { advanceTime, START_TIME } from '../../support/clock';
 import { COLLECTOR, FARM, HATCHERY, PLANT } from '../../support/facilityFactories';
 import { buildSeedHandover, serveHandovers } from '../../support/handoverFactories';
 import { pressButton, pressControl } from '../../support/interactions';
@@ -64,6 +65,18 @@ test('queued work comes first among the last 10 events', async () => {
 
   expect(await screen.findByText('Waiting to seal')).toBeOnTheScreen();
   expect(screen.getAllByText('18.5 kg')).toHaveLength(9);
+});
+
+test('an event of "Today" is one of "Yesterday" after midnight', async () => {
+  const events = [{ ...HARVEST_EVENT, createdAt: START_TIME }];
+  backend.reply('GET /home', { ...EMPTY_HOME, events });
+  await renderHome();
+  await screen.findByText('Today');
+
+  jest.setSystemTime(new Date('2027-01-09T00:00:00+07:00'));
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 test('offline, Home opens from the saved copy and says when it was updated', async () => {
