@@ -25,7 +25,7 @@ export const CERTIFICATE_FIELDS = defineFields('CertificateRequest', {
   number: { type: 'text', textKey: 'certificateNumber', isCode: true },
   issuer: { type: 'text' },
   validFrom: { type: 'date', allowsFuture: true },
-  validUntil: { type: 'date', allowsFuture: true },
+  validUntil: { type: 'date', allowsFuture: true, periodStartField: 'validFrom' },
 });
 
 export const DISPATCH_FIELDS = defineFields('DispatchRequest', {

@@ -28,8 +28,9 @@ const HandoverForm = ({ navigation, route }) => {
   if (hasForm) {
     return <SendForm {...route.params} header={header} subjects={subjects} stock={stock} />;
   }
+  // Only the approval notice lacks a gutter of its own.
   return (
-    <Screen header={header}>
+    <Screen header={header} isPadded={facility.status !== 'approved'}>
       <ApprovalNotice facility={facility} />
       <QueryState query={stock} skeleton='detail'>
         {() => (

@@ -16,8 +16,7 @@ const InboxSection = ({ facilityId }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { data: handovers } = useHandovers('openHandovers');
-  if (!handovers) return null;
-  const count = handovers.length;
+  const count = handovers?.length;
 
   return (
     <>
@@ -28,7 +27,7 @@ const InboxSection = ({ facilityId }) => {
       />
       <View style={styles.inbox}>
         {count === 0 && <AppText color='textSecondary'>{t('home.emptyInbox')}</AppText>}
-        {handovers.slice(0, MAX_ROW_COUNT).map((handover) => (
+        {handovers?.slice(0, MAX_ROW_COUNT).map((handover) => (
           <HandoverRow
             key={handover.id}
             variant='card'

@@ -61,7 +61,13 @@ const MassBalance = ({ navigation, route }) => {
   );
 
   return (
-    <Screen header={header} footer={footer} onRefresh={query.refetch} scrollRef={scrollRef}>
+    <Screen
+      header={header}
+      footer={footer}
+      isPadded={Boolean(report) || presetName === CUSTOM}
+      onRefresh={query.refetch}
+      scrollRef={scrollRef}
+    >
       {presetName === CUSTOM && <PeriodForm period={period} onApply={setPeriod} />}
       <QueryState query={{ ...query, data: report }} skeleton='detail'>
         {({ facility, startDate, endDate, materials }) => (

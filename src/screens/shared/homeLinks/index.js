@@ -5,6 +5,7 @@ import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
 import Touchable from '../../../components/buttons/touchable';
 import Icon from '../../../components/icons/icon';
+import useIsNarrow from '../../../components/layout/useIsNarrow';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
@@ -14,6 +15,7 @@ const HomeLinks = ({ actions, shortcuts }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const hasRoomForIcons = !useIsNarrow() || actions.length === 1;
   return (
     <>
       {actions.length > 0 && (
@@ -22,7 +24,7 @@ const HomeLinks = ({ actions, shortcuts }) => {
             <Button
               key={name}
               variant={index === 0 ? 'primary' : 'secondary'}
-              icon={icon}
+              icon={hasRoomForIcons ? icon : undefined}
               label={t(`home.links.${name}`)}
               onPress={() => navigation.navigate(...route)}
             />
