@@ -1,7 +1,7 @@
 import { DeviceError } from './deviceError';
 
 // 10 s at 200 kbit/s, which leaves a margin within the 15 s request timeout.
-export const MAX_PHOTO_BYTES = 250_000;
+const MAX_PHOTO_BYTES = 250_000;
 export const MAX_PHOTO_SIDE = 1280;
 
 const ENCODINGS = [

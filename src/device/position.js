@@ -9,8 +9,7 @@ const ERROR_CODES = { 1: 'location_denied', 3: 'location_timeout' };
 export const readPosition = (geolocation) =>
   new Promise((resolve, reject) => {
     geolocation.getCurrentPosition(
-      ({ coords }) =>
-        resolve({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
       ({ code, message }) =>
         reject(new DeviceError(ERROR_CODES[code] ?? 'location_unavailable', message)),
       POSITION_OPTIONS,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import useDevice from './useDevice';
 import usePermission from './usePermission';
 
@@ -15,9 +16,9 @@ const useGps = () => {
     if ((await permission.requestPermission()) === 'denied') return null;
     setStatus('locating');
     try {
-      const { lat, lng } = await location.getPosition();
+      const position = await location.getPosition();
       setStatus('idle');
-      return { lat, lng };
+      return position;
     } catch {
       setStatus('unavailable');
       return null;

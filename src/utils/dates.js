@@ -51,7 +51,7 @@ export const formatShortDate = (value, locale) => formatInVietnam(value, FORMATS
 
 export const formatMonth = (value, locale) => formatInVietnam(value, FORMATS[locale].month);
 
-export const formatTime = (value) => formatInVietnam(value, 'HH:mm');
+const formatTime = (value) => formatInVietnam(value, 'HH:mm');
 
 /** Truncates to the minute that the user sees, so that equal times also compare as equal. */
 export const toMinuteInstant = (value) => toInstant(toVietnamDate(value), formatTime(value));

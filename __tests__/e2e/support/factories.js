@@ -86,7 +86,7 @@ export const createSeedBatchDraft = (hatchery) =>
     testResult: 'pending',
   });
 
-export const createPond = (farm, fields) =>
+const createPond = (farm, fields) =>
   farm.put(`/ponds/${randomUUID()}`, {
     name: 'Vuông Đông',
     areaM2: 50_000,

@@ -21,8 +21,8 @@ test('uses the system provider and no background updates', () => {
   });
 });
 
-test('returns the position with its accuracy', async () => {
-  expect(await createLocation().getPosition()).toEqual({ lat: 8.65, lng: 105.01, accuracyM: 12 });
+test('returns the position', async () => {
+  expect(await createLocation().getPosition()).toEqual({ lat: 8.65, lng: 105.01 });
 });
 
 test('sets a 20 s timeout', async () => {

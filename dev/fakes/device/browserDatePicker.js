@@ -18,7 +18,7 @@ const BrowserDatePicker = ({
   mode,
   value,
   onChange,
-  minimumDate,
+
   maximumDate,
   colorScheme,
   accessibilityLabel,
@@ -37,7 +37,7 @@ const BrowserDatePicker = ({
       aria-label={accessibilityLabel}
       type={mode === 'date' ? 'date' : 'datetime-local'}
       defaultValue={formatInput(value)}
-      min={formatInput(minimumDate)}
+
       max={formatInput(maximumDate)}
       onChange={handleChange}
       style={{ ...INPUT_STYLE, colorScheme }}

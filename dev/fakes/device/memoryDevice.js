@@ -92,7 +92,7 @@ export const createMemoryDevice = (overrides = {}) => {
     },
     location: {
       ...GRANTED_PERMISSION,
-      getPosition: async () => ({ lat: 8.6512, lng: 105.0034, accuracyM: 8 }),
+      getPosition: async () => ({ lat: 8.6512, lng: 105.0034 }),
     },
     camera: { ...GRANTED_PERMISSION, QrScanner, PhotoCamera },
     gallery: { pickPhotos: async () => ['file:///cache/gallery.jpg'] },
