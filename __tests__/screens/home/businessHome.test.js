@@ -152,3 +152,11 @@ test('the count of open trips lists them, also after the filter was removed', as
   expect(await screen.findByText('Trips only')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Sealed' })).toBeChecked();
 });
+
+test('the inbox stays reachable while its handovers have not loaded', async () => {
+  backend.refuse('GET /handovers', 503, 'database_unavailable');
+
+  await renderHome();
+
+  expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
+});

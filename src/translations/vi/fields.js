@@ -101,7 +101,7 @@ export default {
     mixed_species: 'Chỉ chọn cùng một loài tôm',
     source_unavailable: 'Mục đã chọn không còn dùng được. Hãy chọn lại',
     batch_code_taken: 'Bạn đã có lô giống mang mã này',
-    area_in_hectares: 'Diện tích quá nhỏ. Hãy nhập theo m², không phải ha',
+    area_in_hectares: 'Quá nhỏ. Hãy nhập theo m², không phải ha',
     pond_name_taken: 'Bạn đã có một vuông mang tên này',
   },
 };

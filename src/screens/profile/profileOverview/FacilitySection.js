@@ -60,7 +60,7 @@ const FacilitySection = ({ facility, isOwner }) => {
       {facility.role !== 'agency' && (
         <ListRow
           icon={Scale}
-          title={t('home.links.massBalance')}
+          title={t('reports.balance.title')}
           hasChevron
           onPress={() => navigate('MassBalance', { facilityId: facility.id })}
         />
