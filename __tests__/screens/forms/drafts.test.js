@@ -51,6 +51,18 @@ test('a draft from the day before is not resumed with its old date', async () =>
   expect(screen.getByLabelText('Salinity')).toHaveDisplayValue('');
 });
 
+test('invalid input from a week ago is resumed without its old date', async () => {
+  const app = await renderRecordForm('pond_log', { stock });
+  await typeAndWait('Salinity', '220');
+  const restartOptions = await killApp(app);
+  jest.setSystemTime(new Date('2027-01-15T05:30:00+07:00'));
+
+  await renderRecordForm('pond_log', restartOptions);
+
+  expect(screen.getByLabelText('Salinity')).toHaveDisplayValue('220');
+  expect(screen.getByText('Choose a date')).toBeOnTheScreen();
+});
+
 test('"Start a new one" opens a blank form and keeps the resumed draft', async () => {
   const app = await renderRecordForm('pond_log', { stock });
   await typeAndWait('Salinity', '22');

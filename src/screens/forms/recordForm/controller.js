@@ -50,13 +50,23 @@ const getDefaultValue = (field, { sources, ponds, lastValues, initialValues }) =
 
 const getResumeKey = (kind, initialValues = {}) => JSON.stringify([kind, initialValues]);
 
+const isRecent = ({ updatedAt }) => getCurrentTime() - Date.parse(updatedAt) < RESUME_TIMEOUT_MS;
+
 /**
  * A new form resumes the unfinished draft that was started with the same route parameters. An older
  * listed draft stays in Records instead, so that its date does not end up in today's record.
  */
 export const isResumable = (draft, { kind, initialValues }) =>
-  draft.resumeKey === getResumeKey(kind, initialValues) &&
-  (!draft.isListed || getCurrentTime() - Date.parse(draft.updatedAt) < RESUME_TIMEOUT_MS);
+  draft.resumeKey === getResumeKey(kind, initialValues) && (!draft.isListed || isRecent(draft));
+
+/** An older unlisted draft has no row in Records, so it is resumed, without its dates. */
+export const resumeDraft = (draft) => {
+  const blankDates = RECORD_KINDS[draft.kind].fields
+    .filter(({ type }) => !isRecent(draft) && ['date', 'dateTime'].includes(type))
+    .map(({ name }) => [name, null]);
+  const values = { ...draft.values, ...Object.fromEntries(blankDates) };
+  return { ...draft, values, isResumed: true };
+};
 
 export const createDraft = (kind, { stock, lastValues, initialValues = {} }) => {
   const sources = listSources(kind, stock);

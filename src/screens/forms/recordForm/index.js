@@ -8,7 +8,7 @@ import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
 import FormPlaceholder from '../../shared/FormPlaceholder';
 import SuspendedScreen from '../../shared/SuspendedScreen';
-import { createDraft, findMissingSource, isResumable } from './controller';
+import { createDraft, findMissingSource, isResumable, resumeDraft } from './controller';
 import MissingSource from './MissingSource';
 import RecordEditor from './RecordEditor';
 import useFormStock from './useFormStock';
@@ -44,7 +44,7 @@ const RecordForm = ({ navigation, route }) => {
       return { id: recordId, kind, values, photos, refusal: record.lastError };
     }
     const unfinishedDraft = drafts.find((draft) => isResumable(draft, route.params));
-    if (unfinishedDraft) return { ...unfinishedDraft, isResumed: true };
+    if (unfinishedDraft) return resumeDraft(unfinishedDraft);
     return createDraft(kind, { stock, lastValues, initialValues });
   };
 
