@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { isUnsent } from '../sync/operations';
 import { requestSending } from '../sync/outbox';
@@ -10,22 +10,26 @@ import useSnapshot from './useSnapshot';
 
 const MAX_EVENT_COUNT = 10;
 
+/** Returns the newest queued events that a reply requested at `requestedAt` lacks. */
+const selectQueuedEvents = (state, requestedAt) =>
+  selectDescribedOperations(state)
+    .filter((operation) => isUnsent(operation) || operation.sentAt > requestedAt)
+    .map((operation) => operation.event)
+    .filter((event) => !event.isOutsideLedger)
+    .slice(-MAX_EVENT_COUNT)
+    .reverse();
+
 /** The reply of GET /home, whose latest events include the queued work. `refetch` syncs everything. */
 const useHome = () => {
   const dispatch = useDispatch();
   const snapshot = useSnapshot('home');
-  const operations = useSelector(selectDescribedOperations);
   const { data: home, updatedAt } = snapshot;
+  const queuedEvents = useSelector((state) => selectQueuedEvents(state, updatedAt), shallowEqual);
 
-  const data = useMemo(() => {
-    if (!home) return undefined;
-    const queuedEvents = operations
-      .filter((operation) => isUnsent(operation) || operation.sentAt > updatedAt)
-      .filter(({ event }) => !event.isOutsideLedger)
-      .map((operation) => operation.event)
-      .reverse();
-    return { ...home, events: [...queuedEvents, ...home.events].slice(0, MAX_EVENT_COUNT) };
-  }, [home, updatedAt, operations]);
+  const data = useMemo(
+    () => home && { ...home, events: [...queuedEvents, ...home.events].slice(0, MAX_EVENT_COUNT) },
+    [home, queuedEvents],
+  );
 
   const refetch = () => {
     dispatch(requestSending());

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../../themes';
@@ -12,4 +13,4 @@ const Icon = ({ icon: Glyph, size = 22, color = 'text', tone }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

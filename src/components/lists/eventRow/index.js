@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useTranslation } from '../../../translations';
 import { formatRelativeDay } from '../../../utils/dates';
 import ListRow from '../listRow';
@@ -26,4 +28,4 @@ const EventRow = ({ event, ...rowProps }) => {
   );
 };
 
-export default EventRow;
+export default memo(EventRow);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useStyles } from '../../../themes';
@@ -24,4 +25,4 @@ const SectionHeader = ({ title, actionLabel, onAction, variant = 'row' }) => {
   );
 };
 
-export default SectionHeader;
+export default memo(SectionHeader);
