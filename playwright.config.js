@@ -32,6 +32,7 @@ export default defineConfig({
     { name: 'e2e', testDir: '__tests__/e2e' },
     { name: 'screenshots-vi', testDir: '__tests__/screenshots', use: { locale: 'vi-VN' } },
     { name: 'screenshots-en', testDir: '__tests__/screenshots' },
+    { name: 'benchmark', testDir: 'benchmarks', fullyParallel: false, timeout: 600_000 },
   ],
   webServer: [
     {
