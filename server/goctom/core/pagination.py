@@ -7,7 +7,15 @@ from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import BindParameter, Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Row,
+    Select,
+    SQLColumnExpression,
+    literal,
+    tuple_,
+)
 from sqlalchemy.orm import Session
 
 from goctom.core.errors import FieldErrorCode, RuleError
@@ -55,18 +63,12 @@ def fetch_page(
 
     The `order_by` columns must be non-null and, taken together, unique.
     """
-    key_columns: list[Label[Any]] = [
+    key_columns: list[ColumnElement[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(order_by)
     ]
     column_count = len(statement.column_descriptions)
-    if page.cursor:
-        sort_key, last_key = tuple_(*order_by), tuple_(*_decode_cursor(page.cursor, key_columns))
-        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
-
     frozen_result = session.execute(
-        statement.add_columns(*key_columns)
-        .order_by(*(column.desc() if descending else column for column in key_columns))
-        .limit(page.limit + 1)
+        select_page(statement.add_columns(*key_columns), page, key_columns, descending=descending)
     ).freeze()
     rows = frozen_result().columns(*range(column_count)).all()
     if len(rows) <= page.limit:
@@ -75,7 +77,24 @@ def fetch_page(
     return rows[: page.limit], urlsafe_b64encode(to_json(last_row[column_count:])).decode()
 
 
-def _decode_cursor(cursor: str, key_columns: Sequence[Label[Any]]) -> list[BindParameter[Any]]:
+def select_page(
+    statement: Select[*ColumnTypes],
+    page: PageRequest,
+    order_by: Sequence[ColumnElement[Any]],
+    *,
+    descending: bool = True,
+) -> Select[*ColumnTypes]:
+    """Limit `statement` to the rows of `page` and the first row after it."""
+    if page.cursor:
+        sort_key, last_key = tuple_(*order_by), tuple_(*_decode_cursor(page.cursor, order_by))
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    ordering = (column.desc() if descending else column for column in order_by)
+    return statement.order_by(*ordering).limit(page.limit + 1)
+
+
+def _decode_cursor(
+    cursor: str, key_columns: Sequence[ColumnElement[Any]]
+) -> list[BindParameter[Any]]:
     try:
         values = _CURSOR_VALUES.validate_json(urlsafe_b64decode(cursor))
         return [

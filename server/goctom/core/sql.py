@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterable, Iterator, Mapping
 from contextlib import contextmanager
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
+    literal_column,
     select,
 )
 from sqlalchemy.orm import InstrumentedAttribute, Session
@@ -62,6 +64,11 @@ def match_selected(column: SQLColumnExpression[UUID], ids: SelectBase) -> Column
     many rows it estimates.
     """
     return column == any_(func.array(ids.scalar_subquery()))
+
+
+def inline_enum(value: StrEnum) -> ColumnElement[str]:
+    """Return `value` as an SQL literal. A generic plan cannot tell how rare a parameter is."""
+    return literal_column(f"'{value}'")
 
 
 def unnest_correlated(ids: Select[UUID], outer: FromClause) -> ColumnElement[UUID]:

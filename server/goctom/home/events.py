@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import SelectBase, case, func, select, union
+from sqlalchemy import Executable, case, func, select, union
 from sqlalchemy.orm import Session
 
 from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, fetch_dicts, match_any
@@ -67,7 +67,7 @@ def _select_events() -> AnySelect:
 
 
 @cache
-def _select_candidate_seqs() -> SelectBase:
+def _select_candidate_seqs() -> Executable:
     """Merge the facility's own events, decisions on what it sent, and inspections of it."""
     facility_id = FACILITY_ID_PARAMETER
     own_seqs = (

@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy import ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goctom.models.base import Base
@@ -35,6 +35,12 @@ class Handover(Base):
         Index("ix_handover_sent", "from_facility_id", "sent_at", "id"),
         Index("ix_handover_to_facility_id_status", "to_facility_id", "status"),
         Index("ix_handover_from_facility_id_decided_at", "from_facility_id", "decided_at"),
+        Index(
+            "ix_handover_shortfall_date",
+            text("(timezone('Asia/Ho_Chi_Minh', decided_at)::date)"),
+            "id",
+            postgresql_where=text("received_qty < sent_qty"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -4,7 +4,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy import ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goctom.models.record import (
@@ -22,6 +22,7 @@ class Trip(Record):
     __tablename__ = "trip"
     __table_args__ = (
         Index("ix_trip_transporter_facility_id_status", "transporter_facility_id", "status"),
+        Index("ix_trip_date", text("(timezone('Asia/Ho_Chi_Minh', depart_at)::date)"), "id"),
     )
     __mapper_args__ = map_kind(RecordKind.TRIP)
 

@@ -5,12 +5,13 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from goctom.core.database import get_settings
 from goctom.core.errors import RuleError
 from goctom.core.limits import MAX_PHOTOS_PER_RECORD
+from goctom.core.sql import match_any
 from goctom.core.urls import build_photo_uri
 from goctom.models.photo import Photo
 from goctom.photos.cleanup import mark_file_removed, unmark_file_removed
@@ -21,9 +22,7 @@ from goctom.photos.signatures import sign_photo_id
 from goctom.photos.storage import store_photo
 
 _SELECT_PHOTOS = (
-    select(Photo)
-    .where(Photo.subject_id == any_(bindparam("subject_ids", type_=ARRAY(Uuid))))
-    .order_by(Photo.created_at, Photo.id)
+    select(Photo).where(match_any(Photo.subject_id)).order_by(Photo.created_at, Photo.id)
 )
 
 
@@ -59,7 +58,7 @@ def retain_photos(
     session: Session, facility_id: UUID, subject_id: UUID, photo_ids: Collection[UUID] | None
 ) -> None:
     """Delete a draft's photos except `photo_ids`. None retains all that its facility uploaded."""
-    photos = session.scalars(_SELECT_PHOTOS, {"subject_ids": [subject_id]}).all()
+    photos = session.scalars(_SELECT_PHOTOS, {"ids": [subject_id]}).all()
     uploaded_ids = {photo.id for photo in photos if photo.facility_id == facility_id}
     retained_ids = uploaded_ids if photo_ids is None else set(photo_ids)
     if missing_ids := retained_ids - uploaded_ids:
@@ -77,7 +76,7 @@ def load_photo_replies(
     session: Session, subject_ids: Iterable[UUID]
 ) -> dict[UUID, list[PhotoReply]]:
     """Return each subject's photos in upload order. A subject without photos maps to []."""
-    photos = session.scalars(_SELECT_PHOTOS, {"subject_ids": list(subject_ids)})
+    photos = session.scalars(_SELECT_PHOTOS, {"ids": subject_ids})
     photos_by_subject: dict[UUID, list[PhotoReply]] = defaultdict(list)
     for photo in photos:
         photos_by_subject[photo.subject_id].append(build_photo_reply(session, photo))

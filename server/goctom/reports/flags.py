@@ -22,7 +22,7 @@ from sqlalchemy.orm import Session, aliased
 
 from goctom.core.calendar import get_vietnam_today
 from goctom.core.database import get_settings
-from goctom.core.pagination import Page, PageRequest, fetch_page
+from goctom.core.pagination import Page, PageRequest, fetch_page, select_page
 from goctom.core.settings import Settings
 from goctom.core.sql import AnySelect
 from goctom.models.facility import Facility
@@ -44,24 +44,26 @@ from goctom.reports.schemas import Flag, FlagKind
 POND_YIELD_PERIOD = timedelta(days=365)
 SQUARE_METRES_PER_HECTARE = 10_000
 
+_SORT_KEY = ("flagged_on", "subject_id")
+
 
 def list_flags(
     session: Session, kinds: list[FlagKind], facility_id: UUID | None, page: PageRequest
 ) -> Page[Flag]:
     """Return the flags of `kinds`, or of every kind if it is empty, newest first."""
     settings = get_settings(session)
-    flags = union_all(
-        *(
-            select_flags(settings).add_columns(literal(kind.value).label("kind"))
-            for kind, select_flags in _SELECTORS.items()
-            if kind in kinds or not kinds
-        )
-    ).subquery()
+    branches = []
+    for kind in dict.fromkeys(kinds or FlagKind):
+        candidates = _SELECTORS[kind](settings).subquery()
+        branch = select(candidates, literal(kind.value).label("kind"))
+        if facility_id:
+            branch = branch.where(candidates.c.facility_id == facility_id)
+        # Paged on its own, a kind with a date index stops reading once the page is full.
+        branches.append(select_page(branch, page, [candidates.c[name] for name in _SORT_KEY]))
+    flags = union_all(*branches).subquery()
     statement = select(flags, Facility).join(Facility, Facility.id == flags.c.facility_id)
-    if facility_id:
-        statement = statement.where(flags.c.facility_id == facility_id)
     rows, next_cursor = fetch_page(
-        session, statement, page, order_by=(flags.c.flagged_on, flags.c.subject_id)
+        session, statement, page, order_by=[flags.c[name] for name in _SORT_KEY]
     )
     items = [Flag.model_validate({**row._asdict(), "facility": row.Facility}) for row in rows]
     return Page(items=items, next_cursor=next_cursor)

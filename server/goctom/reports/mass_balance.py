@@ -1,17 +1,19 @@
 """A facility's stock movements over a period, and their totals."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from datetime import date
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, func, select
+from sqlalchemy import ColumnElement, RowMapping, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.calendar import get_day_start
+from goctom.core.sql import AnySelect
 from goctom.facilities.access import FacilityNotFoundError, get_facility
 from goctom.models.facility import FacilityRole
 from goctom.records.checks import require_date_from
@@ -48,20 +50,7 @@ def compute_mass_balance(
     if not is_readable or facility.role is FacilityRole.AGENCY:
         raise FacilityNotFoundError(facility_id)
 
-    movement = MOVEMENTS_BY_ROLE[facility.role].c
-    change = movement.received + movement.produced - movement.used - movement.sent - movement.lost
-    is_in_period = movement.date >= period.start_date
-    statement = (
-        select(
-            movement.material,
-            _select_total(change, ~is_in_period).label("opening"),
-            *(_select_total(movement[flow], is_in_period).label(flow) for flow in FLOWS),
-            func.sum(change).label("closing"),
-        )
-        .where(movement.date <= period.end_date)
-        .group_by(movement.material)
-    )
-    rows = session.execute(statement, _bind_movements(facility_id, period.start_date))
+    rows = session.execute(_select_totals(facility.role), _build_parameters(facility_id, period))
     balances = {row.material: MaterialBalance.model_validate(row) for row in rows}
     return MassBalance(
         facility=facility,
@@ -79,15 +68,35 @@ def list_movements(session: Session, balance: MassBalance) -> Sequence[RowMappin
     movements = MOVEMENTS_BY_ROLE[balance.facility.role]
     statement = (
         select(movements)
-        .where(movements.c.date.between(balance.start_date, balance.end_date))
+        .where(movements.c.date.between(bindparam("start_date"), bindparam("end_date")))
         .order_by(movements.c.date, movements.c.sent > 0, movements.c.used > 0, movements.c.code)
     )
-    parameters = _bind_movements(balance.facility.id, balance.start_date)
+    parameters = _build_parameters(
+        balance.facility.id, Period(balance.start_date, balance.end_date)
+    )
     return session.execute(statement, parameters).mappings().all()
 
 
-def _bind_movements(facility_id: UUID, start_date: date) -> dict[str, object]:
-    return {"facility_id": facility_id, "start_time": get_day_start(start_date)}
+def _build_parameters(facility_id: UUID, period: Period) -> dict[str, object]:
+    start_time = get_day_start(period.start_date)
+    return {"facility_id": facility_id, "start_time": start_time, **asdict(period)}
+
+
+@cache
+def _select_totals(role: FacilityRole) -> AnySelect:
+    movement = MOVEMENTS_BY_ROLE[role].c
+    change = movement.received + movement.produced - movement.used - movement.sent - movement.lost
+    is_in_period = movement.date >= bindparam("start_date")
+    return (
+        select(
+            movement.material,
+            _select_total(change, ~is_in_period).label("opening"),
+            *(_select_total(movement[flow], is_in_period).label(flow) for flow in FLOWS),
+            func.sum(change).label("closing"),
+        )
+        .where(movement.date <= bindparam("end_date"))
+        .group_by(movement.material)
+    )
 
 
 def _select_total(

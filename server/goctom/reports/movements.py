@@ -21,7 +21,7 @@ from sqlalchemy import (
     union_all,
 )
 
-from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, match_selected
+from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, inline_enum, match_selected
 from goctom.models.facility import Facility, FacilityRole
 from goctom.models.handover import Handover, HandoverStatus, HandoverSubjectType
 from goctom.models.ledger import EventAction, LedgerEvent
@@ -110,7 +110,7 @@ def _select_handovers(
         HANDOVER_SUBJECT_CODE,
         select(Facility.name).where(Facility.id == counterpart_id).scalar_subquery(),
         **flows,
-    ).where(Handover.status == HandoverStatus.ACCEPTED)
+    ).where(Handover.status == inline_enum(HandoverStatus.ACCEPTED))
 
 
 _RECEIPTS = _select_handovers(Handover.from_facility_id, received=Handover.received_qty).where(

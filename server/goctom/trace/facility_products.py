@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.pagination import Page
+from goctom.core.sql import inline_enum
 from goctom.facilities.search import get_visible_facility
 from goctom.models.facility import FacilityRole
 from goctom.models.handover import Handover, HandoverStatus
@@ -47,7 +48,10 @@ def _match_products(role: FacilityRole, facility_id: UUID) -> ColumnElement[bool
 def _match_delivered_lots(facility_id: UUID) -> ColumnElement[bool]:
     return LOT.c.id.in_(
         select(Handover.subject_id)
-        .where(Handover.from_facility_id == facility_id, Handover.status == HandoverStatus.ACCEPTED)
+        .where(
+            Handover.from_facility_id == facility_id,
+            Handover.status == inline_enum(HandoverStatus.ACCEPTED),
+        )
         .order_by(Handover.sent_at.desc())
         .limit(MAX_SOURCE_COUNT)
     )

@@ -152,6 +152,7 @@ def _create_lot_tables() -> None:
         sa.Column("depart_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("arrive_at", sa.DateTime(timezone=True)),
         sa.Column("temp_c", sa.Numeric(3, 1)),
+        sa.Index("ix_trip_date", sa.text("(timezone('Asia/Ho_Chi_Minh', depart_at)::date)"), "id"),
         sa.Index("ix_trip_lot_id", "lot_id"),
         sa.Index("ix_trip_transporter_facility_id_status", "transporter_facility_id", "status"),
     )
@@ -206,6 +207,12 @@ def _create_handover_table() -> None:
         sa.Index("ix_handover_from_facility_id_decided_at", "from_facility_id", "decided_at"),
         sa.Index("ix_handover_incoming", "to_facility_id", "sent_at", "id"),
         sa.Index("ix_handover_sent", "from_facility_id", "sent_at", "id"),
+        sa.Index(
+            "ix_handover_shortfall_date",
+            sa.text("(timezone('Asia/Ho_Chi_Minh', decided_at)::date)"),
+            "id",
+            postgresql_where=sa.text("received_qty < sent_qty"),
+        ),
         sa.Index("ix_handover_subject_id_to_facility_id", "subject_id", "to_facility_id"),
         sa.Index("ix_handover_to_facility_id_status", "to_facility_id", "status"),
     )

@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, FromClause
 
+from goctom.core.sql import inline_enum
 from goctom.models.facility import Facility
 from goctom.models.farm_cycle import FarmCycle
 from goctom.models.handover import Handover
@@ -32,4 +33,4 @@ DISPATCH = Dispatch.__table__
 
 def match_sealed(table: FromClause) -> ColumnElement[bool]:
     """Return the condition that a row of `table` has been committed."""
-    return table.c.status.not_in(UNSEALED_STATUSES)
+    return table.c.status.not_in([inline_enum(status) for status in UNSEALED_STATUSES])

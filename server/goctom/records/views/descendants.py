@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
 from goctom.core.pagination import PageRequest, fetch_page
-from goctom.core.sql import match_selected
+from goctom.core.sql import match_any, match_selected
 from goctom.facilities.summaries import load_facility_summaries
 from goctom.models.record import LOT_KINDS, STOCK_KINDS, Record, RecordKind, RecordStatus
 from goctom.records.access import get_readable_record
@@ -80,7 +80,8 @@ def _compute_totals(
 
 def _load_descendants(session: Session, member: Member, record_ids: list[UUID]) -> list[Descendant]:
     is_disclosed = _match_disclosed(member).label("is_disclosed")
-    rows = session.execute(select(SUMMARY, is_disclosed).where(SUMMARY.c.id.in_(record_ids))).all()
+    statement = select(SUMMARY, is_disclosed).where(match_any(SUMMARY.c.id))
+    rows = session.execute(statement, {"ids": record_ids}).all()
     holders = load_facility_summaries(session, (row.holder_id for row in rows))
     dispatches = load_dispatch_replies(session, [row.id for row in rows if row.is_disclosed])
     descendants = {
