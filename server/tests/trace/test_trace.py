@@ -203,5 +203,5 @@ def test_lifted_recall_is_not_shown(client, chain, product):
 def test_query_count_does_not_depend_on_path_size(client, accounts, chain, product, count_queries):
     large_product = release_harvests(chain.plant, *(Chain(accounts) for _ in range(4)))
 
-    assert count_queries(lambda: get_trace(client, product)) == 15
-    assert count_queries(lambda: get_trace(client, large_product)) == 15
+    assert count_queries(lambda: get_trace(client, product)) == 16
+    assert count_queries(lambda: get_trace(client, large_product)) == 16
