@@ -25,4 +25,6 @@ module.exports = {
   transform: { '\\.m?js$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
+  // A worker's heap grows with each file. At 1 GB its exit exceeds Jest's 500 ms timeout.
+  workerIdleMemoryLimit: '400MB',
 };
