@@ -44,6 +44,7 @@ test('sync-queue', async ({ page, context, openApp, t, capture }) => {
   await capture('refused');
 
   await clickButton(page, t('common.actions.close'));
+  await page.getByRole('heading', { name: t('sync.title') }).waitFor({ state: 'detached' });
   await openTab(page, t('common.tabs.profile'));
   await clickRow(page, t('profile.signOut.action'));
   await capture('sign-out');
