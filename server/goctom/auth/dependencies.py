@@ -2,6 +2,7 @@
 
 import hashlib
 import json
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
@@ -14,6 +15,8 @@ from goctom.auth.idempotency import IdempotentRequest
 from goctom.auth.tokens import authenticate_token
 from goctom.core.dependencies import DatabaseSession
 from goctom.core.errors import CommonErrorCode, ForbiddenError, UnauthorizedError
+
+SEALING_THREAD_COUNT = 3
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -74,17 +77,22 @@ async def require_inspector(member: CurrentMember) -> Member:
 CurrentInspector = Annotated[Member, Depends(require_inspector)]
 
 
-async def build_idempotent_request(
+async def open_idempotent_request(
     request: Request,
     session: DatabaseSession,
     caller: CurrentCaller,
     key: Annotated[str | None, Header(alias="Idempotency-Key", pattern=r"^[ -~]{1,200}$")] = None,
-) -> IdempotentRequest:
+) -> AsyncIterator[IdempotentRequest]:
     request_hash = _hash_request(request.scope["path"], await request.body())
-    return IdempotentRequest(session, caller.user_id, key, request_hash)
+    yield IdempotentRequest(session, caller.user_id, key, request_hash)
 
 
-Idempotency = Annotated[IdempotentRequest, Depends(build_idempotent_request)]
+# Sealing requests serialize on the chain lock. More threads would only compete with its holder for
+# the GIL, so the others wait here, in order of arrival.
+Idempotency = Annotated[
+    IdempotentRequest,
+    Depends(open_idempotent_request, scope="function", max_concurrency=SEALING_THREAD_COUNT),
+]
 
 
 def _hash_request(path: str, body: bytes) -> str:
