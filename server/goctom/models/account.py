@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goctom.models.base import Base, CreatedAt
@@ -59,6 +59,7 @@ class RateLimitCounter(Base):
 
 class IdempotencyKey(Base):
     __tablename__ = "idempotency_key"
+    __table_args__ = (Index(None, "user_id", "created_at"),)
 
     # No foreign key: its check would lock the user's row on every commit.
     user_id: Mapped[str] = mapped_column(primary_key=True)

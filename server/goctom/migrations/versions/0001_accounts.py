@@ -59,6 +59,7 @@ def _create_account_tables() -> None:
         _build_creation_time_column(),
     )
     op.create_index(None, "idempotency_key", ["created_at"])
+    op.create_index(None, "idempotency_key", ["user_id", "created_at"])
 
 
 def _create_facility_tables() -> None:
@@ -127,4 +128,9 @@ def _create_photo_table() -> None:
         sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
         _build_creation_time_column(),
         sa.UniqueConstraint("subject_id", "facility_id", "sha256"),
+    )
+    op.create_table(
+        "removed_photo",
+        sa.Column("sha256", sa.Text, primary_key=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=False),
     )

@@ -1,4 +1,4 @@
-"""Store audit results, and index sealed trace codes."""
+"""Store audit results, and index sealed trace codes and parent ids."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -20,4 +20,12 @@ def upgrade() -> None:
         "ledger_event",
         [sa.text("""substring(payload, '"traceCode":"([0-9A-Z]{10})"')""")],
         postgresql_where=sa.text("subject_type = 'product_lot'"),
+    )
+    op.create_index(
+        "ix_ledger_event_parent_id",
+        "ledger_event",
+        [sa.text("""substring(payload, '"[a-z]+Id":"([^"]+)"')""")],
+        postgresql_where=sa.text(
+            "subject_type IN ('pond_log', 'trip', 'handover') AND action IN ('commit', 'send')"
+        ),
     )
