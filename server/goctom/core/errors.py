@@ -2,14 +2,28 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import date
-from decimal import Decimal
+from decimal import Decimal, DecimalException
 from enum import StrEnum, auto
 from typing import ClassVar
+
+from pydantic import ValidationError
+from sqlalchemy.exc import DataError, IntegrityError, NoResultFound
 
 from goctom.core.schemas import ApiModel
 
 ErrorParams = Mapping[str, str | int | float | Decimal | date]
 JsonParams = dict[str, str | int | float]
+
+# Raised by a row that was altered outside the server: NaN, an unexpected NULL, a zero divisor, an
+# infinite date, an unknown enum value or a dangling reference.
+STORED_DATA_ERRORS = (
+    DataError,
+    DecimalException,
+    IntegrityError,
+    LookupError,
+    NoResultFound,
+    ValidationError,
+)
 
 
 class ErrorCode(StrEnum):
@@ -28,6 +42,7 @@ class CommonErrorCode(ErrorCode):
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
     DATABASE_UNAVAILABLE = auto()
+    STORED_DATA_INVALID = auto()
 
 
 class FieldErrorCode(ErrorCode):

@@ -53,6 +53,7 @@ def test_unstorable_json_value_is_refused(operation_id, chain):
             response = send_request(call.caller, operation_id, call.path_value, options)
 
             assert response.status_code in (409, 422), f"{field}={value[:20]}: {response.text}"
+            assert response.json()["code"] != "stored_data_invalid"
 
 
 @pytest.mark.parametrize("operation_id", [name for name in ROUTES if "{" in ROUTES[name].path])

@@ -34,6 +34,7 @@ def test_replies_conform_to_schema(operation_id, chain):
         # The real caller and path parameter take a generated request past 401 and 404.
         response = send_request(call.caller, operation_id, call.path_value, options)
         case.validate_response(response, checks=CHECKS)
+        assert response.status_code != 409 or response.json()["code"] != "stored_data_invalid"
 
     @hypothesis.seed(20270108)
     @hypothesis.settings(

@@ -92,6 +92,7 @@ def test_draft_has_no_badge(chain):
         "UPDATE lot SET species = 'crab'",
         "UPDATE lot SET status = 'draft'",
         "UPDATE lot SET source_cycle_ids = '{NULL}'",
+        "UPDATE lot SET source_cycle_ids = ARRAY[[gen_random_uuid()]]",
         "UPDATE ledger_event SET payload = '[' WHERE subject_type = 'lot'",
         "UPDATE ledger_event SET created_at = 'infinity' WHERE subject_type = 'lot'",
         "DELETE FROM ledger_event WHERE subject_type = 'lot'",

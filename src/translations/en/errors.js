@@ -23,6 +23,8 @@ export default {
   rate_limited: 'Too many attempts. Try again in %{minutes} min.',
   internal_error: 'The server had a problem. Please try again.',
   database_unavailable: 'The service is briefly unavailable. Try again in a moment.',
+  stored_data_invalid:
+    'Some data on the server cannot be read and may have been altered. Please tell the operator.',
   idempotency_key_reused: 'This was already sent with other details. Refresh to see it.',
 
   // Fields

@@ -23,6 +23,8 @@ export default {
   rate_limited: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau %{minutes} phút.',
   internal_error: 'Máy chủ gặp sự cố. Hãy thử lại.',
   database_unavailable: 'Hệ thống đang tạm gián đoạn. Hãy thử lại sau ít phút.',
+  stored_data_invalid:
+    'Có dữ liệu trên máy chủ không đọc được, có thể đã bị sửa. Hãy báo cho đơn vị vận hành.',
   idempotency_key_reused: 'Mục này đã được gửi với nội dung khác. Hãy tải lại để xem.',
 
   // Fields

@@ -1,5 +1,7 @@
 """Gives the exceptions of services, FastAPI and SQLAlchemy one JSON shape."""
 
+from uuid import UUID
+
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -8,8 +10,10 @@ from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from goctom.core.errors import (
+    STORED_DATA_ERRORS,
     ApiError,
     CommonErrorCode,
+    ConflictError,
     MethodNotAllowedError,
     NotFoundError,
     RuleError,
@@ -30,6 +34,8 @@ def add_exception_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(_handle_http_exception)
     for error_type in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
         app.exception_handler(error_type)(_handle_database_error)
+    for data_error_type in STORED_DATA_ERRORS:
+        app.exception_handler(data_error_type)(_handle_stored_data_error)
 
 
 async def _handle_api_error(request: Request, error: ApiError) -> Response:
@@ -75,6 +81,19 @@ async def _handle_database_error(request: Request, error: exc.SQLAlchemyError) -
     return build_error_response(
         UnavailableError(
             CommonErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable; try again shortly"
+        )
+    )
+
+
+async def _handle_stored_data_error(request: Request, error: Exception) -> Response:
+    # A dangling reference is a missing UUID; any other missing key is a bug.
+    if isinstance(error, KeyError) and not isinstance(error.args[0], UUID):
+        raise error
+    logger.error("stored_data_invalid", exc_info=error)
+    return build_error_response(
+        ConflictError(
+            CommonErrorCode.STORED_DATA_INVALID,
+            "A row that this request reads is missing or holds an invalid value",
         )
     )
 

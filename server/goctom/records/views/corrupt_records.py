@@ -2,12 +2,11 @@
 
 from uuid import UUID
 
-from pydantic import ValidationError
 from sqlalchemy import select
-from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.core.errors import STORED_DATA_ERRORS
 from goctom.facilities.access import get_facility
 from goctom.models.ledger import SubjectType
 from goctom.records.kinds.registry import RULES_BY_KIND
@@ -18,8 +17,7 @@ from goctom.records.verification.schemas import Badge
 from goctom.records.verification.service import verify_record
 from goctom.records.views.schemas import RecordDetail, RecordRow
 
-# Raised by an infinite date, an unknown enum value, NaN and a deleted row.
-CORRUPT_RECORD_ERRORS = (DataError, LookupError, ValidationError, RecordNotFoundError)
+CORRUPT_RECORD_ERRORS = (*STORED_DATA_ERRORS, RecordNotFoundError)
 
 
 def load_corrupt_record_row(session: Session, record_id: UUID) -> RecordRow:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
@@ -44,6 +44,8 @@ def get_record_detail(session: Session, member: Member, record_id: UUID) -> Reco
 def _load_detail(session: Session, member: Member, record_id: UUID) -> RecordDetail:
     record = get_readable_record(session, member, record_id)
     [row_fields] = load_row_fields(session, member, [record])
+    # Validated first, because the queries below bind these values.
+    row = RecordRow(**row_fields)
     handovers = _list_handovers(session, member, record)
     events = list_record_events(
         session, member, [record.id, *(handover.id for handover in handovers)]
@@ -63,7 +65,7 @@ def _load_detail(session: Session, member: Member, record_id: UUID) -> RecordDet
         sources=_list_sources(session, record),
         dispatches=load_dispatch_replies(session, [record.id])[record.id],
         recalls=load_recall_replies(session, _list_active_recalls(session, record)),
-        actions=list_actions(member, RecordRow(**row_fields)),
+        actions=list_actions(member, row),
     )
 
 
@@ -101,7 +103,7 @@ def _list_sources(session: Session, record: Record) -> list[RecordSource]:
         .join_from(SUMMARY, Facility, Facility.id == SUMMARY.c.facility_id)
         .outerjoin(LotInput, and_(LotInput.record_id == record.id, LotInput.lot_id == SUMMARY.c.id))
         .where(SUMMARY.c.id.in_(record.source_ids))
-        .order_by(SUMMARY.c.record_date, SUMMARY.c.code)
+        .order_by(SUMMARY.c.record_date, func.length(SUMMARY.c.code), SUMMARY.c.code)
     )
     return [RecordSource.model_validate(row) for row in rows]
 
