@@ -22,9 +22,16 @@ export const isUnsent = (operation) => operation.status !== 'sent';
 export const findOperation = (operations, kind, subjectId) =>
   operations.find((operation) => operation.kind === kind && operation.body.id === subjectId);
 
-/** Returns the operations whose effect is missing from a reply that was requested at `requestedAt`. */
+/** Returns the operations whose effect may be missing from a reply requested at `requestedAt`. */
 export const listUnappliedOperations = (operations, requestedAt = 0) =>
   operations.filter(({ status, sentAt }) => status === 'waiting' || sentAt > requestedAt);
+
+/**
+ * Omits the operations that a snapshot of /home or /balances includes. The server may have applied
+ * an operation whose acknowledgement was lost, or arrived after the snapshot was requested.
+ */
+export const omitIncludedOperations = (operations, snapshot) =>
+  operations.filter(({ id }) => !snapshot.data.idempotencyKeys.includes(id));
 
 const listLinkedIds = ({ pondId, seedBatchId, cycleId, lotId, sourceCycleIds, inputs }) =>
   [pondId, seedBatchId, cycleId, lotId, sourceCycleIds, inputs?.map((input) => input.lotId)].flat();

@@ -67,6 +67,19 @@ test('queued work comes first among the last 10 events', async () => {
   expect(screen.getAllByText('18.5 kg')).toHaveLength(9);
 });
 
+test('a commit whose reply was lost is listed once', async () => {
+  const idempotencyKeys = ['commit-lot-1'];
+  backend.reply('GET /home', { ...EMPTY_HOME, events: [HARVEST_EVENT], idempotencyKeys });
+  backend.refuse('POST /records/:id/commit', 503, 'database_unavailable');
+  const device = await createDeviceWithQueue([
+    buildOperation('commit', buildDraft('harvest_lot', 'lot-1')),
+  ]);
+
+  await renderHome(FARM, { device });
+
+  expect(await screen.findAllByText('18.5 kg')).toHaveLength(1);
+});
+
 test('an event of "Today" is one of "Yesterday" after midnight', async () => {
   const events = [{ ...HARVEST_EVENT, createdAt: START_TIME }];
   backend.reply('GET /home', { ...EMPTY_HOME, events });

@@ -25,6 +25,7 @@ export const EMPTY_HOME = {
   recalls: [],
   pendingFacilities: [],
   events: [],
+  idempotencyKeys: [],
 };
 
 export const EMPTY_BALANCES = {
@@ -33,6 +34,7 @@ export const EMPTY_BALANCES = {
   cycles: [],
   lots: [],
   partners: [],
+  idempotencyKeys: [],
 };
 
 /** Stores ponds, photos and records, and seals records. It checks no business rule. */

@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import TypeVar
 
 from pydantic import BaseModel
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -17,12 +17,29 @@ from goctom.models.account import IdempotencyKey
 # Longer than a token's lifetime, so that a queue paused by an expired token still replays.
 KEY_LIFETIME = timedelta(days=90)
 
+# A phone sends one operation at a time, so the keys that it has no reply for are the latest.
+RECENT_KEY_COUNT = 20
+
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
 _INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
 _UPDATE_KEY = update(IdempotencyKey).where(
     IdempotencyKey.user_id == bindparam("caller_id"), IdempotencyKey.key == bindparam("header")
 )
+_SELECT_RECENT_KEYS = (
+    select(IdempotencyKey.key)
+    .where(IdempotencyKey.user_id == bindparam("user_id"))
+    .order_by(IdempotencyKey.created_at.desc())
+    .limit(RECENT_KEY_COUNT)
+)
+
+
+def list_recent_keys(session: Session, user_id: str) -> list[str]:
+    """Return the latest keys of `user_id`, newest first.
+
+    A key commits with its operation, so the snapshot of `session` holds both or neither.
+    """
+    return list(session.connection().scalars(_SELECT_RECENT_KEYS, {"user_id": user_id}))
 
 
 @dataclass(frozen=True)

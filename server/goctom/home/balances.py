@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.auth.idempotency import list_recent_keys
 from goctom.core.schemas import ApiModel
 from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, fetch_dicts
 from goctom.facilities.schemas import FacilitySummary
@@ -45,6 +46,7 @@ def get_balances(session: Session, member: Member) -> BalancesReply:
         cycles=list_items(StockedCycle, _select_cycles()),
         lots=_list_held_lots(session, member.facility_id),
         partners=list_items(FacilitySummary, _select_partners()),
+        idempotency_keys=list_recent_keys(session, member.user_id),
     )
 
 
@@ -75,7 +77,7 @@ def _list_held_lots(session: Session, facility_id: UUID) -> list[HeldLot]:
         )
         .join_from(SUMMARY, Facility, Facility.id == SUMMARY.c.facility_id)
         .where(SUMMARY.c.id.in_(dates))
-        .order_by(SUMMARY.c.record_date.desc(), SUMMARY.c.code)
+        .order_by(SUMMARY.c.record_date.desc(), func.length(SUMMARY.c.code), SUMMARY.c.code)
     )
     return [HeldLot(**row._asdict(), **asdict(dates[row.id])) for row in rows]
 

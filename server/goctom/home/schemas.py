@@ -12,6 +12,12 @@ from goctom.models.seed_batch import SeedTestResult
 from goctom.records.views.schemas import HandoverReply, RecallReply
 
 
+class SnapshotReply(ApiModel):
+    """`idempotency_keys` identifies the caller's latest operations that the reply includes."""
+
+    idempotency_keys: list[str]
+
+
 class HomeCounts(ApiModel):
     """A count that does not apply to the facility's role is zero."""
 
@@ -48,7 +54,7 @@ class HomeEvent(ApiModel):
     salinity_ppt: DecimalNumber | None
 
 
-class HomeReply(ApiModel):
+class HomeReply(SnapshotReply):
     counts: HomeCounts
     inbox: list[HandoverReply]
     recalls: list[RecallReply]
@@ -103,7 +109,7 @@ class HeldLot(ApiModel):
     is_recalled: bool
 
 
-class BalancesReply(ApiModel):
+class BalancesReply(SnapshotReply):
     seed_batches: list[OpenSeedBatch]
     seed_balances: list[SeedBalance]
     cycles: list[StockedCycle]

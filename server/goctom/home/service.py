@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from goctom.auth.caller import Member
+from goctom.auth.idempotency import list_recent_keys
 from goctom.core.pagination import PageRequest
 from goctom.facilities.schemas import FacilitySummary
 from goctom.handovers.queries import list_handovers
@@ -30,6 +31,7 @@ def get_home(session: Session, member: Member) -> HomeReply:
         recalls=list_recalls(session, member, RecallStatus.ACTIVE, PREVIEW_PAGE).items,
         pending_facilities=_list_pending_facilities(session) if member.is_inspector else [],
         events=list_recent_events(session, member.facility_id),
+        idempotency_keys=list_recent_keys(session, member.user_id),
     )
 
 

@@ -61,3 +61,21 @@ def test_concurrent_requests_with_one_key_seal_one_event(farm, owner_connection)
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
     assert count_corrections(owner_connection) == 1
+
+
+@pytest.mark.parametrize("path", ["/home", "/balances"])
+def test_snapshot_lists_only_the_callers_applied_keys(farm, accounts, path):
+    rename_facility(farm, "Vuông A")
+    rename_facility(farm, "Vuông B", reason="", headers={"Idempotency-Key": "refused"})
+
+    assert farm.get(path).json()["idempotencyKeys"] == ["operation-1"]
+    assert accounts.create_staff(farm).get(path).json()["idempotencyKeys"] == []
+
+
+def test_snapshot_lists_the_latest_20_keys(farm):
+    for number in range(1, 22):
+        rename_facility(farm, f"Vuông {number}", headers={"Idempotency-Key": f"key-{number}"})
+
+    keys = farm.get("/balances").json()["idempotencyKeys"]
+
+    assert (len(keys), keys[0], keys[-1]) == (20, "key-21", "key-2")

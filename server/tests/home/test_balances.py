@@ -1,5 +1,11 @@
 from tests.factories.handovers import send_handover
-from tests.factories.records import build_farm_cycle, build_seed_batch, create_draft, seal_record
+from tests.factories.records import (
+    build_farm_cycle,
+    build_harvest_lot,
+    build_seed_batch,
+    create_draft,
+    seal_record,
+)
 from tests.factories.responses import get_body, list_ids
 
 
@@ -60,6 +66,15 @@ def test_held_lot_carries_its_balance_and_date_bounds(chain):
             "isRecalled": False,
         }
     ]
+
+
+def test_lots_of_one_day_are_in_numeric_order(chain):
+    for _ in range(10):
+        seal_record(chain.farm, build_harvest_lot(chain.cycle))
+
+    lots = get_balances(chain.farm)["lots"]
+
+    assert [int(lot["code"].split("-")[-1]) for lot in lots] == [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]
 
 
 def test_lots_that_were_used_up_or_handed_on_are_left_out(packed_chain):

@@ -104,6 +104,7 @@ const receiveLot = ({ lots }, { subjectId, subject, fromFacility, receivedQty })
     harvestedOn: subject.recordDate,
     facilityName: fromFacility.name,
   });
+  // A colleague may have accepted the same handover on another phone.
   return { lots: findById(lots, subjectId) ? lots : [receivedLot, ...lots] };
 };
 
@@ -123,9 +124,6 @@ const HANDOVER_EFFECTS = {
 const getChangedLists = (balances, { kind, body, result }, { ponds, facilityName }) => {
   if (kind !== 'commit') return HANDOVER_EFFECTS[body.subjectType]?.[kind]?.(balances, body);
 
-  // After a lost reply the server already lists a record that is still in the queue.
-  const { seedBatches, cycles, lots } = balances;
-  if ([seedBatches, cycles, lots].some((items) => findById(items, body.id))) return undefined;
   const record = { ...body.fields, id: body.id, kind: body.kind, code: result?.code, facilityName };
   return COMMIT_EFFECTS[body.kind]?.(balances, record, ponds);
 };

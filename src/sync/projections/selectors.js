@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getPageItems } from '../../api/paging';
 import { selectFacility, selectOperations, selectSnapshot } from '../../redux/userData';
 import { selectEditableDrafts } from '../drafts';
-import { listUnappliedOperations } from '../operations';
+import { listUnappliedOperations, omitIncludedOperations } from '../operations';
 import { projectBalances } from './balances';
 import { projectEvent } from './events';
 import { projectPonds } from './ponds';
@@ -20,10 +20,11 @@ export const selectBalances = createSelector(
   [(state) => selectSnapshot(state, 'balances'), selectOperations, selectPonds, selectFacility],
   (snapshot, operations, ponds, facility) =>
     snapshot &&
-    projectBalances(snapshot.data, listUnappliedOperations(operations, snapshot.requestedAt), {
-      ponds: ponds ?? [],
-      facilityName: facility?.name,
-    }),
+    projectBalances(
+      snapshot.data,
+      listUnappliedOperations(omitIncludedOperations(operations, snapshot), snapshot.requestedAt),
+      { ponds: ponds ?? [], facilityName: facility?.name },
+    ),
 );
 
 export const selectLocalRecords = createSelector(
