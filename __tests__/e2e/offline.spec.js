@@ -88,6 +88,24 @@ test('a commit whose reply is lost ends as sent after a correction and a suspens
   await expect(page.getByRole('button', { name: 'Everything is sent' })).toBeVisible();
 });
 
+test('a stocking whose reply is lost uses its seed once', async ({ page, openApp }) => {
+  const { farm } = await createStockedFarm();
+  await page.route('**/commit', (route) => route.fetch().then(() => route.abort()));
+  await openApp(farm);
+  const lostReply = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await clickButton(page, 'Stocking');
+  await commitStocking(page, '15,000');
+  await lostReply;
+
+  await page.goto('/');
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((item) => item.includes('"availableQty":25000')),
+  );
+
+  await expect(findText(page, '25,000')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test("a phone whose clock is two days slow seals a log with today's date", async ({
   page,
   openApp,
