@@ -38,11 +38,11 @@ const isolateDirectories = (directories, extraTargets) =>
   directories.map((directory) => ({
     target: [...directories.filter((other) => other !== directory), ...extraTargets],
     from: directory,
-    message: 'Move what two screens use to their area, src/screens/shared or src/components.',
+    message: 'Move what two screens use to their area, src/screens/common or src/components.',
   }));
 
-// A screen imports its own files, the files directly in its area, and src/screens/shared.
-const SHARED_SCREEN_PARTS = './src/screens/shared';
+// A screen imports its own files, the files directly in its area, and src/screens/common.
+const SHARED_SCREEN_PARTS = './src/screens/common';
 const screenAreas = listDirectories('./src/screens').filter((area) => area !== SHARED_SCREEN_PARTS);
 const screenZones = [
   ...isolateDirectories(screenAreas, [SHARED_SCREEN_PARTS]),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
 import ListRow from '../../../src/components/lists/listRow';
-import SyncIndicator from '../../../src/screens/shared/syncIndicator';
+import SyncIndicator from '../../../src/screens/common/syncIndicator';
 import { FARM } from '../../support/facilityFactories';
 import { pressButton } from '../../support/interactions';
 import { buildDraft, buildOperation, createDeviceWithQueue } from '../../support/queueFactories';

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend';
-import SyncIndicator from '../../../src/screens/shared/syncIndicator';
+import SyncIndicator from '../../../src/screens/common/syncIndicator';
 import { FARM } from '../../support/facilityFactories';
 import { buildHandover } from '../../support/handoverFactories';
 import { pressButton } from '../../support/interactions';

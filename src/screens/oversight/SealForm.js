@@ -18,7 +18,7 @@ import useDevice from '../../hooks/useDevice';
 import useFormSubmit from '../../hooks/useFormSubmit';
 import useRestorableForm from '../../hooks/useRestorableForm';
 import { useTranslation } from '../../translations';
-import RestoredNotice from '../shared/RestoredNotice';
+import RestoredNotice from '../common/RestoredNotice';
 
 const ValueList = ({ fields, values }) => {
   const translation = useTranslation();

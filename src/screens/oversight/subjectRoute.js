@@ -1,4 +1,4 @@
-import { getEventRoute } from '../shared/eventRoute';
+import { getEventRoute } from '../common/eventRoute';
 
 /** Returns the route at which an inspector sees the subject of a ledger event. */
 export const getSubjectRoute = ({ subjectType, subjectId }) =>

@@ -16,7 +16,7 @@ import useGps from '../../../hooks/useGps';
 import useOutbox from '../../../hooks/useOutbox';
 import useRestorableForm from '../../../hooks/useRestorableForm';
 import { useTranslation } from '../../../translations';
-import RestoredNotice from '../../shared/RestoredNotice';
+import RestoredNotice from '../../common/RestoredNotice';
 import AreaField from './AreaField';
 
 const PondEditor = ({ title, facility, pond, otherPonds }) => {

@@ -2,8 +2,8 @@ import QueryState from '../../../components/states/queryState';
 import usePonds from '../../../hooks/usePonds';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
-import FormPlaceholder from '../../shared/FormPlaceholder';
-import SuspendedScreen from '../../shared/SuspendedScreen';
+import FormPlaceholder from '../../common/FormPlaceholder';
+import SuspendedScreen from '../../common/SuspendedScreen';
 import PondEditor from './PondEditor';
 
 const PondForm = ({ route }) => {

@@ -14,7 +14,7 @@ import usePonds from '../../../hooks/usePonds';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
 import { formatPercent } from '../../../utils/numbers';
-import SyncIndicator from '../../shared/syncIndicator';
+import SyncIndicator from '../../common/syncIndicator';
 
 const PondList = ({ navigation }) => {
   const { t, locale } = useTranslation();

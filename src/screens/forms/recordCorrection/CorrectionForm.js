@@ -24,7 +24,7 @@ import useFormSubmit from '../../../hooks/useFormSubmit';
 import useRestorableForm from '../../../hooks/useRestorableForm';
 import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
-import RestoredNotice from '../../shared/RestoredNotice';
+import RestoredNotice from '../../common/RestoredNotice';
 import ChangeList from './ChangeList';
 
 const CorrectionForm = ({ record }) => {

@@ -1,5 +1,5 @@
 import { useTranslation } from '../../../translations';
-import RecordLoader from '../../shared/RecordLoader';
+import RecordLoader from '../../common/RecordLoader';
 import CorrectionForm from './CorrectionForm';
 
 const RecordCorrection = ({ route }) => {

@@ -2,8 +2,8 @@ import NoticeBanner from '../../../components/cards/noticeBanner';
 import useErrorText from '../../../hooks/useErrorText';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
-import FacilityNotices from '../../shared/FacilityNotices';
-import RestoredNotice from '../../shared/RestoredNotice';
+import FacilityNotices from '../../common/FacilityNotices';
+import RestoredNotice from '../../common/RestoredNotice';
 import RefusalNotice from '../RefusalNotice';
 
 const FormNotices = ({ draft, editor }) => {

@@ -8,7 +8,7 @@ import IconAvatar from '../../../components/icons/iconAvatar';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import SyncIndicator from '../../shared/syncIndicator';
+import SyncIndicator from '../../common/syncIndicator';
 import { createStyles } from './styles';
 
 const AVATARS = {

@@ -13,7 +13,7 @@ import useRecord from '../../../hooks/useRecord';
 import useStock from '../../../hooks/useStock';
 import { selectLocalRecords } from '../../../sync/projections/selectors';
 import { useTranslation } from '../../../translations';
-import FormPlaceholder from '../../shared/FormPlaceholder';
+import FormPlaceholder from '../../common/FormPlaceholder';
 import RefusalNotice from '../RefusalNotice';
 import { findNextStep, getSealState, summarizeGroup } from './controller';
 import ReceiptHeader from './ReceiptHeader';

@@ -13,7 +13,7 @@ import AppText from '../../../components/text/appText';
 import { getShortfall } from '../../../domain/handovers';
 import { useTranslation } from '../../../translations';
 import { formatDateTime } from '../../../utils/dates';
-import SyncIndicator from '../../shared/syncIndicator';
+import SyncIndicator from '../../common/syncIndicator';
 import CancelAction from './CancelAction';
 import { formatShortfall } from './controller';
 import HandoverSummary from './HandoverSummary';

@@ -4,7 +4,7 @@ import Screen from '../../../components/layout/screen';
 import { listDirections } from '../../../domain/handovers';
 import useSession from '../../../hooks/useSession';
 import { useTranslation } from '../../../translations';
-import SyncIndicator from '../../shared/syncIndicator';
+import SyncIndicator from '../../common/syncIndicator';
 import HandoverList from './HandoverList';
 
 const LIST_NAMES = { incoming: ['openHandovers', 'decidedHandovers'], sent: ['sentHandovers'] };

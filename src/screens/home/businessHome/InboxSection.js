@@ -7,7 +7,7 @@ import AppText from '../../../components/text/appText';
 import useHandovers from '../../../hooks/useHandovers';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { createStyles } from '../../shared/homeStyles';
+import { createStyles } from '../../common/homeStyles';
 
 const MAX_ROW_COUNT = 3;
 

@@ -13,11 +13,11 @@ import useHome from '../../../hooks/useHome';
 import useSession from '../../../hooks/useSession';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { getEventRoute } from '../../shared/eventRoute';
-import FacilityNotices from '../../shared/FacilityNotices';
-import HomeHeader from '../../shared/homeHeader';
-import HomeLinks from '../../shared/homeLinks';
-import { createStyles } from '../../shared/homeStyles';
+import { getEventRoute } from '../../common/eventRoute';
+import FacilityNotices from '../../common/FacilityNotices';
+import HomeHeader from '../../common/homeHeader';
+import HomeLinks from '../../common/homeLinks';
+import { createStyles } from '../../common/homeStyles';
 import { getLayout } from './controller';
 import InboxSection from './InboxSection';
 

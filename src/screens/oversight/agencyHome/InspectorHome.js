@@ -18,9 +18,9 @@ import useCheckpoint from '../../../hooks/useCheckpoint';
 import useHome from '../../../hooks/useHome';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import HomeHeader from '../../shared/homeHeader';
-import HomeLinks from '../../shared/homeLinks';
-import { createStyles } from '../../shared/homeStyles';
+import HomeHeader from '../../common/homeHeader';
+import HomeLinks from '../../common/homeLinks';
+import { createStyles } from '../../common/homeStyles';
 import { getSubjectRoute } from '../subjectRoute';
 import PendingSection from './PendingSection';
 

@@ -6,7 +6,7 @@ import SectionHeader from '../../../components/lists/sectionHeader';
 import AppText from '../../../components/text/appText';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import { createStyles } from '../../shared/homeStyles';
+import { createStyles } from '../../common/homeStyles';
 
 const MAX_ROW_COUNT = 5;
 

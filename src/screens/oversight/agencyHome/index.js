@@ -1,6 +1,6 @@
 import Screen from '../../../components/layout/screen';
 import useSession from '../../../hooks/useSession';
-import HomeHeader from '../../shared/homeHeader';
+import HomeHeader from '../../common/homeHeader';
 import AgencyStatus from '../AgencyStatus';
 import InspectorHome from './InspectorHome';
 

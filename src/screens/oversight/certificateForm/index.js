@@ -6,7 +6,7 @@ import { CERTIFICATE_FIELDS, checkCertificateRules } from '../../../domain/overs
 import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
 import { joinDetails } from '../../../utils/text';
-import FormPlaceholder from '../../shared/FormPlaceholder';
+import FormPlaceholder from '../../common/FormPlaceholder';
 import SealForm from '../SealForm';
 
 const CertificateForm = ({ route }) => {

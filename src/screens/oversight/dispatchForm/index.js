@@ -8,7 +8,7 @@ import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
 import { getToday } from '../../../utils/dates';
 import { formatKg } from '../../../utils/numbers';
-import RecordLoader from '../../shared/RecordLoader';
+import RecordLoader from '../../common/RecordLoader';
 import RecordCard from '../RecordCard';
 import SealForm from '../SealForm';
 

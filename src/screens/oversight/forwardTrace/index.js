@@ -12,7 +12,7 @@ import EmptyState from '../../../components/states/emptyState';
 import QueryState from '../../../components/states/queryState';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import RecordNotices from '../../shared/RecordNotices';
+import RecordNotices from '../../common/RecordNotices';
 import QueryList from '../QueryList';
 import DescendantRow from './DescendantRow';
 import DispatchList from './DispatchList';

@@ -3,7 +3,7 @@ import KeyValueRow from '../../../components/lists/keyValueRow';
 import { getLedgerSubjectType, NOTE_FIELDS } from '../../../domain/oversight';
 import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
-import RecordLoader from '../../shared/RecordLoader';
+import RecordLoader from '../../common/RecordLoader';
 import RecordCard from '../RecordCard';
 import SealForm from '../SealForm';
 

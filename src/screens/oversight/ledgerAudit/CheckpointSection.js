@@ -11,7 +11,7 @@ import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import ActionConfirmation from '../../shared/ActionConfirmation';
+import ActionConfirmation from '../../common/ActionConfirmation';
 import RetryNotice from '../RetryNotice';
 
 /** `comparison` is the result of useCheckpoint. */

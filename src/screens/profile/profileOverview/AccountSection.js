@@ -12,7 +12,7 @@ import useAuth from '../../../hooks/useAuth';
 import useSession from '../../../hooks/useSession';
 import useSyncStatus from '../../../hooks/useSyncStatus';
 import { useTranslation } from '../../../translations';
-import ActionConfirmation from '../../shared/ActionConfirmation';
+import ActionConfirmation from '../../common/ActionConfirmation';
 
 /** A row that confirms `action` and warns about unsent work. Its texts are under `textScope`. */
 const AccountAction = ({ textScope, icon, tone, action, children }) => {

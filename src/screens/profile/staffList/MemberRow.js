@@ -9,7 +9,7 @@ import ListRow from '../../../components/lists/listRow';
 import AppText from '../../../components/text/appText';
 import { useTranslation } from '../../../translations';
 import { formatDate } from '../../../utils/dates';
-import ActionConfirmation from '../../shared/ActionConfirmation';
+import ActionConfirmation from '../../common/ActionConfirmation';
 
 const MemberRow = ({ member }) => {
   const { t, locale } = useTranslation();

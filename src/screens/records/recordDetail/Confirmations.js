@@ -6,7 +6,7 @@ import useOutbox from '../../../hooks/useOutbox';
 import useSealingMutation from '../../../hooks/useSealingMutation';
 import { useTranslation } from '../../../translations';
 import { formatNumber } from '../../../utils/numbers';
-import ActionConfirmation from '../../shared/ActionConfirmation';
+import ActionConfirmation from '../../common/ActionConfirmation';
 import { ACTIONS } from './actions';
 
 /** The sheets of the actions that cannot be undone. `visibleName` names the open one. */

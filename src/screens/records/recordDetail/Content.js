@@ -7,7 +7,7 @@ import useSharing from '../../../hooks/useSharing';
 import { useTranslation } from '../../../translations';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import RecordNotices from '../../shared/RecordNotices';
+import RecordNotices from '../../common/RecordNotices';
 import {
   getHeading,
   getSeedBalance,
