@@ -1,7 +1,6 @@
 """Assembles the ASGI application."""
 
 import asyncio
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -15,6 +14,7 @@ from goctom.auth.mailer import Mailer, SmtpMailer
 from goctom.auth.router import router as auth_router
 from goctom.auth.sign_in import CodeGenerator, generate_sign_in_code
 from goctom.core.database import create_session_factory, get_engine
+from goctom.core.garbage_collection import configure_garbage_collector
 from goctom.core.http.body_limit import BodyLimitMiddleware
 from goctom.core.http.empty_parameters import EmptyParameterMiddleware
 from goctom.core.http.exception_handlers import add_exception_handlers
@@ -55,7 +55,6 @@ ROUTERS = (
 )
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
-GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 logger = structlog.get_logger()
 
@@ -105,10 +104,7 @@ def create_app_from_environment() -> FastAPI:
     """Build the application of one `goctom serve` worker."""
     configure_logging()
     app = create_app(Settings(), SmtpMailer(MailSettings()))
-    # A large trace allocates enough objects to trigger full collections, each of which would
-    # rescan every imported module.
-    gc.freeze()
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    configure_garbage_collector()
     return app
 
 

@@ -16,6 +16,7 @@ from sqlalchemy.orm import Session
 from goctom.audit.command import run_audit_command
 from goctom.core.database import create_session_factory, get_engine
 from goctom.core.errors import ApiError
+from goctom.core.garbage_collection import configure_garbage_collector
 from goctom.core.logs import configure_logging
 from goctom.core.settings import ENVIRONMENT_PREFIX, MailSettings, MigrationSettings, Settings
 from goctom.inspections import facility_status
@@ -104,6 +105,7 @@ def suspend_agency(code: AgencyCode) -> None:
 @app.command("audit")
 def audit_ledger() -> None:
     """Verify every event, record and photo. The exit status is 1 if anything fails."""
+    configure_garbage_collector()
     with _open_transaction(_load_settings(Settings)) as session:
         exit_status = run_audit_command(session)
     raise typer.Exit(exit_status)
