@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from goctom.auth.caller import Member
 from goctom.auth.idempotency import list_recent_keys
 from goctom.core.schemas import ApiModel
-from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, fetch_dicts
+from goctom.core.sql import FACILITY_ID_PARAMETER, AnySelect, fetch_dicts, match_selected
 from goctom.facilities.schemas import FacilitySummary
 from goctom.home.schemas import BalancesReply, HeldLot, OpenSeedBatch, SeedBalance, StockedCycle
 from goctom.home.stock import (
@@ -25,7 +25,7 @@ from goctom.models.handover import Handover
 from goctom.models.pond import Pond
 from goctom.records.storage.lot_dates import load_upstream_dates
 from goctom.records.storage.recall_guard import match_recalled
-from goctom.records.storage.tables import FARM_CYCLE, SEED_BATCH, match_sealed
+from goctom.records.storage.tables import FARM_CYCLE, LOT, SEED_BATCH, match_sealed
 from goctom.records.views.summary import SUMMARY
 
 MAX_PARTNER_COUNT = 20
@@ -68,18 +68,27 @@ def _select_cycles() -> AnySelect:
 
 
 def _list_held_lots(session: Session, facility_id: UUID) -> list[HeldLot]:
-    dates = load_upstream_dates(session, match_held_lots(facility_id))
-    rows = session.execute(
+    rows = fetch_dicts(session, _select_held_lots(), {"facility_id": facility_id})
+    dates = load_upstream_dates(session, [row["id"] for row in rows])
+    return [HeldLot(**row, **asdict(dates[row["id"]])) for row in rows]
+
+
+@cache
+def _select_held_lots() -> AnySelect:
+    return (
         select(
             *SUMMARY.c["id", "kind", "code", "status", "species", "pond_name", "is_recalled"],
             SUMMARY.c.remaining_qty.label("available_kg"),
             Facility.name.label("facility_name"),
         )
         .join_from(SUMMARY, Facility, Facility.id == SUMMARY.c.facility_id)
-        .where(SUMMARY.c.id.in_(dates))
+        .where(
+            match_selected(
+                SUMMARY.c.id, select(LOT.c.id).where(match_held_lots(FACILITY_ID_PARAMETER))
+            )
+        )
         .order_by(SUMMARY.c.record_date.desc(), func.length(SUMMARY.c.code), SUMMARY.c.code)
     )
-    return [HeldLot(**row._asdict(), **asdict(dates[row.id])) for row in rows]
 
 
 @cache

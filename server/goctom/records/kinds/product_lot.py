@@ -13,7 +13,6 @@ from goctom.records.draft_schemas import ProductLotDraft
 from goctom.records.kinds.inputs import InputRules
 from goctom.records.storage.balances import PRODUCT_LOT_DISPATCHED_KG, get_balance
 from goctom.records.storage.lot_dates import load_upstream_dates
-from goctom.records.storage.tables import LOT
 
 
 class ProductLotRules(InputRules[ProductLot, ProductLotDraft]):
@@ -28,7 +27,7 @@ class ProductLotRules(InputRules[ProductLot, ProductLotDraft]):
     def check_values(self) -> None:
         product = self.record
         self.require_within_inputs("netKg", product.net_kg)
-        upstream_dates = load_upstream_dates(self.session, LOT.c.id.in_(product.source_ids))
+        upstream_dates = load_upstream_dates(self.session, product.source_ids)
         earliest = max(dates.earliest_pack_on for dates in upstream_dates.values())
         latest = self._find_first_dispatch_date() if product.is_sealed else None
         require_date_between("packedOn", product.packed_on, earliest=earliest, latest=latest)

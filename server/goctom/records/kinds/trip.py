@@ -14,7 +14,6 @@ from goctom.records.kinds.base import KindRules
 from goctom.records.status import derive_trip_status
 from goctom.records.storage.listings import is_listed
 from goctom.records.storage.lot_dates import find_latest_trip_date, load_upstream_dates
-from goctom.records.storage.tables import LOT
 
 
 class TripRules(KindRules[Trip, Lot, TripDraft]):
@@ -31,7 +30,7 @@ class TripRules(KindRules[Trip, Lot, TripDraft]):
 
     def check_values(self) -> None:
         trip = self.record
-        upstream_dates = load_upstream_dates(self.session, LOT.c.id == trip.lot_id)[trip.lot_id]
+        upstream_dates = load_upstream_dates(self.session, [trip.lot_id])[trip.lot_id]
         latest = find_latest_trip_date(self.session, trip)
         require_date_between(
             "departAt",

@@ -1,14 +1,16 @@
 """The dates that a lot's ancestors and descendants impose on its harvest, trips and packing."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import CTE, ColumnElement, SQLColumnExpression, func, or_, select
 from sqlalchemy.orm import Session
 
 from goctom.core.calendar import to_vietnam_date
-from goctom.core.sql import match_selected
+from goctom.core.sql import AnySelect, match_any, match_selected
 from goctom.models.handover import Handover
 from goctom.models.ledger import LedgerEvent
 from goctom.models.lot import LotInput
@@ -28,30 +30,9 @@ class UpstreamDates:
     earliest_pack_on: date
 
 
-def load_upstream_dates(
-    session: Session, lot_condition: ColumnElement[bool]
-) -> dict[UUID, UpstreamDates]:
-    """Return the lower date bounds of each lot that matches `lot_condition`."""
-    upstream = select_upstream_lots(lot_condition)
-    # Subqueries rather than joins: the planner overestimates the recursion and would scan tables.
-    harvest_date = select(LOT.c.harvested_on).where(LOT.c.id == upstream.c.lot_id)
-    trip_time = select(func.max(func.coalesce(TRIP.c.arrive_at, TRIP.c.depart_at))).where(
-        match_sealed(TRIP)
-    )
-    own_trip_time = trip_time.where(TRIP.c.lot_id == upstream.c.root_id)
-    input_trip_time = trip_time.where(
-        LotInput.record_id == upstream.c.lot_id,
-        TRIP.c.lot_id == LotInput.lot_id,
-        _match_carried_inputs(TRIP.c.id),
-    )
-    rows = session.execute(
-        select(
-            upstream.c.root_id,
-            func.coalesce(func.max(harvest_date.scalar_subquery()), date.min),
-            func.max(input_trip_time.scalar_subquery()),
-            own_trip_time.scalar_subquery(),
-        ).group_by(upstream.c.root_id)
-    )
+def load_upstream_dates(session: Session, lot_ids: Iterable[UUID]) -> dict[UUID, UpstreamDates]:
+    """Return the lower date bounds of each of `lot_ids`."""
+    rows = session.execute(_select_upstream_dates(), {"ids": lot_ids})
     return {
         lot_id: UpstreamDates(
             harvested_on=harvested_on,
@@ -119,3 +100,25 @@ def _find_first_activity_date(session: Session, records: CTE) -> date | None:
 
 def _get_latest_date(day: date, *instants: datetime | None) -> date:
     return max([day, *(to_vietnam_date(instant) for instant in instants if instant)])
+
+
+@cache
+def _select_upstream_dates() -> AnySelect:
+    upstream = select_upstream_lots(match_any(LOT.c.id))
+    # Subqueries rather than joins: the planner overestimates the recursion and would scan tables.
+    harvest_date = select(LOT.c.harvested_on).where(LOT.c.id == upstream.c.lot_id)
+    trip_time = select(func.max(func.coalesce(TRIP.c.arrive_at, TRIP.c.depart_at))).where(
+        match_sealed(TRIP)
+    )
+    own_trip_time = trip_time.where(TRIP.c.lot_id == upstream.c.root_id)
+    input_trip_time = trip_time.where(
+        LotInput.record_id == upstream.c.lot_id,
+        TRIP.c.lot_id == LotInput.lot_id,
+        _match_carried_inputs(TRIP.c.id),
+    )
+    return select(
+        upstream.c.root_id,
+        func.coalesce(func.max(harvest_date.scalar_subquery()), date.min),
+        func.max(input_trip_time.scalar_subquery()),
+        own_trip_time.scalar_subquery(),
+    ).group_by(upstream.c.root_id)
