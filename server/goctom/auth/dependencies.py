@@ -16,7 +16,7 @@ from goctom.auth.tokens import authenticate_token
 from goctom.core.dependencies import DatabaseSession
 from goctom.core.errors import CommonErrorCode, ForbiddenError, UnauthorizedError
 
-SEALING_THREAD_COUNT = 3
+SEALING_THREAD_COUNT = 2
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
