@@ -69,7 +69,13 @@ def list_movements(session: Session, balance: MassBalance) -> Sequence[RowMappin
     statement = (
         select(movements)
         .where(movements.c.date.between(bindparam("start_date"), bindparam("end_date")))
-        .order_by(movements.c.date, movements.c.sent > 0, movements.c.used > 0, movements.c.code)
+        .order_by(
+            movements.c.date,
+            movements.c.sent > 0,
+            movements.c.used > 0,
+            func.length(movements.c.code),
+            movements.c.code,
+        )
     )
     parameters = _build_parameters(
         balance.facility.id, Period(balance.start_date, balance.end_date)

@@ -176,3 +176,13 @@ def test_spreadsheet_lists_each_movement(chain):
             *(0, 0, 0, 100, 0),
         )
     ]
+
+
+def test_movements_of_one_day_are_in_numeric_order(chain):
+    for _ in range(10):
+        seal_record(chain.farm, records.build_harvest_lot(chain.cycle, harvestedOn="2025-12-05"))
+
+    workbook = export_workbook(chain.farm, startDate="2025-12-05", locale="vi")
+
+    codes = [row["Mã lô"] for row in read_rows(workbook["Nhập xuất"])]
+    assert [int(code.split("-")[-1]) for code in codes] == [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]
