@@ -96,7 +96,7 @@ test('an error below the fold scrolls into view', async ({ page, openApp }) => {
 
   await clickButton(page, 'Continue');
 
-  await expect(findText(page, 'Make a choice here')).toBeInViewport();
+  await expect(findText(page, 'Choose an option')).toBeInViewport();
 });
 
 test('a hatchery corrects a test result', async ({ page, openApp }) => {

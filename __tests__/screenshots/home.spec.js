@@ -6,7 +6,7 @@ import { test } from './fixtures';
 
 const waitForEvents = async (page, t) => {
   await findText(page, t('home.latestEvents')).waitFor();
-  await page.getByLabel(t('common.loading')).waitFor({ state: 'detached' });
+  await page.getByLabel(t('common.loading')).first().waitFor({ state: 'detached' });
 };
 
 for (const login of ['hatchery', 'farm', 'collector', 'plant', 'pending']) {

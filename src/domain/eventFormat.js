@@ -3,7 +3,7 @@ import { formatFieldValue } from './fieldFormat';
 import { findField } from './recordKinds';
 
 const ENUM_SCOPES = { role: 'common.roles', status: 'common.statuses' };
-const NUMBER_FIELDS = ['sentQty', 'receivedQty', 'pondAreaM2'];
+const NUMBER_FIELDS = ['sentQty', 'receivedQty'];
 const DATE_FIELDS = ['validFrom', 'validUntil'];
 
 /** Returns a title such as "Harvest RG-270107-1" for a trace event or failure. */
@@ -25,6 +25,7 @@ export const formatPublicValue = (field, value, { t, locale }) => {
   if (value === null) return t('common.notSet');
   if (field in ENUM_SCOPES) return t(`${ENUM_SCOPES[field]}.${value}`, { defaultValue: value });
   if (NUMBER_FIELDS.includes(field)) return formatNumber(value, locale);
+  if (field === 'pondAreaM2') return formatFieldValue('areaM2', value, { t, locale });
   const definition = DATE_FIELDS.includes(field) ? { name: field, type: 'date' } : findField(field);
   return definition ? formatFieldValue(definition, value, { t, locale }) : value;
 };

@@ -19,4 +19,6 @@ export const foldText = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+export const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
+
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

@@ -101,6 +101,18 @@ describe('lots', () => {
     ]);
   });
 
+  test('the weight of a queued handover is not labelled "Sent"', async () => {
+    await renderForm(FARM, FARM_STOCK);
+    await pressButton('Hand over');
+    backend.setOnline(false);
+
+    await pressButton('Send 18.5 kg');
+    await screen.findByText('Waiting to seal');
+
+    expect(screen.getByText('Weight')).toBeOnTheScreen();
+    expect(screen.queryByText('Sent')).toBeNull();
+  });
+
   test('a collector delivers several lots at once', async () => {
     const lots = [buildHeldLot(), buildHeldLot({ id: 'lot-2', availableKg: 21 })];
     await renderForm(COLLECTOR, { lots, partners: [PLANT] });

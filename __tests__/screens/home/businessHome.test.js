@@ -173,3 +173,19 @@ test('the inbox stays reachable while its handovers have not loaded', async () =
 
   expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
 });
+
+test('the inbox reports a failed request for its handovers', async () => {
+  backend.refuse('GET /handovers', 503, 'database_unavailable');
+
+  await renderHome();
+
+  expect(await screen.findByText('Could not load your handovers.')).toBeOnTheScreen();
+});
+
+test('a count of 1 has a singular label', async () => {
+  backend.reply('GET /balances', { ...EMPTY_BALANCES, lots: [buildHeldLot()] });
+
+  await renderHome();
+
+  expect(await screen.findByText('Open lot')).toBeOnTheScreen();
+});

@@ -1,4 +1,10 @@
-import { foldText, formatHash, formatTraceCode, joinDetails } from '../../../src/utils/text';
+import {
+  foldText,
+  formatHash,
+  formatTraceCode,
+  joinDetails,
+  preventLineBreaks,
+} from '../../../src/utils/text';
 
 test.each(['Đầm Dơi', '  ĐẦM   DƠI ', 'Đầm Dơi'.normalize('NFD')])(
   '%j folds to "dam doi"',
@@ -17,4 +23,8 @@ test('a hash is groups of eight characters', () => {
 
 test('joined details skip empty parts', () => {
   expect(joinDetails('Farm', null, '', 'Ngọc Hiển')).toBe('Farm · Ngọc Hiển');
+});
+
+test('preventLineBreaks replaces every space with a no-break space', () => {
+  expect(preventLineBreaks('1 Dec 2026')).toBe('1\u00a0Dec\u00a02026');
 });

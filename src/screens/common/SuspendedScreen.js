@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 
 import EmptyState from '../../components/states/emptyState';
@@ -6,6 +7,7 @@ import FormPlaceholder from './FormPlaceholder';
 
 const SuspendedScreen = ({ title }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <FormPlaceholder title={title}>
       <EmptyState
@@ -13,6 +15,8 @@ const SuspendedScreen = ({ title }) => {
         tone='error'
         title={t('forms.suspended.title')}
         message={t('forms.suspended.message')}
+        actionLabel={t('common.actions.done')}
+        onAction={navigation.goBack}
       />
     </FormPlaceholder>
   );

@@ -76,7 +76,7 @@ export default {
   ambiguityQuestion: 'Which do you mean?',
   errors: {
     required: 'Fill in this field',
-    not_selected: 'Make a choice here',
+    not_selected: 'Choose an option',
     not_a_number: 'Enter only the number, without letters or a unit',
     not_whole: 'Enter a whole number',
     too_many_decimals: {

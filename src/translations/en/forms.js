@@ -163,7 +163,7 @@ export default {
     add: 'Add a pond',
     save: 'Save pond',
     saved: 'Pond saved',
-    count: 'Ponds in use',
+    count: { one: 'Pond in use', other: 'Ponds in use' },
     totalArea: 'Total area',
     mangroveCover: '%{percent} mangrove',
     areaHint: '1 ha is 10,000 m²',

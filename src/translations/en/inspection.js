@@ -60,7 +60,7 @@ export default {
       label: 'Suspend',
       title: 'Suspend this facility?',
       message:
-        '%{name} will not be able to seal, send or accept anything, and its staff will see your reason. This recalls nothing.',
+        '%{name} will not be able to seal, send or accept anything, and its staff will see your reason. No lot is recalled.',
       confirm: 'Suspend and seal',
       done: 'The suspension is sealed',
     },

@@ -15,7 +15,7 @@ export default {
       processing_yield: {
         name: 'Processing yield',
         title: 'Processing yield of %{value}%',
-        message: '%{label} is above the threshold of %{threshold}% of its raw shrimp.',
+        message: 'The yield of %{label} is above the threshold of %{threshold}%.',
       },
       trip_temperature: {
         name: 'Temperature',

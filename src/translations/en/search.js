@@ -20,7 +20,7 @@ export default {
     code: 'Facility code',
     address: 'Address',
     joined: 'On Gốc Tôm since',
-    approximatePin: 'For privacy, a farm’s pin is rounded to about 1 km.',
+    approximatePin: 'For privacy, a farm’s pin is rounded to about\u00a01\u00a0km.',
     certificates: 'Certificates',
     validity: {
       upcoming: 'Valid from %{from}',

@@ -1,6 +1,6 @@
 export default {
   code: 'Trace code',
-  eventNumber: 'Event %{seq}',
+  eventNumber: 'Event\u00a0%{seq}',
   scanner: {
     title: 'Trace a product',
     instruction: 'Point at the QR code on the pack',
@@ -54,7 +54,7 @@ export default {
     failedTestTitle: 'Seed test failed.',
     failedTestMessage: 'The hatchery reported a failed test for seed that this shrimp grew from.',
     notFoundMessage:
-      'Check the code against the pack. If it is right, ask the seller: this lot may not be released.',
+      'Check the code against the pack. If it is right, ask the seller: this lot may not be public yet.',
     tryAnother: 'Try another code',
     shareMessage: '%{title}: see where this shrimp comes from. %{url}',
   },
@@ -178,7 +178,7 @@ export default {
     role: 'Role',
     district: 'District',
     status: 'Status',
-    pondAreaM2: 'Pond area (m²)',
+    pondAreaM2: 'Pond area',
     sentQty: 'Quantity sent',
     receivedQty: 'Quantity received',
     scheme: 'Scheme',

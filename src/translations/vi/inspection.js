@@ -43,7 +43,7 @@ export default {
       label: 'Duyệt',
       title: 'Duyệt cơ sở này?',
       message:
-        '%{name} sẽ được niêm phong ghi chép, bàn giao và hiện trong mục Tìm kiếm của khách hàng.',
+        '%{name} sẽ có thể niêm phong ghi chép và bàn giao. Khách hàng sẽ thấy cơ sở trong mục Tìm kiếm.',
       confirm: 'Duyệt và niêm phong',
       done: 'Đã duyệt cơ sở',
     },
@@ -51,7 +51,7 @@ export default {
       label: 'Khôi phục',
       title: 'Cho cơ sở hoạt động lại?',
       message:
-        '%{name} sẽ lại được niêm phong ghi chép và bàn giao. Lần đình chỉ vẫn lưu trong lịch sử.',
+        '%{name} sẽ có thể niêm phong ghi chép và bàn giao trở lại. Lần đình chỉ vẫn lưu trong lịch sử.',
       confirm: 'Khôi phục hoạt động',
       done: 'Cơ sở đã được hoạt động lại',
     },

@@ -1,6 +1,6 @@
 export default {
   code: 'Mã truy xuất',
-  eventNumber: 'Sự kiện %{seq}',
+  eventNumber: 'Sự\u00a0kiện\u00a0%{seq}',
   scanner: {
     title: 'Truy xuất nguồn gốc',
     instruction: 'Hướng vào mã QR trên bao bì',
@@ -36,7 +36,7 @@ export default {
   },
   result: {
     packedOn: 'Đóng gói %{date}',
-    useBy: 'HSD\u00a0%{date}',
+    useBy: 'HSD %{date}',
     unchangedCount: { other: '%{count} ghi chép nguyên vẹn từ khi niêm phong' },
     changedCount: {
       other:
@@ -160,7 +160,7 @@ export default {
     role: 'Loại cơ sở',
     district: 'Huyện',
     status: 'Trạng thái',
-    pondAreaM2: 'Diện tích vuông (m²)',
+    pondAreaM2: 'Diện tích vuông',
     sentQty: 'Số lượng giao',
     receivedQty: 'Số lượng thực nhận',
     scheme: 'Tiêu chuẩn',

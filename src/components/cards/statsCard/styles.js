@@ -8,6 +8,6 @@ export const createStyles = ({ colors, radius, spacing }) =>
       borderRadius: radius,
       backgroundColor: colors.card,
     },
-    item: { flexGrow: 1, flexShrink: 1, minWidth: '25%', paddingHorizontal: spacing.sm },
+    item: { flexGrow: 1, flexShrink: 1, minWidth: '25%', paddingHorizontal: spacing.xs },
     dividedItem: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   });

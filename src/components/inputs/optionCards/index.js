@@ -31,6 +31,7 @@ const OptionCards = ({ label, isLabelHidden = false, options, value, onChange, e
               <RowContent
                 type={option.type}
                 icon={option.icon}
+                avatarStyle={isSelected && styles.selectedAvatar}
                 title={option.title}
                 subtitle={option.description}
                 value={option.trailing}

@@ -12,4 +12,5 @@ export const createStyles = ({ colors, radius, sizes, spacing }) =>
       borderRadius: radius,
     },
     selectedCard: { borderColor: colors.selected, backgroundColor: colors.surface },
+    selectedAvatar: { backgroundColor: colors.background },
   });

@@ -27,7 +27,8 @@ const RowContent = ({
   children,
 }) => {
   const styles = useStyles(createStyles);
-  const isStacked = useIsNarrow() && Boolean(status);
+  const hasWideTrailing = Boolean(status || (value && (right || hasChevron)));
+  const isStacked = useIsNarrow() && hasWideTrailing;
   return (
     <View style={styles.row}>
       {left}

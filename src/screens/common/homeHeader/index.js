@@ -71,7 +71,7 @@ const HomeHeader = ({ facility, countNames, serverCounts }) => {
       </View>
       <StatsCard
         items={countNames.map((name) => ({
-          label: t(`home.counts.${name}`),
+          label: t(`home.counts.${name}`, { count: counts[name] ?? 0 }),
           value: formatCount(counts[name], { t, locale }),
           onPress: counts[name] > 0 && COUNT_ROUTES[name] && (() => openCount(name)),
         }))}

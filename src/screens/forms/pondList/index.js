@@ -45,7 +45,7 @@ const PondList = ({ navigation }) => {
       {ponds.length > 0 && (
         <StatsCard
           items={[
-            { label: t('forms.ponds.count'), value: String(ponds.length) },
+            { label: t('forms.ponds.count', { count: ponds.length }), value: String(ponds.length) },
             { label: t('forms.ponds.totalArea'), value: formatHectares(totalAreaM2, locale) },
           ]}
         />

@@ -11,6 +11,7 @@ const HandoverSummary = ({ handover, facilityId, showsStatus = false }) => {
   const { t, locale } = translation;
   const { subjectType, sentQty, receivedQty, sentAt } = handover;
   const counterpart = getCounterpart(handover, facilityId);
+  const isUnsent = Boolean(handover.localState) && !receivedQty;
   return (
     <SummaryCard
       type={counterpart.role}
@@ -28,7 +29,7 @@ const HandoverSummary = ({ handover, facilityId, showsStatus = false }) => {
       ))}
       <KeyValueRow
         isTotal={!receivedQty}
-        label={t('handovers.sentQuantity')}
+        label={isUnsent ? t(`handovers.quantities.${subjectType}`) : t('handovers.sentQuantity')}
         value={formatQuantity(subjectType, sentQty, locale)}
       />
       {Boolean(receivedQty) && (

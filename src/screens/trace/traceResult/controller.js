@@ -1,6 +1,6 @@
 import { formatDate } from '../../../utils/dates';
 import { formatKg, formatNumber, formatPercent } from '../../../utils/numbers';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 
 export const hasFailedSeedTest = ({ stages }) =>
   stages.some(({ testResult }) => testResult === 'fail');
@@ -8,7 +8,8 @@ export const hasFailedSeedTest = ({ stages }) =>
 export const describeShelfLife = ({ packedOn, expiresOn }, { t, locale }) =>
   joinDetails(
     packedOn && t('trace.result.packedOn', { date: formatDate(packedOn, locale) }),
-    expiresOn && t('trace.result.useBy', { date: formatDate(expiresOn, locale) }),
+    expiresOn &&
+      preventLineBreaks(t('trace.result.useBy', { date: formatDate(expiresOn, locale) })),
   );
 
 export const describeMangroveRange = ({ minPct, maxPct }, { t, locale }) =>
