@@ -29,6 +29,15 @@
       textarea:focus {
         outline: none;
       }
+      /* Chromium clips the stacked diacritics of Ấ to an input's line box. */
+      input {
+        line-height: 1.6 !important;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation-duration: 0s !important;
+        }
+      }
     </style>
   </head>
   <body>
