@@ -138,9 +138,9 @@ def _match_text(session: Session, member: Member, text: str) -> ColumnElement[bo
     facility_ids = select(Facility.id).where(
         Facility.search_text.contains(text, autoescape=True), Facility.id != member.facility_id
     )
+    conditions.append(_match_resolved_authors(session, facility_ids))
     if member.is_inspector:
-        return or_(*conditions, _match_resolved_authors(session, facility_ids))
-    conditions.append(match_selected(RECORD.c.facility_id, facility_ids))
+        return or_(*conditions)
     conditions.append(_match_sent_to(member, facility_ids))
     if pond_ids := _find_pond_ids(session, member, text):
         conditions.append(_match_ponds(pond_ids))
@@ -148,7 +148,7 @@ def _match_text(session: Session, member: Member, text: str) -> ColumnElement[bo
 
 
 def _match_resolved_authors(session: Session, facility_ids: Select[UUID]) -> ColumnElement[bool]:
-    """Resolve `facility_ids` first, so that a search of all records is planned for its values.
+    """Resolve `facility_ids` first, so that the planner can estimate how many records match.
 
     A common text is found fastest in date order, and a rare one through the other indexes.
     """
