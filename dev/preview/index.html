@@ -31,7 +31,7 @@
       }
       /* Chromium clips the stacked diacritics of Ấ to an input's line box. */
       input {
-        line-height: 1.6 !important;
+        line-height: 1.8 !important;
       }
       @media (prefers-reduced-motion: reduce) {
         * {
